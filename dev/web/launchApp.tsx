@@ -1,0 +1,79 @@
+// Starts the real app on the browser's stand-ins. Every scene calls this.
+
+import { App } from '@nodkin/mobile/App';
+import { BUDDY_IDS } from '@nodkin/mobile/src/buddies';
+import { MODES, type Settings } from '@nodkin/mobile/src/config/settings';
+import {
+  loadSettings,
+  saveSettings,
+} from '@nodkin/mobile/src/services/settings/settingsStorage';
+import { createRuntime, type Runtime } from '@nodkin/mobile/src/store/runtime';
+import type { InitialState } from '@react-navigation/native';
+import type { Root } from 'react-dom/client';
+import { z } from 'zod';
+
+import {
+  createBrowserDevice,
+  type BrowserDevice,
+} from './device/browserDevice';
+
+export interface LaunchedApp {
+  device: BrowserDevice;
+  runtime: Runtime;
+}
+
+declare global {
+  interface Window {
+    /** How the workbench and the browser tests reach the stand-ins. */
+    nodkin?: LaunchedApp;
+  }
+}
+
+interface LaunchOptions {
+  /** Settings to store first. Passing any also completes onboarding. */
+  settings?: Partial<Settings>;
+  /** Keeps stored data across reloads, under this name. */
+  storageName?: string;
+  /** Runs before the app starts. */
+  prepareDevice?: (device: BrowserDevice) => Promise<void> | void;
+  initialNavigationState?: InitialState;
+}
+
+const querySchema = z.object({
+  buddy: z.enum(BUDDY_IDS).optional(),
+  mode: z.enum(MODES).optional(),
+  seed: z.coerce.number().int().default(1),
+});
+
+export async function launchApp(
+  root: Root,
+  options: LaunchOptions
+): Promise<LaunchedApp> {
+  const { buddy, mode, seed } = querySchema.parse(
+    Object.fromEntries(new URLSearchParams(location.search))
+  );
+  const device = createBrowserDevice(seed, options.storageName ?? null);
+  if (options.settings) {
+    device.permissions.statuses.location = 'granted';
+    await saveSettings(device.settingsStore, {
+      ...(await loadSettings(device.settingsStore, device.regionCode)),
+      safetyAcked: true,
+      onboardingComplete: true,
+      motionConsent: true,
+      ...options.settings,
+      ...(buddy && { buddyId: buddy }),
+      ...(mode && { mode }),
+    });
+  }
+  await options.prepareDevice?.(device);
+  const runtime = createRuntime(device);
+  await runtime.ready;
+  root.render(
+    <App
+      runtime={runtime}
+      initialNavigationState={options.initialNavigationState}
+    />
+  );
+  window.nodkin = { device, runtime };
+  return window.nodkin;
+}

@@ -1,0 +1,9 @@
+// The app as installed: it starts at onboarding and keeps what it stores.
+
+import type { Root } from 'react-dom/client';
+
+import { launchApp } from '../launchApp';
+
+export async function mountScene(root: Root): Promise<void> {
+  await launchApp(root, { storageName: 'app' });
+}

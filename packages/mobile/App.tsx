@@ -1,0 +1,40 @@
+// The providers and the navigator.
+
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import type { InitialState } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { NoticeHost } from './src/components/common/NoticeHost';
+import { RuntimeProvider } from './src/context/RuntimeContext';
+import { ThemeProvider } from './src/context/ThemeContext';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import type { Runtime } from './src/store/runtime';
+import { PALETTES } from './src/theme/tokens';
+
+interface Props {
+  runtime: Runtime;
+  initialNavigationState?: InitialState;
+}
+
+export function App({ runtime, initialNavigationState }: Props) {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <RuntimeProvider runtime={runtime}>
+          <ThemeProvider>
+            <BottomSheetModalProvider>
+              <RootNavigator initialState={initialNavigationState} />
+            </BottomSheetModalProvider>
+            <NoticeHost />
+          </ThemeProvider>
+        </RuntimeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: PALETTES.dark.background },
+});

@@ -1,0 +1,7 @@
+// SCAFFOLD
+export function AgentPanel(_props: {
+  onOpenConversation: (sessionId: string) => void;
+  onOpenAgents: () => void;
+}) {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function Dashboard(_props: { isVisible: boolean }) {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function FixBadge() {
+  return null;
+}

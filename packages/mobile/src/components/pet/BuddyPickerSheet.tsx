@@ -1,0 +1,7 @@
+// SCAFFOLD
+export function BuddyPickerSheet(_props: {
+  isOpen: boolean;
+  onClose: () => void;
+}) {
+  return null;
+}

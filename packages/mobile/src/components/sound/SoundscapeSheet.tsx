@@ -1,0 +1,7 @@
+// SCAFFOLD
+export function SoundscapeSheet(_props: {
+  isOpen: boolean;
+  onClose: () => void;
+}) {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function SoundscapeStatus() {
+  return null;
+}

@@ -1,0 +1,5 @@
+// Control of the screen's idle timeout.
+
+export interface KeepAwake {
+  setEnabled(isEnabled: boolean): void;
+}

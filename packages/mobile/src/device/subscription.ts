@@ -1,0 +1,3 @@
+// The return type of every subscription and timer.
+
+export type Unsubscribe = () => void;

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function HistoryScreen() {
+  return null;
+}

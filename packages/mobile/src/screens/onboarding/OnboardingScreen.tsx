@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function OnboardingScreen() {
+  return null;
+}

@@ -1,0 +1,49 @@
+// What the drive engine reports to the rest of the app.
+
+export type FixQuality = 'none' | 'weak' | 'good';
+export type DriveEventKind = 'left' | 'right' | 'brake' | 'accel' | 'bump';
+export type DriveEventLevel = 'gentle' | 'full';
+
+export interface DriveEvent {
+  kind: DriveEventKind;
+  level: DriveEventLevel;
+  /** Magnitude of the force when the event fired. */
+  forceG: number;
+  timeMs: number;
+}
+
+/** Continuous values at the sample rate. Never put in Redux or React state. */
+export interface DriveTelemetry {
+  /** Forward is positive. */
+  longitudinalG: number;
+  /** Left is positive. */
+  lateralG: number;
+  /** Up is positive, with gravity removed. */
+  verticalG: number;
+  /** Null while unknown, as in a tunnel. */
+  speedMps: number | null;
+  headingDeg: number | null;
+}
+
+/** Discrete values, reported when one of them changes. */
+export interface DriveStatus {
+  fix: FixQuality;
+  drivingConfirmed: boolean;
+  /** False while the car counts as stopped. */
+  moving: boolean;
+  /** The 60 s rule alone. The pet director decides where it applies. */
+  dozing: boolean;
+  locked: boolean;
+  /** Whether holding "Stopped?" may release the lock. */
+  canUnlock: boolean;
+  /** After a return to the app: true until the first fix, or for 3 s. */
+  awaitingFix: boolean;
+}
+
+/** What the current mode, permissions and lifecycle state allow. */
+export interface DrivePlan {
+  /** `off` ends any drive. The other two keep it while the sensors pause. */
+  mode: 'off' | 'auto' | 'drive';
+  location: boolean;
+  motion: boolean;
+}

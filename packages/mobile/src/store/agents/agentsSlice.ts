@@ -1,0 +1,8 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+// SCAFFOLD
+export const agentsSlice = createSlice({
+  name: 'agents',
+  initialState: {},
+  reducers: {},
+});

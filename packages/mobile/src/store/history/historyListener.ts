@@ -1,0 +1,7 @@
+import type { Unsubscribe } from '../../device/subscription';
+import type { ListenerContext } from '../types';
+
+// SCAFFOLD
+export function startHistoryListener(_context: ListenerContext): Unsubscribe {
+  return () => {};
+}

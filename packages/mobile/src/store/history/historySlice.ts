@@ -1,0 +1,8 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+// SCAFFOLD
+export const historySlice = createSlice({
+  name: 'history',
+  initialState: {},
+  reducers: {},
+});

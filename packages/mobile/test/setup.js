@@ -1,0 +1,16 @@
+const {
+  setUpTests,
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+} = require('react-native-reanimated');
+
+setUpTests();
+// bottom-sheet passes dependency arrays, and Reanimated warns about each one.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest')
+);

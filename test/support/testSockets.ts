@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function createTestSockets() {
+  return { openSocket: () => ({ sendFrame() {}, close() {} }) };
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function createTestSqlite() {
+  return { openDatabase: () => Promise.reject(new Error('Not implemented')) };
+}
