@@ -1,6 +1,7 @@
 // The base of every tappable control: labelled, at least 44 points, dimmed
-// while pressed, and inactive under the movement lock.
+// while pressed, and disabled under the movement lock.
 
+import { useContext } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -9,7 +10,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { useRuntime } from '../../context/RuntimeContext';
+import { AccessibilityActionContext } from '../../context/AccessibilityActionContext';
+import { useAppSelector } from '../../hooks/useStore';
 import { selectIsLocked } from '../../store/drive/driveSlice';
 import { MIN_TOUCH_TARGET } from '../../theme/tokens';
 
@@ -19,21 +21,30 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Touchable({ label, onPress, style, ...pressableProps }: Props) {
-  const { store } = useRuntime();
-
+export function Touchable({
+  label,
+  onPress,
+  disabled,
+  style,
+  ...pressableProps
+}: Props) {
   // Screen readers and keyboards activate a control without a touch, so the
   // lock's overlay does not intercept them.
-  function handlePress() {
-    if (!selectIsLocked(store.getState())) onPress();
-  }
-
+  const isLocked = useAppSelector(selectIsLocked);
+  const action = useContext(AccessibilityActionContext);
+  const actionProps = action !== null &&
+    !isLocked && {
+      accessibilityActions: [{ name: action.label, label: action.label }],
+      onAccessibilityAction: () => action.onActivate(),
+    };
   return (
     <Pressable
       role="button"
       aria-label={label}
+      {...actionProps}
       {...pressableProps}
-      onPress={handlePress}
+      disabled={isLocked || disabled}
+      onPress={() => onPress()}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );
