@@ -1,5 +1,7 @@
 // What the drive engine reports to the rest of the app.
 
+import type { Vector3 } from '../../device/motion';
+
 export type FixQuality = 'none' | 'weak' | 'good';
 export type DriveEventKind = 'left' | 'right' | 'brake' | 'accel' | 'bump';
 export type DriveEventLevel = 'gentle' | 'full';
@@ -46,4 +48,11 @@ export interface DrivePlan {
   mode: 'off' | 'auto' | 'drive';
   location: boolean;
   motion: boolean;
+}
+
+/** The car's axes, as unit vectors in the phone's axes. */
+export interface CarAxes {
+  forward: Vector3;
+  left: Vector3;
+  up: Vector3;
 }
