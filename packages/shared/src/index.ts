@@ -1,5 +1,9 @@
 // What the phone and the bridge both use.
 
-/** Announced over mDNS as `_nodkin._tcp`. */
-export const BRIDGE_SERVICE_TYPE = 'nodkin';
-export const DEFAULT_BRIDGE_PORT = 47810;
+export * from './channel/clientChannel';
+export { derivePhoneId, generatePairToken } from './channel/credentials';
+export type { ChannelFailure, Welcome } from './channel/handshakeMessages';
+export * from './channel/pairingCode';
+export * from './channel/serverChannel';
+export * from './constants';
+export * from './messages';
