@@ -13,13 +13,21 @@ import type { Root } from 'react-dom/client';
 import { z } from 'zod';
 
 import {
+  startSensorFeed,
+  type SensorFeed,
+  type SensorInput,
+} from '../simulator/sensorFeed';
+import {
   createBrowserDevice,
   type BrowserDevice,
 } from './device/browserDevice';
+import { parseQuery } from './parseQuery';
 
 export interface LaunchedApp {
   device: BrowserDevice;
   runtime: Runtime;
+  /** Feeds an exact speed and force to the sensors. Omitted fields are kept. */
+  feedSensors: (input: Partial<SensorInput>) => void;
 }
 
 declare global {
@@ -45,13 +53,19 @@ const querySchema = z.object({
   seed: z.coerce.number().int().default(1),
 });
 
+function createLazyFeed(device: BrowserDevice): LaunchedApp['feedSensors'] {
+  let feed: SensorFeed | null = null;
+  return input => {
+    if (feed === null) feed = startSensorFeed(device, input);
+    else feed.setInput(input);
+  };
+}
+
 export async function launchApp(
   root: Root,
   options: LaunchOptions
 ): Promise<LaunchedApp> {
-  const { buddy, mode, seed } = querySchema.parse(
-    Object.fromEntries(new URLSearchParams(location.search))
-  );
+  const { buddy, mode, seed } = parseQuery(querySchema);
   const device = createBrowserDevice(seed, options.storageName ?? null);
   if (options.settings) {
     device.permissions.statuses.location = 'granted';
@@ -74,6 +88,8 @@ export async function launchApp(
       initialNavigationState={options.initialNavigationState}
     />
   );
-  window.nodkin = { device, runtime };
+  window.nodkin = { device, runtime, feedSensors: createLazyFeed(device) };
+  // The workbench waits for this event on its iframe.
+  window.frameElement?.dispatchEvent(new Event('applaunch'));
   return window.nodkin;
 }

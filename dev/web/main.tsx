@@ -2,24 +2,31 @@
 
 import './page.css';
 
-import { createRoot } from 'react-dom/client';
+import { createRoot, type Root } from 'react-dom/client';
 
 import { SCENE_LOADERS } from './sceneRegistry';
+
+async function mountRequestedScene(root: Root): Promise<void> {
+  const sceneName =
+    new URLSearchParams(location.search).get('scene') ?? 'workbench';
+  const loadScene = SCENE_LOADERS.get(sceneName);
+  if (loadScene === undefined) {
+    const sceneNames = [...SCENE_LOADERS.keys()].join(', ');
+    throw new Error(`Unknown scene "${sceneName}": expected ${sceneNames}`);
+  }
+  const { mountScene } = await loadScene();
+  await mountScene(root);
+}
 
 const container = document.getElementById('root');
 if (container === null) throw new Error('index.html has no #root element');
 const root = createRoot(container);
 
-const sceneName =
-  new URLSearchParams(location.search).get('scene') ?? 'workbench';
-const loadScene = SCENE_LOADERS.get(sceneName);
-if (loadScene) {
-  void loadScene().then(({ mountScene }) => mountScene(root));
-} else {
-  const sceneNames = [...SCENE_LOADERS.keys()].join(', ');
+mountRequestedScene(root).catch((error: unknown) => {
+  console.error(error);
   root.render(
-    <p>
-      Unknown scene “{sceneName}”. The scenes are {sceneNames}.
+    <p role="alert" className="scene-error">
+      {String(error)}
     </p>
   );
-}
+});

@@ -32,3 +32,8 @@ body {
   display: flex;
   overflow: clip;
 }
+.scene-error {
+  margin: auto;
+  padding: 24px;
+  white-space: pre-wrap;
+}
