@@ -1,4 +1,20 @@
-// SCAFFOLD
-export function createTestSqlite() {
-  return { openDatabase: () => Promise.reject(new Error('Not implemented')) };
+// A real SQLite in memory. Its file outlives the runtime, so starting a second
+// runtime on the same device is a relaunch.
+
+import initSqlJs from 'sql.js';
+
+import { wrapSqlJsDatabase } from '../../dev/standIns/sqlJsDatabase';
+
+export function createTestSqlite(fileBytes?: Uint8Array) {
+  let opening;
+  /** The sql.js database, for inspecting or exporting the file. */
+  const getRawDatabase = () =>
+    (opening ??= initSqlJs().then(({ Database }) => new Database(fileBytes)));
+  /** Set `beforeStatement` to record statements, or to throw from one. */
+  const hooks = {};
+  return {
+    hooks,
+    getRawDatabase,
+    openDatabase: async () => wrapSqlJsDatabase(await getRawDatabase(), hooks),
+  };
 }
