@@ -7,6 +7,7 @@ import {
   launchChromium,
   PHONE_VIEWPORT,
 } from '../../../dev/automation/chromium';
+import { installCommitCounter } from '../../../dev/automation/renderProbe';
 
 const NOON_EPOCH_MS = Date.UTC(2027, 0, 8, 12);
 
@@ -47,7 +48,11 @@ export async function openScene(
     await page.clock.install({ time: NOON_EPOCH_MS - 60_000 });
     await page.clock.pauseAt(NOON_EPOCH_MS);
   }
+  await installCommitCounter(page);
   await page.goto(`${inject('appUrl')}?${query}`);
-  await expect.poll(() => page.evaluate(() => 'nodkin' in window)).toBe(true);
+  // The workbench runs the app in its only iframe.
+  await expect
+    .poll(() => page.evaluate(() => 'nodkin' in (window.frames[0] ?? window)))
+    .toBe(true);
   return page;
 }
