@@ -1,6 +1,17 @@
+// Shows the app's notifications in the browser tab's title.
+
 import type { Notifier } from '@nodkin/mobile/src/device/notifier';
 
-// SCAFFOLD
 export function createBrowserNotifier(): Notifier {
-  return { show: () => Promise.resolve(), cancel: () => Promise.resolve() };
+  const pageTitle = document.title;
+  return {
+    show({ title }) {
+      document.title = `${title} · ${pageTitle}`;
+      return Promise.resolve();
+    },
+    cancel() {
+      document.title = pageTitle;
+      return Promise.resolve();
+    },
+  };
 }

@@ -1,0 +1,138 @@
+// One permission request: who asks, the command, the buttons and the status.
+
+import Hand from 'lucide-react-native/icons/hand';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../../context/ThemeContext';
+import { useAppSelector } from '../../../hooks/useStore';
+import { revealHiddenCharacters } from '../../../services/agents/hiddenCharacters';
+import type { PendingRequest } from '../../../services/agents/types';
+import {
+  selectHost,
+  selectSession,
+} from '../../../store/agents/agentSelectors';
+import { selectIsAwaitingFix } from '../../../store/agents/decisionThunks';
+import { selectIsLocked } from '../../../store/drive/driveSlice';
+import type { RootState } from '../../../store/types';
+import { MAX_BAR_FONT_SCALE, RADIUS, SPACE } from '../../../theme/tokens';
+import { AppText } from '../../common/AppText';
+import { TintedIcon } from '../TintedIcon';
+import { CommandPreview } from './CommandPreview';
+import { Countdown } from './Countdown';
+import { DecisionButtons } from './DecisionButtons';
+
+interface Props {
+  request: PendingRequest;
+  /** How many requests wait, including this one. */
+  queueLength: number;
+  maxHeight: number;
+  /** Shown while the request can be answered. */
+  answerableText: string;
+  headerActions?: ReactNode;
+}
+
+const STATUS_TEXTS = {
+  notActionable: 'Answer this one on your computer.',
+  sent: 'Sent',
+  locked: 'This waits until you have stopped.',
+  disconnected: 'Reconnecting to your computer…',
+  awaitingFix: 'Checking that you are not moving…',
+} as const;
+
+function selectRequestStatus(
+  state: RootState,
+  request: PendingRequest
+): keyof typeof STATUS_TEXTS | 'answerable' {
+  if (!request.actionable) return 'notActionable';
+  if (request.isSent) return 'sent';
+  if (selectIsLocked(state)) return 'locked';
+  if (selectHost(state, request.hostId)?.status !== 'connected') {
+    return 'disconnected';
+  }
+  return selectIsAwaitingFix(state) ? 'awaitingFix' : 'answerable';
+}
+
+function selectRequestOrigin(state: RootState, request: PendingRequest) {
+  const project = selectSession(state, request.sessionId)?.project;
+  const hostLabel = selectHost(state, request.hostId)?.label;
+  return [project, hostLabel].filter(Boolean).join(' · ');
+}
+
+export function RequestCard({
+  request,
+  queueLength,
+  maxHeight,
+  answerableText,
+  headerActions,
+}: Props) {
+  const { colors } = useTheme();
+  const status = useAppSelector(state => selectRequestStatus(state, request));
+  const origin = useAppSelector(state => selectRequestOrigin(state, request));
+  const isOpen = status === 'answerable' || status === 'awaitingFix';
+  return (
+    <View
+      style={[
+        styles.card,
+        { maxHeight, backgroundColor: colors.card, borderColor: colors.track },
+      ]}
+      testID="request-card"
+    >
+      <View style={styles.header}>
+        <TintedIcon icon={Hand} color="danger" />
+        <View style={styles.titles}>
+          <AppText
+            variant="headline"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {revealHiddenCharacters(
+              request.actionable ? `Allow ${request.tool}?` : request.tool
+            )}
+          </AppText>
+          <AppText
+            variant="footnote"
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {queueLength > 1 && `1 of ${queueLength} · `}
+            {revealHiddenCharacters(origin)}
+          </AppText>
+        </View>
+        {headerActions}
+      </View>
+      {request.summary !== '' && <CommandPreview command={request.summary} />}
+      {request.actionable && (
+        <DecisionButtons
+          key={request.summary}
+          requestKey={request.key}
+          disabled={!isOpen}
+        />
+      )}
+      <AppText
+        variant="footnote"
+        color="textMuted"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.status}
+      >
+        {isOpen && request.deadlineMs !== null && (
+          <Countdown deadlineMs={request.deadlineMs} />
+        )}
+        {status === 'answerable' ? answerableText : STATUS_TEXTS[status]}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: SPACE.sm,
+    padding: SPACE.md,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderRadius: RADIUS.xl,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  titles: { flex: 1 },
+  status: { textAlign: 'center' },
+});
