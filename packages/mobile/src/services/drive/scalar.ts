@@ -11,6 +11,7 @@ export function getFilterGain(stepMs: number, timeConstantMs: number): number {
 
 /** The signed turn from one heading to another, in [-180, 180]. */
 export function getHeadingChangeDeg(fromDeg: number, toDeg: number): number {
+  'worklet';
   const changeDeg = toDeg - fromDeg;
   return changeDeg - 360 * Math.round(changeDeg / 360);
 }

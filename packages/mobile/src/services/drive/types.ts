@@ -14,14 +14,18 @@ export interface DriveEvent {
   timeMs: number;
 }
 
-/** Continuous values at the sample rate. Never put in Redux or React state. */
-export interface DriveTelemetry {
+/** The car's own acceleration, along its own axes. */
+export interface CarForce {
   /** Forward is positive. */
   longitudinalG: number;
   /** Left is positive. */
   lateralG: number;
   /** Up is positive, with gravity removed. */
   verticalG: number;
+}
+
+/** Continuous values at the sample rate. Never put in Redux or React state. */
+export interface DriveTelemetry extends CarForce {
   /** Null while unknown, as in a tunnel. */
   speedMps: number | null;
   headingDeg: number | null;
@@ -41,6 +45,24 @@ export interface DriveStatus {
   /** After a return to the app: true until the first fix, or for 3 s. */
   awaitingFix: boolean;
 }
+
+export const IDLE_TELEMETRY: DriveTelemetry = {
+  longitudinalG: 0,
+  lateralG: 0,
+  verticalG: 0,
+  speedMps: null,
+  headingDeg: null,
+};
+
+export const IDLE_STATUS: DriveStatus = {
+  fix: 'none',
+  drivingConfirmed: false,
+  moving: false,
+  dozing: false,
+  locked: false,
+  canUnlock: false,
+  awaitingFix: false,
+};
 
 /** What the current mode, permissions and lifecycle state allow. */
 export interface DrivePlan {

@@ -2,21 +2,11 @@
 
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { DriveStatus } from '../../services/drive/types';
-
-const initialState: DriveStatus = {
-  fix: 'none',
-  drivingConfirmed: false,
-  moving: false,
-  dozing: false,
-  locked: false,
-  canUnlock: false,
-  awaitingFix: false,
-};
+import { IDLE_STATUS, type DriveStatus } from '../../services/drive/types';
 
 export const driveSlice = createSlice({
   name: 'drive',
-  initialState,
+  initialState: IDLE_STATUS,
   reducers: {
     setDriveStatus: (_state, action: PayloadAction<DriveStatus>) =>
       action.payload,

@@ -1,0 +1,76 @@
+// Decides whether the phone is still: no sustained force, no turning, and no
+// more shake than it showed when the car last stood.
+
+import { SECOND_MS } from '../../../config/units';
+import { getFilterGain } from '../scalar';
+import { getLength, lerp, subtract, ZERO_VECTOR } from '../vector';
+import type { MotionFeatures } from './motionFeatures';
+
+const BASELINE_TIME_CONSTANT_MS = 1.5 * SECOND_MS;
+const MAX_FORCE_CHANGE_G = 0.035;
+/** A smaller steady force may be the slope on which the car stands. */
+const MAX_STEADY_FORCE_G = 0.15;
+const MAX_YAW_RAD_PER_SEC = 0.05;
+const STANDING_TIME_CONSTANT_MS = 2 * SECOND_MS;
+const CRUISING_TIME_CONSTANT_MS = 10 * SECOND_MS;
+const STANDING_SHAKE_FACTOR = 1.5;
+const SHAKE_MARGIN_G = 0.002;
+/** The limit's share of the cruising shake, while the car has not yet stood. */
+const CRUISING_SHAKE_FACTOR = 0.35;
+/** Outside a drive, this much is always allowed: typing shakes a desk. */
+const DESK_SHAKE_G = 0.02;
+
+export interface StillnessContext {
+  horizontalG: number;
+  yawRadPerSec: number;
+  /** What location says. Null when it says neither. */
+  locatedState: 'standing' | 'cruising' | null;
+  isDriveUnderWay: boolean;
+}
+
+export interface Stillness {
+  /** No sustained force and no turning. */
+  isSteady: boolean;
+  isShaking: boolean;
+}
+
+export function createStillnessDetector() {
+  let baselineG = ZERO_VECTOR;
+  let standingShakeG: number | null = null;
+  let cruisingShakeG: number | null = null;
+
+  function getShakeLimitG(isDriveUnderWay: boolean): number {
+    const limitG =
+      standingShakeG === null
+        ? (cruisingShakeG ?? 0) * CRUISING_SHAKE_FACTOR
+        : standingShakeG * STANDING_SHAKE_FACTOR + SHAKE_MARGIN_G;
+    return isDriveUnderWay ? limitG : Math.max(limitG, DESK_SHAKE_G);
+  }
+
+  return function detectStillness(
+    { stepMs, ageMs, mediumMeanG, shakeG }: MotionFeatures,
+    context: StillnessContext
+  ): Stillness {
+    function averageShake(meanG: number | null, timeConstantMs: number) {
+      if (meanG === null) return shakeG;
+      return meanG + (shakeG - meanG) * getFilterGain(stepMs, timeConstantMs);
+    }
+
+    const baselineMs = Math.min(BASELINE_TIME_CONSTANT_MS, ageMs - stepMs);
+    baselineG = lerp(baselineG, mediumMeanG, getFilterGain(stepMs, baselineMs));
+    const isSteady =
+      getLength(subtract(mediumMeanG, baselineG)) < MAX_FORCE_CHANGE_G &&
+      context.horizontalG < MAX_STEADY_FORCE_G &&
+      Math.abs(context.yawRadPerSec) < MAX_YAW_RAD_PER_SEC;
+
+    if (context.locatedState === 'standing' && isSteady) {
+      standingShakeG = averageShake(standingShakeG, STANDING_TIME_CONSTANT_MS);
+    } else if (context.locatedState === 'cruising') {
+      cruisingShakeG = averageShake(cruisingShakeG, CRUISING_TIME_CONSTANT_MS);
+    }
+    return {
+      isSteady,
+      isShaking: shakeG >= getShakeLimitG(context.isDriveUnderWay),
+    };
+  };
+}

@@ -1,0 +1,27 @@
+// The forward direction that stands in until the drive has shown the real one.
+
+import { RADIANS_PER_DEGREE } from '../../../config/units';
+import type { Vector3 } from '../../../device/motion';
+import type { CarAxes } from '../types';
+import { cross, dot, normalize, projectOnPlane } from '../vector';
+
+const SAME_MOUNT_COSINE = Math.cos(20 * RADIANS_PER_DEGREE);
+const FLAT_COSINE = Math.cos(25 * RADIANS_PER_DEGREE);
+const TOP_EDGE = { x: 0, y: 1, z: 0 };
+const BEHIND_SCREEN = { x: 0, y: 0, z: -1 };
+
+/** `up` is a unit vector. Only the horizontal part of `direction` counts. */
+export function createAxes(up: Vector3, direction: Vector3): CarAxes {
+  const forward = normalize(projectOnPlane(direction, up));
+  return { forward, left: cross(up, forward), up };
+}
+
+/** Takes the first of `knownAxes` that agrees with `up`, if one does. */
+export function assumeForward(
+  up: Vector3,
+  knownAxes: readonly CarAxes[]
+): Vector3 {
+  const match = knownAxes.find(axes => dot(axes.up, up) > SAME_MOUNT_COSINE);
+  if (match !== undefined) return match.forward;
+  return Math.abs(up.z) > FLAT_COSINE ? TOP_EDGE : BEHIND_SCREEN;
+}

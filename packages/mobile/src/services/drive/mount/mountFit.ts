@@ -1,0 +1,124 @@
+// Finds the rotation that best maps the located forces onto the felt ones:
+// acceleration = gravity + forward * longitudinalG + left * lateralG.
+
+import type { Vector3 } from '../../../device/motion';
+import type { CarAxes } from '../types';
+import {
+  addScaled,
+  cross,
+  getLength,
+  normalize,
+  projectOnPlane,
+  scale,
+  ZERO_VECTOR,
+} from '../vector';
+import { assumeForward, createAxes } from './assumedAxes';
+import type { Observation } from './observationSource';
+
+/** In g²·s, like all evidence here. One second at 0.1 g gives 0.01. */
+const ASSUMPTION_EVIDENCE = 0.004;
+const MIN_LEARNED_EVIDENCE = 0.02;
+const OUTLIER_SCALE_G = 0.08;
+const OUTLIER_SCALE_PER_G = 0.25;
+const SOLVER_ITERATION_COUNT = 4;
+
+export interface MountFit {
+  axes: CarAxes;
+  /** What this accelerometer reads for 1 g. */
+  gravityG: number;
+  isForwardLearned: boolean;
+}
+
+export function getLocatedForceG(observation: Observation): number {
+  return Math.hypot(observation.longitudinalG, observation.lateralG);
+}
+
+/** Felt minus located horizontal force. It does not depend on forward. */
+export function getExcessForceG(observation: Observation, up: Vector3): number {
+  const feltG = getLength(projectOnPlane(observation.accelerationG, up));
+  return feltG - getLocatedForceG(observation);
+}
+
+/** Near 1 when the two forces agree in size, and near 0 for a speed jump. */
+function getInlierWeight(observation: Observation, up: Vector3): number {
+  const scaleG =
+    OUTLIER_SCALE_G + OUTLIER_SCALE_PER_G * getLocatedForceG(observation);
+  return 1 / (1 + (getExcessForceG(observation, up) / scaleG) ** 4);
+}
+
+/** Weighted means, and the covariance of acceleration with each force. */
+function getMoments(observations: readonly Observation[], up: Vector3 | null) {
+  let weightSum = 0;
+  let longitudinalSum = 0;
+  let lateralSum = 0;
+  let sum = ZERO_VECTOR;
+  let byLongitudinal = ZERO_VECTOR;
+  let byLateral = ZERO_VECTOR;
+  for (const observation of observations) {
+    const { accelerationG, longitudinalG, lateralG } = observation;
+    const weight =
+      observation.weight * (up === null ? 1 : getInlierWeight(observation, up));
+    weightSum += weight;
+    longitudinalSum += weight * longitudinalG;
+    lateralSum += weight * lateralG;
+    sum = addScaled(sum, accelerationG, weight);
+    byLongitudinal = addScaled(
+      byLongitudinal,
+      accelerationG,
+      weight * longitudinalG
+    );
+    byLateral = addScaled(byLateral, accelerationG, weight * lateralG);
+  }
+  const mean = scale(sum, 1 / weightSum);
+  return {
+    mean,
+    meanLongitudinalG: longitudinalSum / weightSum,
+    meanLateralG: lateralSum / weightSum,
+    forwardEvidence: addScaled(byLongitudinal, mean, -longitudinalSum),
+    leftEvidence: addScaled(byLateral, mean, -lateralSum),
+  };
+}
+
+/** Up and forward each depend on the other, so they are refined in turn. */
+function solveMount(
+  moments: ReturnType<typeof getMoments>,
+  knownAxes: readonly CarAxes[]
+): MountFit {
+  const { mean, meanLongitudinalG, meanLateralG } = moments;
+  let gravity = mean;
+  let forward = ZERO_VECTOR;
+  let evidence = ZERO_VECTOR;
+  const assumedForward = assumeForward(normalize(mean), knownAxes);
+  for (let iteration = 0; iteration < SOLVER_ITERATION_COUNT; iteration++) {
+    const up = normalize(gravity);
+    evidence = addScaled(
+      projectOnPlane(moments.forwardEvidence, up),
+      cross(moments.leftEvidence, up),
+      1
+    );
+    const axes = createAxes(
+      up,
+      addScaled(evidence, assumedForward, ASSUMPTION_EVIDENCE)
+    );
+    forward = axes.forward;
+    gravity = addScaled(
+      addScaled(mean, forward, -meanLongitudinalG),
+      axes.left,
+      -meanLateralG
+    );
+  }
+  return {
+    axes: createAxes(normalize(gravity), forward),
+    gravityG: getLength(gravity),
+    isForwardLearned: getLength(evidence) >= MIN_LEARNED_EVIDENCE,
+  };
+}
+
+/** `observations` must not be empty. */
+export function fitMount(
+  observations: readonly Observation[],
+  knownAxes: readonly CarAxes[]
+): MountFit {
+  const roughFit = solveMount(getMoments(observations, null), knownAxes);
+  return solveMount(getMoments(observations, roughFit.axes.up), knownAxes);
+}
