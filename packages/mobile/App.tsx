@@ -1,12 +1,13 @@
 // The providers and the navigator.
 
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { InitialState } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ErrorBoundary } from './src/components/common/ErrorBoundary';
 import { NoticeHost } from './src/components/common/NoticeHost';
+import { MovementLock } from './src/components/lock/MovementLock';
 import { RuntimeProvider } from './src/context/RuntimeContext';
 import { ThemeProvider } from './src/context/ThemeContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -24,10 +25,12 @@ export function App({ runtime, initialNavigationState }: Props) {
       <SafeAreaProvider>
         <RuntimeProvider runtime={runtime}>
           <ThemeProvider>
-            <BottomSheetModalProvider>
-              <RootNavigator initialState={initialNavigationState} />
-            </BottomSheetModalProvider>
-            <NoticeHost />
+            <ErrorBoundary>
+              <MovementLock>
+                <RootNavigator initialState={initialNavigationState} />
+                <NoticeHost />
+              </MovementLock>
+            </ErrorBoundary>
           </ThemeProvider>
         </RuntimeProvider>
       </SafeAreaProvider>

@@ -13,6 +13,8 @@ export interface ThemeColors extends Palette {
   accent: string;
   /** For text and icons: darker in the light theme, to keep 4.5:1 contrast. */
   accentText: string;
+  /** A translucent accent, behind `accentText`. */
+  accentTint: string;
 }
 
 interface Theme {
@@ -26,6 +28,9 @@ interface Props {
   children: ReactNode;
 }
 
+/** 16% opacity, as the last two digits of a hex colour. */
+const TINT_ALPHA = '29';
+
 const ThemeContext = createContext<Theme | null>(null);
 
 export function ThemeProvider({ scheme: forcedScheme, children }: Props) {
@@ -35,7 +40,11 @@ export function ThemeProvider({ scheme: forcedScheme, children }: Props) {
   const theme = useMemo(() => {
     const { accent, accentOnLight } = BUDDIES[buddyId];
     const accentText = scheme === 'dark' ? accent : accentOnLight;
-    return { scheme, colors: { ...PALETTES[scheme], accent, accentText } };
+    const accentTint = accent + TINT_ALPHA;
+    return {
+      scheme,
+      colors: { ...PALETTES[scheme], accent, accentText, accentTint },
+    };
   }, [scheme, buddyId]);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

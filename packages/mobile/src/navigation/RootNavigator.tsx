@@ -1,48 +1,59 @@
-// The app's one stack. Onboarding is its only route until it is complete.
+// The screens, then the sheets above them, then the approval banner above both.
 
 import {
   NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
   type InitialState,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+import { StatusBar } from 'react-native';
 
+import { ApprovalBanner } from '../components/agents/ApprovalBanner';
+import { SheetHost } from '../components/common/SheetHost';
+import { ThemeProvider, useTheme } from '../context/ThemeContext';
 import { useAppSelector } from '../hooks/useStore';
-import { AgentsScreen } from '../screens/agents/AgentsScreen';
-import { ConversationScreen } from '../screens/agents/ConversationScreen';
-import { PairingScreen } from '../screens/agents/PairingScreen';
-import { HistoryScreen } from '../screens/history/HistoryScreen';
-import { AboutScreen } from '../screens/main/AboutScreen';
-import { HomeScreen } from '../screens/main/HomeScreen';
-import { SettingsScreen } from '../screens/main/SettingsScreen';
-import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
-import { selectIsOnboarded } from '../store/settings/settingsSlice';
+import { selectMustShowHome } from '../store/modes/modeSelectors';
+import { NAVIGATION_THEMES } from './navigationTheme';
+import { RootStack } from './RootStack';
 import type { StackParams } from './routes';
 
 interface Props {
   initialState?: InitialState;
 }
 
-const Stack = createNativeStackNavigator<StackParams>();
-
 export function RootNavigator({ initialState }: Props) {
-  const isOnboarded = useAppSelector(selectIsOnboarded);
+  const navigation = useNavigationContainerRef<StackParams>();
+  const { scheme } = useTheme();
+  const isHomeFocused = useAppSelector(state => state.system.isHomeFocused);
+  const mustShowHome = useAppSelector(selectMustShowHome);
+  const screenScheme = isHomeFocused ? 'dark' : scheme;
+
+  useEffect(() => {
+    if (mustShowHome && navigation.canGoBack()) {
+      navigation.dispatch(StackActions.popToTop());
+    }
+  }, [mustShowHome, navigation]);
+
   return (
-    <NavigationContainer initialState={initialState}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {isOnboarded ? (
-          <>
-            <Stack.Screen name="Home" component={HomeScreen} />
-            <Stack.Screen name="Settings" component={SettingsScreen} />
-            <Stack.Screen name="About" component={AboutScreen} />
-            <Stack.Screen name="Agents" component={AgentsScreen} />
-            <Stack.Screen name="Pairing" component={PairingScreen} />
-            <Stack.Screen name="Conversation" component={ConversationScreen} />
-            <Stack.Screen name="History" component={HistoryScreen} />
-          </>
-        ) : (
-          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-        )}
-      </Stack.Navigator>
+    <NavigationContainer
+      ref={navigation}
+      initialState={initialState}
+      theme={NAVIGATION_THEMES[scheme]}
+    >
+      <StatusBar
+        barStyle={screenScheme === 'dark' ? 'light-content' : 'dark-content'}
+      />
+      <SheetHost>
+        <RootStack />
+      </SheetHost>
+      <ThemeProvider scheme={screenScheme}>
+        <ApprovalBanner
+          onOpenConversation={sessionId =>
+            navigation.navigate('Conversation', { sessionId })
+          }
+        />
+      </ThemeProvider>
     </NavigationContainer>
   );
 }

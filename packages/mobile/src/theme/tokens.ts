@@ -8,6 +8,8 @@ export const RADIUS = { sm: 8, md: 12, lg: 16, xl: 22, full: 999 } as const;
 export const MIN_TOUCH_TARGET = 44;
 /** Keeps lists and sheets readable on tablets and in landscape. */
 export const MAX_CONTENT_WIDTH = 620;
+/** Text in a bar cannot wrap or scroll, so it scales no further than this. */
+export const MAX_BAR_FONT_SCALE = 1.3;
 
 /** Each name is also the font's file name and PostScript name. */
 export const FONTS = {
@@ -25,6 +27,7 @@ export const TEXT_VARIANTS = {
   body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },
   label: { fontFamily: FONTS.semiBold, fontSize: 15, lineHeight: 20 },
   footnote: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
+  caption: { fontFamily: FONTS.semiBold, fontSize: 13, lineHeight: 18 },
   sectionTitle: {
     fontFamily: FONTS.semiBold,
     fontSize: 12,
@@ -45,6 +48,7 @@ const dark = {
   border: '#2A2E3C',
   text: '#F4F5FA',
   textMuted: '#A0A5B8',
+  textDisabled: '#808599',
   success: '#3DDC6B',
   warning: '#FFD23F',
   danger: '#FF7A70',
@@ -70,6 +74,7 @@ const light: Palette = {
   border: '#DADBE3',
   text: '#14161E',
   textMuted: '#5A5F70',
+  textDisabled: '#616677',
   success: '#14722F',
   warning: '#7D5A00',
   danger: '#BC221D',

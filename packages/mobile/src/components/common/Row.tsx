@@ -34,18 +34,20 @@ export function Row({
     <>
       {leading}
       <View style={styles.labels}>
-        <AppText>{title}</AppText>
+        <View style={styles.titleLine}>
+          <AppText style={styles.text}>{title}</AppText>
+          {value !== undefined && (
+            <AppText color="textMuted" style={styles.text}>
+              {value}
+            </AppText>
+          )}
+        </View>
         {subtitle !== undefined && (
           <AppText variant="footnote" color="textMuted">
             {subtitle}
           </AppText>
         )}
       </View>
-      {value !== undefined && (
-        <AppText color="textMuted" style={styles.value}>
-          {value}
-        </AppText>
-      )}
       {trailing ??
         (onPress && <ChevronRight size={18} color={colors.textMuted} />)}
     </>
@@ -79,5 +81,12 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
   },
   labels: { flex: 1 },
-  value: { maxWidth: '50%', textAlign: 'right' },
+  // The value moves under the title when both do not fit, as with large text.
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+  },
+  text: { flexShrink: 1 },
 });

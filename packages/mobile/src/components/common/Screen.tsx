@@ -12,7 +12,13 @@ import {
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../context/ThemeContext';
-import { MAX_CONTENT_WIDTH, SPACE } from '../../theme/tokens';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectIsLocked } from '../../store/drive/driveSlice';
+import {
+  MAX_BAR_FONT_SCALE,
+  MAX_CONTENT_WIDTH,
+  SPACE,
+} from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -25,6 +31,11 @@ interface Props {
   children: ReactNode;
 }
 
+const HEADER_TEXT_PROPS = {
+  numberOfLines: 1,
+  maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
+};
+
 export function Screen({
   title,
   subtitle,
@@ -34,9 +45,22 @@ export function Screen({
 }: Props) {
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const isLocked = useAppSelector(selectIsLocked);
+
+  // Unless it is handled here, iOS pops the screen for VoiceOver's escape
+  // gesture, even under the lock.
+  function handleEscape() {
+    if (!isLocked) navigation.goBack();
+  }
+
   return (
     <SafeAreaView style={[styles.root, { backgroundColor: colors.background }]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        collapsable={false}
+        onAccessibilityEscape={handleEscape}
+        style={styles.column}
+      >
         <View style={styles.header}>
           <IconButton
             label="Back"
@@ -44,11 +68,15 @@ export function Screen({
             onPress={() => navigation.goBack()}
           />
           <View style={styles.root}>
-            <AppText variant="title" role="heading" numberOfLines={1}>
+            <AppText variant="title" role="heading" {...HEADER_TEXT_PROPS}>
               {title}
             </AppText>
             {subtitle !== undefined && (
-              <AppText variant="footnote" color="textMuted" numberOfLines={1}>
+              <AppText
+                variant="footnote"
+                color="textMuted"
+                {...HEADER_TEXT_PROPS}
+              >
                 {subtitle}
               </AppText>
             )}

@@ -2,16 +2,40 @@
 
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../../context/ThemeContext';
-import { RADIUS, SPACE } from '../../theme/tokens';
+import { useTheme, type ThemeColors } from '../../context/ThemeContext';
+import { MAX_BAR_FONT_SCALE, RADIUS, SPACE } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
+interface Option<Value> {
+  value: Value;
+  label: string;
+  /** Shown as disabled. A press still calls `onChange`, which can say why. */
+  isUnavailable?: boolean;
+}
+
 interface Props<Value> {
   label: string;
-  options: readonly { value: Value; label: string }[];
+  options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** `compact` is for a bar that the control shares with other controls. */
+  size?: keyof typeof TEXT_PROPS;
+  /** `fill` is for a control on a card. */
+  trackColor?: 'chip' | 'fill';
+}
+
+const TEXT_PROPS = {
+  regular: { variant: 'label' },
+  compact: { variant: 'caption', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE },
+} as const;
+
+function getTextColor(
+  isSelected: boolean,
+  isUnavailable: boolean
+): keyof ThemeColors {
+  if (isUnavailable) return isSelected ? 'textMuted' : 'textDisabled';
+  return isSelected ? 'onAccent' : 'text';
 }
 
 export function SegmentedControl<Value>({
@@ -19,29 +43,37 @@ export function SegmentedControl<Value>({
   options,
   value,
   onChange,
+  size = 'regular',
+  trackColor = 'chip',
 }: Props<Value>) {
   const { colors } = useTheme();
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.chip }]}
+      style={[styles.track, { backgroundColor: colors[trackColor] }]}
     >
-      {options.map(option => {
+      {options.map(({ isUnavailable = false, ...option }) => {
         const isSelected = option.value === value;
+        const selectedColor = isUnavailable ? colors.fill : colors.accent;
         return (
           <Touchable
             key={option.label}
             role="radio"
             aria-checked={isSelected}
-            label={option.label}
+            label={
+              isUnavailable ? `${option.label}, unavailable` : option.label
+            }
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              isSelected && { backgroundColor: colors.accent },
+              isSelected && { backgroundColor: selectedColor },
             ]}
           >
-            <AppText variant="label" color={isSelected ? 'onAccent' : 'text'}>
+            <AppText
+              {...TEXT_PROPS[size]}
+              color={getTextColor(isSelected, isUnavailable)}
+            >
               {option.label}
             </AppText>
           </Touchable>

@@ -1,21 +1,23 @@
 // A modal bottom sheet with a title and scrolling content. The content renders
-// in a portal, outside the navigator's context.
+// in a portal, outside the screen's context.
 
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useContext, useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTheme } from '../../context/ThemeContext';
-import { MAX_CONTENT_WIDTH, RADIUS, SPACE } from '../../theme/tokens';
+import { ThemeProvider, useTheme } from '../../context/ThemeContext';
+import { useBackHandler } from '../../hooks/useBackHandler';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectIsLocked } from '../../store/drive/driveSlice';
+import { selectMustShowHome } from '../../store/modes/modeSelectors';
+import { MAX_CONTENT_WIDTH, SPACE } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { OpenSheetContext } from './SheetHost';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
 
 export interface SheetVisibility {
   isOpen: boolean;
@@ -27,15 +29,14 @@ interface Props extends SheetVisibility {
   children: ReactNode;
 }
 
-function Backdrop(props: BottomSheetBackdropProps) {
-  return (
-    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
-  );
-}
-
 export function Sheet({ title, isOpen, onClose, children }: Props) {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const isLocked = useAppSelector(selectIsLocked);
+  const mustShowHome = useAppSelector(selectMustShowHome);
+  const isScreenFocused = useIsFocused();
+  const registerOpenSheet = useContext(OpenSheetContext);
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
 
@@ -43,46 +44,72 @@ export function Sheet({ title, isOpen, onClose, children }: Props) {
     if (isOpen) modalRef.current?.present();
     else if (isPresentedRef.current) modalRef.current?.dismiss();
     isPresentedRef.current = isOpen;
-  }, [isOpen]);
+    return isOpen ? registerOpenSheet?.() : undefined;
+  }, [isOpen, registerOpenSheet]);
 
+  // A sheet is above the whole stack, so it would cover the next screen too.
+  const mustClose = isOpen && (mustShowHome || !isScreenFocused);
+  useEffect(() => {
+    if (mustClose) onClose();
+  }, [mustClose, onClose]);
+
+  useBackHandler(isOpen, onClose);
+
+  // Reports only a dismissal by gesture: the parent knows of one that it asked for.
   function handleDismiss() {
+    if (!isPresentedRef.current) return;
     isPresentedRef.current = false;
     onClose();
   }
 
+  const marginHorizontal = Math.max(
+    (width - MAX_CONTENT_WIDTH) / 2,
+    insets.left,
+    insets.right
+  );
   return (
     <BottomSheetModal
       ref={modalRef}
       onDismiss={handleDismiss}
+      stackBehavior="push"
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       topInset={insets.top + SPACE.sm}
       // A content pan would also drag the sheet while a slider is dragged.
       enableContentPanningGesture={false}
-      backdropComponent={Backdrop}
-      backgroundStyle={[styles.background, { backgroundColor: colors.sheet }]}
-      handleIndicatorStyle={{ backgroundColor: colors.track }}
+      enableHandlePanningGesture={!isLocked}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      backgroundStyle={{ backgroundColor: colors.sheet }}
+      style={{ marginHorizontal }}
     >
-      <BottomSheetScrollView>
-        <View style={[styles.content, { marginBottom: insets.bottom }]}>
-          <View style={styles.header}>
-            <AppText variant="title" role="heading" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton label="Close" icon={X} onPress={onClose} />
+      <ThemeProvider scheme={scheme}>
+        <BottomSheetScrollView>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={isLocked ? undefined : onClose}
+            style={[styles.content, { marginBottom: insets.bottom }]}
+          >
+            <View style={styles.header}>
+              <AppText variant="title" role="heading" style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton label="Close" icon={X} onPress={onClose} />
+            </View>
+            {children}
           </View>
-          {children}
-        </View>
-      </BottomSheetScrollView>
+        </BottomSheetScrollView>
+      </ThemeProvider>
     </BottomSheetModal>
   );
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: RADIUS.xl },
   content: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
     gap: SPACE.lg,
     paddingHorizontal: SPACE.lg,
     paddingBottom: SPACE.xl,

@@ -1,6 +1,7 @@
 // A Row with a switch.
 
-import { Switch } from 'react-native';
+import type { ReactNode } from 'react';
+import { Pressable, Switch } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
 import { useAppSelector } from '../../hooks/useStore';
@@ -10,34 +11,47 @@ import { Row } from './Row';
 interface Props {
   title: string;
   subtitle?: string;
+  leading?: ReactNode;
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
 }
 
 export function SwitchRow({
-  title,
-  subtitle,
   value,
   onChange,
-  disabled,
+  disabled = false,
+  ...rowProps
 }: Props) {
   const { colors } = useTheme();
-  const isLocked = useAppSelector(selectIsLocked);
+  const isDisabled = useAppSelector(selectIsLocked) || disabled;
+  // react-native-web takes the colour of the "on" thumb from activeThumbColor.
+  const thumbProps = {
+    thumbColor: colors.thumb,
+    activeThumbColor: colors.thumb,
+  };
+  // A switch is under 44 points high, so the whole row takes the touch. Screen
+  // readers and keyboards use the switch itself.
   return (
-    <Row
-      title={title}
-      subtitle={subtitle}
-      trailing={
-        <Switch
-          aria-label={title}
-          value={value}
-          onValueChange={isLocked ? undefined : onChange}
-          disabled={disabled}
-          trackColor={{ false: colors.track, true: colors.accentText }}
-          thumbColor={colors.thumb}
-        />
-      }
-    />
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={isDisabled ? undefined : () => onChange(!value)}
+    >
+      <Row
+        {...rowProps}
+        trailing={
+          <Switch
+            aria-label={rowProps.title}
+            value={value}
+            onValueChange={onChange}
+            disabled={isDisabled}
+            trackColor={{ false: colors.track, true: colors.accent }}
+            ios_backgroundColor={colors.track}
+            {...thumbProps}
+          />
+        }
+      />
+    </Pressable>
   );
 }

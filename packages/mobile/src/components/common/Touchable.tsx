@@ -44,7 +44,8 @@ export function Touchable({
       {...actionProps}
       {...pressableProps}
       disabled={isLocked || disabled}
-      onPress={() => onPress()}
+      // `disabled` does not cancel a press that began before the lock engaged.
+      onPress={isLocked ? undefined : () => onPress()}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );

@@ -1,17 +1,82 @@
-import { View } from 'react-native';
+// Home: the pet on a dark stage, with the dashboard or the agents beside it.
 
-import { Dashboard } from '../../components/dashboard/Dashboard';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { DriveUnavailableSheet } from '../../components/home/DriveUnavailableSheet';
+import { HomeHeader } from '../../components/home/HomeHeader';
+import { HomePanel } from '../../components/home/HomePanel';
+import { HomeStage } from '../../components/home/HomeStage';
+import { HomeStatus } from '../../components/home/HomeStatus';
+import { BuddyPickerSheet } from '../../components/pet/BuddyPickerSheet';
 import { PetStage } from '../../components/pet/PetStage';
+import { SoundscapeSheet } from '../../components/sound/SoundscapeSheet';
 import { ThemeProvider } from '../../context/ThemeContext';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routes';
+import {
+  selectIsForeground,
+  setHomeFocused,
+} from '../../store/system/systemSlice';
 
-// SCAFFOLD
-export function HomeScreen() {
+type SheetName = 'sounds' | 'buddies' | 'driveUnavailable';
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const isVisible = useAppSelector(selectIsForeground) && isFocused;
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    dispatch(setHomeFocused(true));
+    return () => void dispatch(setHomeFocused(false));
+  }, [dispatch, isFocused]);
+
+  const closeSheet = () => setOpenSheet(null);
+  const explainDrive = () => setOpenSheet('driveUnavailable');
+  const openAgents = () => navigation.navigate('Agents');
+
   return (
-    <ThemeProvider scheme="dark">
-      <View style={{ flex: 1, padding: 16, backgroundColor: '#05060A' }}>
-        <PetStage isVisible onLongPress={() => {}} />
-        <Dashboard isVisible />
-      </View>
-    </ThemeProvider>
+    <>
+      <ThemeProvider scheme="dark">
+        <HomeStage
+          isVisible={isVisible}
+          header={
+            <HomeHeader
+              onExplainDrive={explainDrive}
+              onOpenSounds={() => setOpenSheet('sounds')}
+              onOpenAgents={openAgents}
+              onOpenSettings={() => navigation.navigate('Settings')}
+            />
+          }
+          pet={
+            <>
+              <PetStage
+                isVisible={isVisible}
+                onLongPress={() => setOpenSheet('buddies')}
+              />
+              <HomeStatus />
+            </>
+          }
+          panel={
+            <HomePanel
+              isVisible={isVisible}
+              onExplainDrive={explainDrive}
+              onOpenAgents={openAgents}
+              onOpenConversation={sessionId =>
+                navigation.navigate('Conversation', { sessionId })
+              }
+            />
+          }
+        />
+      </ThemeProvider>
+      <SoundscapeSheet isOpen={openSheet === 'sounds'} onClose={closeSheet} />
+      <BuddyPickerSheet isOpen={openSheet === 'buddies'} onClose={closeSheet} />
+      <DriveUnavailableSheet
+        isOpen={openSheet === 'driveUnavailable'}
+        onClose={closeSheet}
+      />
+    </>
   );
 }

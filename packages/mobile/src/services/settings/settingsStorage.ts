@@ -1,26 +1,43 @@
-// Reads and writes the user's settings.
+// Reads and writes the user's settings. Each has its own key, so damage to one
+// costs no other, and saving one never overwrites another that was unreadable.
 
 import { createSettingsSchema, type Settings } from '../../config/settings';
 import type { KeyValueStore } from '../../device/storage';
 
-const SETTINGS_KEY = 'settings';
+export function getSettingKey(name: string): string {
+  return `settings.v1.${name}`;
+}
+
+/** Returns undefined, which selects the default, if `json` is absent or invalid. */
+function parseStoredValue(json: string | null): unknown {
+  try {
+    return json === null ? undefined : JSON.parse(json);
+  } catch {
+    return undefined;
+  }
+}
 
 export async function loadSettings(
   storage: KeyValueStore,
   regionCode: string | null
 ): Promise<Settings> {
   const schema = createSettingsSchema(regionCode);
-  const json = await storage.getItem(SETTINGS_KEY);
-  try {
-    return schema.parse(JSON.parse(json ?? '{}'));
-  } catch {
-    return schema.parse({});
-  }
+  const entries = await Promise.all(
+    Object.keys(schema.shape).map(async name => {
+      const json = await storage.getItem(getSettingKey(name));
+      return [name, parseStoredValue(json)] as const;
+    })
+  );
+  return schema.parse(Object.fromEntries(entries));
 }
 
-export function saveSettings(
+export async function saveSettings(
   storage: KeyValueStore,
-  settings: Partial<Settings>
+  changes: Partial<Settings>
 ): Promise<void> {
-  return storage.setItem(SETTINGS_KEY, JSON.stringify(settings));
+  await Promise.all(
+    Object.entries(changes).map(([name, value]) =>
+      storage.setItem(getSettingKey(name), JSON.stringify(value))
+    )
+  );
 }

@@ -5,6 +5,7 @@ import {
   STOPPED_PLAN,
   type ServicePlan,
 } from '../../services/modes/servicePlan';
+import { runWithErrorNotice } from '../notices/runWithErrorNotice';
 import { observeStore } from '../observeStore';
 import type { ListenerContext } from '../types';
 import { selectServicePlan } from './modeSelectors';
@@ -14,8 +15,14 @@ export function startModeListener({
   services,
 }: ListenerContext): Unsubscribe {
   function applyPlan(plan: ServicePlan) {
-    services.drive.applyPlan(plan.drive);
-    services.agents.setEnabled(plan.bridge);
+    runWithErrorNotice(store, 'Nodkin cannot sense the drive right now.', () =>
+      services.drive.applyPlan(plan.drive)
+    );
+    runWithErrorNotice(
+      store,
+      'Nodkin cannot reach your computers right now.',
+      () => services.agents.setEnabled(plan.bridge)
+    );
   }
 
   const unsubscribe = observeStore(store, selectServicePlan, applyPlan);

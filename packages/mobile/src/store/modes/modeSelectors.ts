@@ -1,4 +1,5 @@
-// Derives what may run from the settings and the system state.
+// Derives what may run, and what Home shows, from the settings and the system
+// state.
 
 import { createSelector, createStructuredSelector } from 'reselect';
 
@@ -29,3 +30,16 @@ export function selectIsDriveActivity(state: RootState): boolean {
   const { mode } = selectServicePlan(state).drive;
   return mode === 'drive' || (mode === 'auto' && state.drive.drivingConfirmed);
 }
+
+/** True in Auto while the car moves and the drive is not yet confirmed. */
+export const selectIsAwaitingConfirmation = (state: RootState) =>
+  selectServicePlan(state).drive.mode === 'auto' &&
+  state.drive.moving &&
+  !state.drive.drivingConfirmed;
+
+/**
+ * True while a confirmed drive is under the lock. It becomes true again after
+ * each stop, so a screen opened at a red light also gives way to Home.
+ */
+export const selectMustShowHome = (state: RootState) =>
+  state.drive.drivingConfirmed && state.drive.locked;

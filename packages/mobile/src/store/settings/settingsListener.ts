@@ -1,6 +1,9 @@
-// Loads the stored settings, then saves each change.
+// Loads the stored settings, then saves each one that changes.
 
+import { createSettingsSchema, type Settings } from '../../config/settings';
+import { STARTUP_QUERY_TIMEOUT_MS } from '../../config/startup';
 import type { Unsubscribe } from '../../device/subscription';
+import { awaitWithTimeout } from '../../helpers/awaitWithTimeout';
 import {
   loadSettings,
   saveSettings,
@@ -10,16 +13,60 @@ import { observeStore } from '../observeStore';
 import type { ListenerContext } from '../types';
 import { selectSettings, updateSettings } from './settingsSlice';
 
-export async function startSettingsListener({
+function getChanges(current: Settings, previous: Settings): Partial<Settings> {
+  return Object.fromEntries(
+    Object.entries(current).filter(
+      ([name, value]) => value !== previous[name as keyof Settings]
+    )
+  );
+}
+
+async function loadSettingsOrDefaults({
   store,
   device,
-}: ListenerContext): Promise<Unsubscribe> {
-  const stored = await loadSettings(device.settingsStore, device.regionCode);
-  store.dispatch(updateSettings(stored));
-  return observeStore(store, selectSettings, (settings, previous) => {
-    if (previous === undefined) return;
-    saveSettings(device.settingsStore, settings).catch(() =>
-      store.dispatch(showError('Your settings could not be saved.'))
+}: ListenerContext): Promise<Settings> {
+  try {
+    return await awaitWithTimeout(
+      loadSettings(device.settingsStore, device.regionCode),
+      device.clock,
+      STARTUP_QUERY_TIMEOUT_MS
     );
+  } catch {
+    store.dispatch(
+      showError(
+        'Your settings could not be read, so Nodkin is using its defaults. Restart it to try again.'
+      )
+    );
+    return createSettingsSchema(device.regionCode).parse({});
+  }
+}
+
+export async function startSettingsListener(
+  context: ListenerContext
+): Promise<Unsubscribe> {
+  const { store, device } = context;
+  store.dispatch(updateSettings(await loadSettingsOrDefaults(context)));
+
+  // Changes stay here until a write succeeds, so the next write retries them.
+  let unsavedChanges: Partial<Settings> = {};
+
+  async function saveChanges(changes: Partial<Settings>) {
+    const batch = { ...unsavedChanges, ...changes };
+    unsavedChanges = batch;
+    try {
+      await saveSettings(device.settingsStore, batch);
+      if (unsavedChanges === batch) unsavedChanges = {};
+    } catch {
+      store.dispatch(
+        showError(
+          'Your settings could not be saved. Check that your phone has free storage.'
+        )
+      );
+    }
+  }
+
+  return observeStore(store, selectSettings, (settings, previous) => {
+    if (previous !== undefined)
+      void saveChanges(getChanges(settings, previous));
   });
 }

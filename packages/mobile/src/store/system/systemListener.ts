@@ -1,19 +1,42 @@
-// Tracks the lifecycle state, and reads the permissions on each return.
+// Tracks the lifecycle state and the sensors, and reads the permissions on each
+// return to the app.
 
+import { STARTUP_QUERY_TIMEOUT_MS } from '../../config/startup';
 import type { Unsubscribe } from '../../device/subscription';
+import { awaitWithTimeout } from '../../helpers/awaitWithTimeout';
+import { showError } from '../notices/noticesSlice';
 import type { ListenerContext } from '../types';
 import { refreshPermissions } from './permissionThunks';
 import { setLifecycleState, setMotionCapabilities } from './systemSlice';
 
-export async function startSystemListener({
-  store,
-  device,
-}: ListenerContext): Promise<Unsubscribe> {
-  store.dispatch(setMotionCapabilities(await device.motion.getCapabilities()));
-  await store.dispatch(refreshPermissions());
+/** On failure the sensors count as present, so that a drive still tries them. */
+async function loadMotionCapabilities({ store, device }: ListenerContext) {
+  try {
+    const capabilities = await awaitWithTimeout(
+      device.motion.getCapabilities(),
+      device.clock,
+      STARTUP_QUERY_TIMEOUT_MS
+    );
+    store.dispatch(setMotionCapabilities(capabilities));
+  } catch {
+    store.dispatch(
+      showError('The motion sensors did not answer. Drive may show speed only.')
+    );
+  }
+}
+
+export async function startSystemListener(
+  context: ListenerContext
+): Promise<Unsubscribe> {
+  const { store, device } = context;
   store.dispatch(setLifecycleState(device.lifecycle.getState()));
-  return device.lifecycle.subscribe(state => {
+  const unsubscribe = device.lifecycle.subscribe(state => {
     store.dispatch(setLifecycleState(state));
-    if (state === 'active') void store.dispatch(refreshPermissions());
+    if (state !== 'background') void store.dispatch(refreshPermissions());
   });
+  await Promise.all([
+    loadMotionCapabilities(context),
+    store.dispatch(refreshPermissions()),
+  ]);
+  return unsubscribe;
 }

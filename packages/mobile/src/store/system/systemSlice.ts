@@ -1,4 +1,4 @@
-// What the phone currently allows: lifecycle state, permissions and sensors.
+// What the phone currently allows, and whether Home is on screen.
 
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
@@ -11,12 +11,14 @@ import type {
 
 interface SystemState {
   lifecycle: LifecycleState;
+  isHomeFocused: boolean;
   permissions: Record<PermissionName, PermissionStatus>;
   motionCapabilities: MotionCapabilities;
 }
 
 const initialState: SystemState = {
   lifecycle: 'active',
+  isHomeFocused: false,
   permissions: {
     location: 'undetermined',
     notifications: 'undetermined',
@@ -31,6 +33,9 @@ export const systemSlice = createSlice({
   reducers: {
     setLifecycleState(state, action: PayloadAction<LifecycleState>) {
       state.lifecycle = action.payload;
+    },
+    setHomeFocused(state, action: PayloadAction<boolean>) {
+      state.isHomeFocused = action.payload;
     },
     setPermissionStatus(
       state,
@@ -48,6 +53,10 @@ export const systemSlice = createSlice({
   },
 });
 
-export const { setLifecycleState, setPermissionStatus, setMotionCapabilities } =
-  systemSlice.actions;
+export const {
+  setLifecycleState,
+  setHomeFocused,
+  setPermissionStatus,
+  setMotionCapabilities,
+} = systemSlice.actions;
 export const { selectIsForeground, selectHasLocation } = systemSlice.selectors;

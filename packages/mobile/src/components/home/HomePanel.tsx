@@ -1,0 +1,37 @@
+// What Home shows beside the pet: the dashboard, the agents, or nothing.
+
+import { useHomeLayout } from '../../hooks/useHomeLayout';
+import { useAppSelector } from '../../hooks/useStore';
+import {
+  selectIsAwaitingConfirmation,
+  selectIsDriveActivity,
+  selectMode,
+} from '../../store/modes/modeSelectors';
+import { AgentPanel } from '../agents/AgentPanel';
+import { Dashboard } from '../dashboard/Dashboard';
+import { LocationNeededCard } from './LocationNeededCard';
+
+interface Props {
+  isVisible: boolean;
+  onExplainDrive: () => void;
+  onOpenAgents: () => void;
+  onOpenConversation: (sessionId: string) => void;
+}
+
+export function HomePanel({
+  isVisible,
+  onExplainDrive,
+  ...agentPanelProps
+}: Props) {
+  const { dashboardMaxHeight } = useHomeLayout();
+  const mode = useAppSelector(selectMode);
+  const isDriveActivity = useAppSelector(selectIsDriveActivity);
+  const isAwaitingConfirmation = useAppSelector(selectIsAwaitingConfirmation);
+
+  if (isDriveActivity) {
+    return <Dashboard isVisible={isVisible} maxHeight={dashboardMaxHeight} />;
+  }
+  if (mode === 'drive') return <LocationNeededCard onPress={onExplainDrive} />;
+  if (mode === 'standby' || isAwaitingConfirmation) return null;
+  return <AgentPanel {...agentPanelProps} />;
+}

@@ -1,0 +1,55 @@
+// Darkens Home for a dozing pet and at night.
+
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { DIMMING_DURATION_MS } from '../../config/display';
+import { useIsNight } from '../../hooks/useIsNight';
+import { useAppSelector } from '../../hooks/useStore';
+import { getStageBrightness } from '../../services/display/stageBrightness';
+import { selectIsPetDozing } from '../../store/pet/petSlice';
+import { PALETTES } from '../../theme/tokens';
+
+interface Props {
+  isVisible: boolean;
+}
+
+// Reduce Motion would turn the fade into a sudden change of brightness.
+const FADE = {
+  duration: DIMMING_DURATION_MS,
+  reduceMotion: ReduceMotion.Never,
+};
+
+export function StageDimmer({ isVisible }: Props) {
+  const isDozing = useAppSelector(selectIsPetDozing);
+  const isNight = useIsNight(isVisible);
+  const targetOpacity = 1 - getStageBrightness(isDozing, isNight);
+  const opacity = useSharedValue(targetOpacity);
+
+  useEffect(() => {
+    opacity.set(isVisible ? withTiming(targetOpacity, FADE) : targetOpacity);
+  }, [isVisible, opacity, targetOpacity]);
+
+  const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return (
+    <Animated.View
+      style={[styles.dimmer, opacityStyle]}
+      testID="stage-dimmer"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  dimmer: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: PALETTES.dark.scrim,
+    pointerEvents: 'none',
+  },
+});

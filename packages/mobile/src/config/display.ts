@@ -1,0 +1,19 @@
+// Keep-awake, dimming and pixel drift on Home.
+
+import { MINUTE_MS, SECOND_MS } from './units';
+
+export const KEEP_AWAKE_DOZE_TIMEOUT_MS = 10 * MINUTE_MS;
+
+/** Local hours. The app has no coordinates from which to compute sunset. */
+export const NIGHT_START_HOUR = 21;
+export const NIGHT_END_HOUR = 6;
+export const NIGHT_CHECK_INTERVAL_MS = MINUTE_MS;
+
+/** Fractions of full brightness. At night, muted text keeps 4.5:1 contrast. */
+export const NIGHT_BRIGHTNESS = 0.8;
+export const DOZE_BRIGHTNESS = 0.62;
+export const DIMMING_DURATION_MS = 4 * SECOND_MS;
+
+export const DRIFT_INTERVAL_MS = 20 * SECOND_MS;
+/** Unequal amplitudes give unequal periods, so the path is not one diagonal. */
+export const DRIFT_AMPLITUDE_POINTS = { x: 5, y: 4 } as const;
