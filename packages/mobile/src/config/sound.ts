@@ -1,4 +1,4 @@
-// The bundled soundscapes, and the timing of their fades.
+// The bundled sounds, and the limits and timing of their playback.
 
 import type { SoundId } from './settings';
 import { SECOND_MS } from './units';
@@ -21,5 +21,23 @@ export const SOUNDSCAPES = {
   { name: string; layers: readonly string[] }
 >;
 
-export const SLEEP_TIMER_FADE_MS = 30 * SECOND_MS;
-export const DOZE_FADE_MS = 60 * SECOND_MS;
+/** What Play offers before the user has chosen a soundscape. */
+export const DEFAULT_SOUND_ID: SoundId = 'rain';
+
+/** Each of these fades ends by stopping the soundscape. */
+export const FADE_DURATIONS_MS = {
+  sleepTimer: 30 * SECOND_MS,
+  doze: 60 * SECOND_MS,
+  drive: 5 * SECOND_MS,
+} as const;
+export const FADE_STEP_MS = 100;
+
+/** Time for a soundscape to move between silence and full volume. */
+export const VOLUME_RAMP_MS = SECOND_MS;
+export const VOLUME_RAMP_STEP_MS = 50;
+export const SOUNDSCAPE_LOAD_TIMEOUT_MS = 10 * SECOND_MS;
+
+/** Android limits how many players an app can hold. */
+export const MAX_PRELOADED_LINE_COUNT = 12;
+/** A line or chime that loads later than this is dropped as out of date. */
+export const MAX_ONE_SHOT_DELAY_MS = 2 * SECOND_MS;

@@ -1,0 +1,62 @@
+// Text about when the soundscape will stop, kept current as time passes.
+
+import { useCallback, useSyncExternalStore } from 'react';
+
+import { BUDDIES } from '../buddies';
+import { SECOND_MS } from '../config/units';
+import { useRuntime } from '../context/RuntimeContext';
+import {
+  findStoppingFade,
+  replaceFade,
+  type Fade,
+} from '../services/sound/fades';
+import { selectSoundscapeSession } from '../store/sound/soundSlice';
+import { selectIsForeground } from '../store/system/systemSlice';
+import { selectSettings } from '../store/settings/settingsSlice';
+import { useAppSelector } from './useStore';
+
+export interface SoundscapeForecast {
+  /** The fade that will stop the sound, or would if it were played now. */
+  fade: Fade | undefined;
+  nowMs: number;
+  epochMs: number;
+  isStarted: boolean;
+  fadeWithDoze: boolean;
+  buddyName: string;
+}
+
+/** Renders again only when the result of `formatText` changes. */
+export function useSoundscapeText<Text extends string | null>(
+  formatText: (forecast: SoundscapeForecast) => Text
+): Text {
+  const { device, services } = useRuntime();
+  const { clock } = device;
+  const session = useAppSelector(selectSoundscapeSession);
+  const { fadeWithDoze, buddyId } = useAppSelector(selectSettings);
+  const isForeground = useAppSelector(selectIsForeground);
+  const subscribe = useCallback(
+    (onChange: () => void) =>
+      isForeground ? clock.setInterval(onChange, SECOND_MS) : () => {},
+    [clock, isForeground]
+  );
+
+  function getExpectedFades(): Fade[] {
+    const fades = session?.fades ?? services.sound.soundscape.getInitialFades();
+    const isDozePending =
+      fadeWithDoze && !fades.some(fade => fade.kind === 'doze');
+    return isDozePending
+      ? replaceFade(fades, 'doze', services.pet.getDozeAtMs())
+      : fades;
+  }
+
+  return useSyncExternalStore(subscribe, () =>
+    formatText({
+      fade: findStoppingFade(getExpectedFades()),
+      nowMs: clock.getMonotonicMs(),
+      epochMs: clock.getEpochMs(),
+      isStarted: session !== null,
+      fadeWithDoze,
+      buddyName: BUDDIES[buddyId].name,
+    })
+  );
+}
