@@ -6,6 +6,17 @@ import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 
 import { wrapSqlJsDatabase } from '../../standIns/sqlJsDatabase';
 
+async function openDirectory(storageName: string) {
+  const root = await navigator.storage.getDirectory();
+  return root.getDirectoryHandle(storageName, { create: true });
+}
+
+export async function clearBrowserSqlite(storageName: string): Promise<void> {
+  const { name } = await openDirectory(storageName);
+  const root = await navigator.storage.getDirectory();
+  await root.removeEntry(name, { recursive: true });
+}
+
 /** With a null `storageName`, the database lasts until the page reloads. */
 export function createBrowserSqlite(storageName: string | null): SqliteDriver {
   async function loadDatabase(fileName: string) {
@@ -13,10 +24,8 @@ export function createBrowserSqlite(storageName: string | null): SqliteDriver {
     const { Database } = await initSqlJs({ locateFile: () => wasmUrl });
     if (storageName === null) return wrapSqlJsDatabase(new Database());
 
-    const directory = await navigator.storage.getDirectory();
-    const handle = await directory.getFileHandle(`${storageName}-${fileName}`, {
-      create: true,
-    });
+    const directory = await openDirectory(storageName);
+    const handle = await directory.getFileHandle(fileName, { create: true });
     const file = await handle.getFile();
     const database = new Database(new Uint8Array(await file.arrayBuffer()));
     return wrapSqlJsDatabase(database, {

@@ -1,4 +1,80 @@
-// SCAFFOLD
+// The History section of Settings: retention, sync, and their problems.
+
+import { useRuntime } from '../../context/RuntimeContext';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { SyncProblem, SyncStatus } from '../../services/sync/types';
+import {
+  selectStorageProblem,
+  selectSyncStatus,
+} from '../../store/history/historySlice';
+import { STORAGE_MESSAGES } from '../../store/history/storageMessages';
+import { updateSettings } from '../../store/settings/settingsSlice';
+import { Section } from '../common/Section';
+import { SwitchRow } from '../common/SwitchRow';
+import { formatDateTime } from './historyText';
+import { ProblemText } from './ProblemText';
+import { RetentionRow } from './RetentionRow';
+
+const SYNC_DESCRIPTION =
+  'Copies finished sessions to your private iCloud, for your other devices: project names, prompts, replies and tool runs. Never location, motion or pairings.';
+const UNSUPPORTED_DESCRIPTION =
+  'Not available on this phone, which has no private cloud that works without an account. History stays here.';
+
+const SYNC_MESSAGES = {
+  signedOut:
+    'Sync is unavailable. Sign in to iCloud, and turn on iCloud Drive for Nodkin.',
+  full: 'Sync has stopped because your storage is full. Free up some space in iCloud.',
+  unavailable: 'Sync is unavailable, as iCloud cannot be reached.',
+  unreadable:
+    'Some history in iCloud could not be read. Updating Nodkin may help.',
+  storage: 'Sync has stopped until history can be saved again.',
+} as const satisfies Record<SyncProblem, string>;
+
+function describeSyncProblem(problem: SyncProblem): string {
+  return problem === 'storage'
+    ? SYNC_MESSAGES.storage
+    : `${SYNC_MESSAGES[problem]} History is still saved on this phone.`;
+}
+
+function describeSyncProgress(status: SyncStatus, nowMs: number) {
+  switch (status.phase) {
+    case 'syncing':
+      return 'Syncing…';
+    case 'downloading':
+      return 'Downloading history from iCloud…';
+    case 'synced':
+      return `Last synced ${formatDateTime(status.syncedAt, nowMs)}`;
+    default:
+      return undefined;
+  }
+}
+
 export function HistorySettingsSection() {
-  return null;
+  const { device, services } = useRuntime();
+  const dispatch = useAppDispatch();
+  const isSyncEnabled = useAppSelector(state => state.settings.syncEnabled);
+  const syncStatus = useAppSelector(selectSyncStatus);
+  const storageProblem = useAppSelector(selectStorageProblem);
+  const hasCloud = services.history.sync !== null;
+  return (
+    <Section
+      title="History"
+      footer={describeSyncProgress(syncStatus, device.clock.getEpochMs())}
+    >
+      {storageProblem && (
+        <ProblemText>{STORAGE_MESSAGES[storageProblem]}</ProblemText>
+      )}
+      <RetentionRow />
+      <SwitchRow
+        title="Cloud sync"
+        subtitle={hasCloud ? SYNC_DESCRIPTION : UNSUPPORTED_DESCRIPTION}
+        value={hasCloud && isSyncEnabled}
+        disabled={!hasCloud}
+        onChange={syncEnabled => dispatch(updateSettings({ syncEnabled }))}
+      />
+      {syncStatus.phase === 'failed' && (
+        <ProblemText>{describeSyncProblem(syncStatus.problem)}</ProblemText>
+      )}
+    </Section>
+  );
 }

@@ -10,10 +10,10 @@ import type { SqlStatement } from '../../device/sqlite';
 import type { HistoryDatabase } from './historyDatabase';
 import { mergeHistory } from './mergeHistory';
 import { loadStoredHistories, type StoredHistory } from './storedHistories';
-import { buildCutoffWrite, CUTOFF_KINDS } from './tables/cutoffs';
+import { buildCutoffWrite } from './tables/cutoffs';
 import { buildItemWrites } from './tables/items';
 import { buildProjectRefresh, buildSessionWrite } from './tables/sessions';
-import type { SessionChange, SessionHistory } from './types';
+import { CUTOFF_KINDS, type SessionChange, type SessionHistory } from './types';
 
 export interface HistoryWrite {
   /** Merged in order. Several may concern one session. */
@@ -37,12 +37,16 @@ function planSessionWrite(
     items.length > 0 || !isEqual(session, stored.session);
   const sessionStatements =
     session && isSessionChanged
-      ? buildSessionWrite(session, isSynced && stored.isSynced)
+      ? buildSessionWrite(session, isSynced && stored.isSessionSynced)
       : [];
   const cutoffStatements = CUTOFF_KINDS.flatMap(kind => {
     const cutoff = merged[kind];
     return cutoff && !isEqual(cutoff, stored[kind])
-      ? buildCutoffWrite({ sessionId, ...cutoff }, kind, isSynced)
+      ? buildCutoffWrite(
+          { sessionId, ...cutoff },
+          kind,
+          isSynced && stored.isTombstoneSynced
+        )
       : [];
   });
   const archivedProjects = [stored.session, session].flatMap(version =>

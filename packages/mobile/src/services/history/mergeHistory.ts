@@ -4,6 +4,8 @@
 import type {
   ConversationItem,
   Cutoff,
+  CutoffKind,
+  SessionCutoff,
   SessionHistory,
   SessionRecord,
 } from './types';
@@ -23,6 +25,13 @@ export function createSessionHistory(
     purge: null,
     ...parts,
   };
+}
+
+export function createRemoval(
+  kind: CutoffKind,
+  { sessionId, updatedAt, seq }: SessionCutoff
+): SessionHistory {
+  return createSessionHistory(sessionId, { [kind]: { updatedAt, seq } });
 }
 
 function mergeCutoffs(stored: Cutoff | null, incoming: Cutoff | null) {

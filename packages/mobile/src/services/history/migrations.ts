@@ -75,10 +75,18 @@ const VERSION_1: Migration = [
   )`,
   'CREATE INDEX cutoffs_by_sync ON cutoffs (is_synced, kind)',
 
+  `CREATE TABLE pending_deletes (
+    session_id TEXT NOT NULL PRIMARY KEY,
+    updated_at INTEGER NOT NULL,
+    seq INTEGER NOT NULL
+  )`,
+
   // After a delete, only a newer item puts the session back into History.
   `CREATE VIEW archived_sessions AS
     SELECT * FROM sessions
-    WHERE is_archived = 1 AND (
+    WHERE is_archived = 1
+    AND id NOT IN (SELECT session_id FROM pending_deletes)
+    AND (
       NOT EXISTS (SELECT 1 FROM cutoffs WHERE session_id = sessions.id)
       OR EXISTS (SELECT 1 FROM items WHERE session_id = sessions.id)
     )`,
@@ -90,6 +98,20 @@ const VERSION_1: Migration = [
     updated_at INTEGER NOT NULL
   )`,
   'CREATE INDEX projects_by_age ON projects (updated_at, name)',
+
+  // The columns from session_id onward are null for a file of tombstones.
+  `CREATE TABLE cloud_files (
+    id TEXT NOT NULL PRIMARY KEY,
+    kind TEXT NOT NULL,
+    recorded_at INTEGER NOT NULL,
+    session_id TEXT,
+    first_seq INTEGER,
+    last_seq INTEGER,
+    oldest_at INTEGER,
+    updated_at INTEGER,
+    size_chars INTEGER
+  )`,
+  'CREATE INDEX cloud_files_by_session ON cloud_files (session_id)',
 ];
 
 /** Index 0 leads to schema version 1. */

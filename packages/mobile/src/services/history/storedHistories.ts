@@ -4,14 +4,19 @@ import { chunk, uniq } from 'es-toolkit/array';
 
 import { SESSIONS_PER_TRANSACTION } from '../../config/history';
 import type { HistoryDatabase } from './historyDatabase';
-import { queryCutoffs, type CutoffKind } from './tables/cutoffs';
+import { queryCutoffs } from './tables/cutoffs';
 import { queryStoredVersions } from './tables/items';
 import { querySessionsById } from './tables/sessions';
-import type { SessionHistory } from './types';
+import type { Cutoff, SessionHistory } from './types';
 
 export interface StoredHistory extends SessionHistory {
-  /** False if the session has changes that are still to be pushed. */
-  isSynced: boolean;
+  /** False while this device has a change of its own to push. */
+  isSessionSynced: boolean;
+  isTombstoneSynced: boolean;
+}
+
+function toCutoff(row: Cutoff | undefined): Cutoff | null {
+  return row ? { updatedAt: row.updatedAt, seq: row.seq } : null;
 }
 
 /**
@@ -31,21 +36,18 @@ export async function loadStoredHistories(
   for (const sessionIds of chunk(allSessionIds, SESSIONS_PER_TRANSACTION)) {
     const sessions = await querySessionsById(database, sessionIds);
     const cutoffs = await queryCutoffs(database, sessionIds);
-    const findCutoff = (sessionId: string, kind: CutoffKind) => {
-      const row = cutoffs.find(
-        cutoff => cutoff.sessionId === sessionId && cutoff.kind === kind
-      );
-      return row ? { updatedAt: row.updatedAt, seq: row.seq } : null;
-    };
     for (const sessionId of sessionIds) {
-      const row = sessions.find(({ session }) => session.id === sessionId);
+      const sessionRow = sessions.find(row => row.session.id === sessionId);
+      const cutoffRows = cutoffs.filter(row => row.sessionId === sessionId);
+      const tombstoneRow = cutoffRows.find(row => row.kind === 'tombstone');
       storedHistories.push({
         sessionId,
-        session: row?.session ?? null,
-        isSynced: row?.isSynced ?? true,
+        session: sessionRow?.session ?? null,
         items: items.filter(item => item.sessionId === sessionId),
-        tombstone: findCutoff(sessionId, 'tombstone'),
-        purge: findCutoff(sessionId, 'purge'),
+        tombstone: toCutoff(tombstoneRow),
+        purge: toCutoff(cutoffRows.find(row => row.kind === 'purge')),
+        isSessionSynced: sessionRow?.isSynced ?? true,
+        isTombstoneSynced: tombstoneRow?.isSynced !== 0,
       });
     }
   }

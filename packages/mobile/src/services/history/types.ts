@@ -36,6 +36,13 @@ export interface Cutoff {
   seq: number;
 }
 
+export interface SessionCutoff extends Cutoff {
+  sessionId: string;
+}
+
+export const CUTOFF_KINDS = ['tombstone', 'purge'] as const;
+export type CutoffKind = (typeof CUTOFF_KINDS)[number];
+
 /** All or part of what is known about one session. */
 export interface SessionHistory {
   sessionId: string;
@@ -56,6 +63,22 @@ export interface SessionChange {
   isDeleted: boolean;
   /** The session is archived, or was before this change. */
   isArchiveChanged: boolean;
+}
+
+/** One row of History. */
+export interface ArchivedSession {
+  id: string;
+  agentKind: string;
+  endedAt: number;
+  /** The start of the first prompt, if the session has one. */
+  firstPrompt: string | null;
+}
+
+export interface ArchivedProject {
+  name: string;
+  sessionCount: number;
+  /** The newest ones, newest first. */
+  sessions: ArchivedSession[];
 }
 
 export type StorageProblem = 'full' | 'damaged' | 'newer' | 'unavailable';

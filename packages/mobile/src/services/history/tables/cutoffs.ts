@@ -3,22 +3,18 @@
 
 import type { SqlStatement } from '../../../device/sqlite';
 import type { HistoryDatabase } from '../historyDatabase';
-import type { Cutoff } from '../types';
+import type { CutoffKind, SessionCutoff } from '../types';
 import { buildRowWrites, formatPlaceholders } from './statements';
-
-export const CUTOFF_KINDS = ['tombstone', 'purge'] as const;
-export type CutoffKind = (typeof CUTOFF_KINDS)[number];
-
-export interface SessionCutoff extends Cutoff {
-  sessionId: string;
-}
 
 export function queryCutoffs(
   database: HistoryDatabase,
   sessionIds: readonly string[]
 ) {
-  return database.queryRows<SessionCutoff & { kind: CutoffKind }>(
-    `SELECT session_id AS sessionId, kind, updated_at AS updatedAt, seq
+  return database.queryRows<
+    SessionCutoff & { kind: CutoffKind; isSynced: 0 | 1 }
+  >(
+    `SELECT session_id AS sessionId, kind, updated_at AS updatedAt, seq,
+      is_synced AS isSynced
       FROM cutoffs WHERE session_id IN ${formatPlaceholders(sessionIds)}`,
     sessionIds
   );

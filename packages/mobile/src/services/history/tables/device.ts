@@ -14,3 +14,12 @@ async function queryDevice(database: HistoryDatabase) {
 export async function queryDeviceId(database: HistoryDatabase) {
   return (await queryDevice(database)).id;
 }
+
+/** Counts up before the push, so that an interrupted one never reuses an id. */
+export async function reserveFileId(database: HistoryDatabase) {
+  await database.executeBatch([
+    ['UPDATE device SET pushed_file_count = pushed_file_count + 1'],
+  ]);
+  const { id, fileCount } = await queryDevice(database);
+  return `${id}-${fileCount}`;
+}

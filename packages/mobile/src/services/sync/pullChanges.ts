@@ -1,0 +1,71 @@
+// Merges the change files that this device has not seen, one per transaction.
+
+import { chunk, partition } from 'es-toolkit/array';
+
+import { SESSIONS_PER_TRANSACTION } from '../../config/history';
+import type { ChangeFile } from '../../device/cloud';
+import type { HistoryWrite } from '../history/historyWriter';
+import { createRemoval, createSessionHistory } from '../history/mergeHistory';
+import { parseChange, type Change } from './changeFormat';
+import {
+  buildFileRecord,
+  buildFileRecordRemoval,
+  queryKnownFileIds,
+} from './tables/cloudFiles';
+import { buildUnsyncedItemsCheck } from './tables/unsyncedRows';
+import type { PullResult, SyncContext } from './types';
+
+function toHistoryWrite(
+  file: ChangeFile,
+  change: Change,
+  nowMs: number
+): HistoryWrite {
+  const record = buildFileRecord(file, change, nowMs);
+  if (change.kind === 'tombstones') {
+    const histories = change.tombstones.map(cutoff =>
+      createRemoval('tombstone', cutoff)
+    );
+    return { histories, isSynced: true, statements: record };
+  }
+  const { sessionId, session, items } = change;
+  return {
+    histories: [createSessionHistory(sessionId, { session, items })],
+    isSynced: true,
+    statements: [...record, buildUnsyncedItemsCheck(sessionId)],
+  };
+}
+
+/** Also forgets the known files that have left the cloud. */
+async function listNewFiles({ cloud, database, writer }: SyncContext) {
+  const unlistedIds = await queryKnownFileIds(database);
+  const newFiles: ChangeFile[] = [];
+  for (const file of await cloud.listChanges()) {
+    const isKnown = unlistedIds.delete(file.id);
+    if (!isKnown) newFiles.push(file);
+  }
+  for (const ids of chunk([...unlistedIds], SESSIONS_PER_TRANSACTION)) {
+    await writer.commitWrite({ statements: ids.map(buildFileRecordRemoval) });
+  }
+  // Tombstones first, so that a deleted session does not appear for a moment.
+  return partition(newFiles, file => file.kind === 'tombstones').flat();
+}
+
+export async function pullChanges(context: SyncContext): Promise<PullResult> {
+  const { clock, cloud, writer, isCancelled } = context;
+  const result = { downloadingCount: 0, unreadableCount: 0 };
+  for (const file of await listNewFiles(context)) {
+    if (isCancelled()) break;
+    const content = await cloud.pullChange(file);
+    const change = content === null ? null : parseChange(content);
+    if (content === null) {
+      result.downloadingCount += 1;
+    } else if (change === null) {
+      result.unreadableCount += 1;
+    } else {
+      await writer.commitWrite(
+        toHistoryWrite(file, change, clock.getEpochMs())
+      );
+    }
+  }
+  return result;
+}

@@ -1,0 +1,88 @@
+// Decides when to sync, runs one sync at a time, and reports the outcome.
+
+import { createNanoEvents } from 'nanoevents';
+
+import { SYNC_DELAY_MS, SYNC_INTERVAL_MS } from '../../config/history';
+import { CloudError } from '../../device/cloud';
+import type { Unsubscribe } from '../../device/subscription';
+import { StorageError } from '../history/storageError';
+import { syncHistory } from './syncHistory';
+import type { SyncContext, SyncStatus } from './types';
+
+type StatusListener = (status: SyncStatus) => void;
+
+export function createSyncService(context: Omit<SyncContext, 'isCancelled'>) {
+  const { clock } = context;
+  const events = createNanoEvents<{ status: StatusListener }>();
+  let isEnabled = false;
+  let isRunning = false;
+  let isRequested = false;
+  let lastDownloadingCount = 0;
+  let cancelTimer: Unsubscribe | undefined;
+
+  async function attemptSync(): Promise<SyncStatus> {
+    try {
+      const { downloadingCount, unreadableCount } = await syncHistory({
+        ...context,
+        isCancelled: () => !isEnabled,
+      });
+      // Retries early only while downloads progress, which they do not offline.
+      isRequested ||=
+        downloadingCount > 0 && downloadingCount !== lastDownloadingCount;
+      lastDownloadingCount = downloadingCount;
+      if (unreadableCount > 0)
+        return { phase: 'failed', problem: 'unreadable' };
+      if (downloadingCount > 0) return { phase: 'downloading' };
+      return { phase: 'synced', syncedAt: clock.getEpochMs() };
+    } catch (error) {
+      if (error instanceof CloudError) {
+        return { phase: 'failed', problem: error.problem };
+      }
+      if (error instanceof StorageError) {
+        return { phase: 'failed', problem: 'storage' };
+      }
+      throw error;
+    }
+  }
+
+  function scheduleSync(): void {
+    cancelTimer?.();
+    const delayMs = isRequested ? SYNC_DELAY_MS : SYNC_INTERVAL_MS;
+    cancelTimer = clock.setTimeout(() => void syncNow(), delayMs);
+  }
+
+  /** Syncs shortly, so that a burst of changes makes one sync. */
+  function requestSync(): void {
+    if (!isEnabled || isRequested) return;
+    isRequested = true;
+    if (!isRunning) scheduleSync();
+  }
+
+  async function syncNow(): Promise<void> {
+    if (!isEnabled) return;
+    if (isRunning) return requestSync();
+    cancelTimer?.();
+    isRunning = true;
+    isRequested = false;
+    const status = await attemptSync().finally(() => (isRunning = false));
+    if (!isEnabled) return;
+    scheduleSync();
+    events.emit('status', status);
+  }
+
+  function setEnabled(nextIsEnabled: boolean): void {
+    isEnabled = nextIsEnabled;
+    cancelTimer?.();
+    events.emit('status', { phase: isEnabled ? 'syncing' : 'off' });
+    void syncNow();
+  }
+
+  return {
+    setEnabled,
+    requestSync,
+    syncNow,
+    subscribe: (listener: StatusListener) => events.on('status', listener),
+  };
+}
+
+export type SyncService = ReturnType<typeof createSyncService>;

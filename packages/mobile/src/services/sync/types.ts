@@ -1,0 +1,27 @@
+// What the steps of a sync share, and how its outcome is reported.
+
+import type { Clock } from '../../device/clock';
+import type { CloudProblem, CloudStore } from '../../device/cloud';
+import type { HistoryDatabase } from '../history/historyDatabase';
+import type { HistoryWriter } from '../history/historyWriter';
+
+export interface SyncContext {
+  clock: Clock;
+  cloud: CloudStore;
+  database: HistoryDatabase;
+  writer: HistoryWriter;
+  /** Checked before each file, so that turning sync off takes effect at once. */
+  isCancelled: () => boolean;
+}
+
+export interface PullResult {
+  downloadingCount: number;
+  unreadableCount: number;
+}
+
+export type SyncProblem = CloudProblem | 'unreadable' | 'storage';
+
+export type SyncStatus =
+  | { phase: 'off' | 'syncing' | 'downloading' }
+  | { phase: 'synced'; syncedAt: number }
+  | { phase: 'failed'; problem: SyncProblem };
