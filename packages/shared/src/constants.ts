@@ -15,13 +15,15 @@ export const HEARTBEAT_INTERVAL_MS = 5_000;
 export const SILENCE_TIMEOUT_MS = 15_000;
 
 /** Largest item text or request summary, measured as UTF-8 encoded JSON. */
-export const MAX_TEXT_BYTES = 32 * 1024;
+export const MAX_TEXT_BYTES = 64 * 1024;
 /** Longest id, project name, tool name or device name. */
 export const MAX_NAME_LENGTH = 200;
 export const MAX_CURSOR_LENGTH = 8 * 1024;
 
 /** The phone decrypts without a JIT, on the thread that reads the sensors. */
-export const TARGET_FRAME_BYTES = 12 * 1024;
-/** An event above TARGET_FRAME_BYTES gets a frame of its own, up to this. */
-export const MAX_FRAME_BYTES = 40 * 1024;
+export const MAX_FRAME_PAYLOAD_BYTES = 8 * 1024;
+/** Leaves room for the proof, which carries a cursor and a name. */
+export const MAX_FRAME_BYTES = 12 * 1024;
+/** A message that does not fit in one frame continues in the next. */
+export const MAX_MESSAGE_LENGTH = 2 * MAX_TEXT_BYTES;
 export const MAX_UNACKNOWLEDGED_FRAMES = 2;

@@ -20,9 +20,9 @@ import { createFrameReceiver } from './frameReceiver';
 import {
   createFrameCipher,
   decodePlaintextFrame,
+  encodeMessage,
   encodePlaintextFrame,
   isPlaintextFrame,
-  parseKnownMessages,
   type FrameCipher,
 } from './frames';
 import {
@@ -36,6 +36,7 @@ import {
   type Proof,
   type Welcome,
 } from './handshakeMessages';
+import { createMessageReader } from './messageReader';
 
 export type Credential =
   { code: string } | { bridgeId: string; pairToken: string };
@@ -112,15 +113,14 @@ export function openClientChannel(
 
   function sendMessage(message: PhoneMessage): boolean {
     if (establishedCipher === null) return false;
-    options.sendFrame(establishedCipher.encryptFrame([message]));
+    options.sendFrame(establishedCipher.encryptFrame(encodeMessage(message)));
     return true;
   }
 
   function establishChannel(cipher: FrameCipher, welcome: Welcome) {
     establishedCipher = cipher;
     receiver.expectFrames(
-      frame =>
-        parseKnownMessages(bridgeEventSchema, cipher.decryptFrame(frame)),
+      createMessageReader(cipher, bridgeEventSchema),
       events => {
         // The bridge counts these as acknowledgements, for flow control.
         sendMessage({ type: 'heartbeat' });
@@ -136,7 +136,7 @@ export function openClientChannel(
       frame =>
         isPlaintextFrame(frame)
           ? refusalSchema.parse(decodePlaintextFrame(frame))
-          : welcomeSchema.parse(cipher.decryptFrame(frame)),
+          : welcomeSchema.parse(JSON.parse(cipher.decryptFrame(frame))),
       reply =>
         reply.type === 'refusal'
           ? failChannel(reply.reason)
@@ -148,7 +148,7 @@ export function openClientChannel(
       phoneName: options.phoneName.slice(0, MAX_NAME_LENGTH),
       cursor: options.cursor,
     };
-    options.sendFrame(cipher.encryptFrame(proof));
+    options.sendFrame(cipher.encryptFrame(encodeMessage(proof)));
   }
 
   const { hello, decodeHelloReply } = startKeyExchange(options.credential);

@@ -1,4 +1,4 @@
-// A frame is one type byte followed by JSON, as plaintext or as ciphertext.
+// A frame is one type byte, then JSON Lines as plaintext or as ciphertext.
 
 import { chacha20poly1305 } from '@noble/ciphers/chacha';
 import { numberToBytesBE } from '@noble/curves/utils';
@@ -6,7 +6,6 @@ import { hkdf } from '@noble/hashes/hkdf';
 import { sha256 } from '@noble/hashes/sha2';
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils';
 import { read as readUtf8 } from '@protobufjs/utf8';
-import * as z from 'zod';
 
 import { MAX_FRAME_BYTES } from '../constants';
 
@@ -15,23 +14,22 @@ const ENCRYPTED_FRAME = 1;
 const KEY_BYTES = 32;
 const NONCE_BYTES = 12;
 
-const messageListSchema = z.array(z.unknown());
-
-export type Role = 'phone' | 'bridge';
+type Role = 'phone' | 'bridge';
 
 export interface FrameCipher {
-  encryptFrame(payload: unknown): Uint8Array;
+  /** payload is UTF-8 text. */
+  encryptFrame(payload: Uint8Array): Uint8Array;
   /** Throws unless frame is the peer's next frame, unaltered. */
-  decryptFrame(frame: Uint8Array): unknown;
+  decryptFrame(frame: Uint8Array): string;
 }
 
-function encodeJson(payload: unknown): Uint8Array {
-  return utf8ToBytes(JSON.stringify(payload));
+export function encodeMessage(message: object): Uint8Array {
+  return utf8ToBytes(`${JSON.stringify(message)}\n`);
 }
 
-function decodeJson(bytes: Uint8Array): unknown {
+function decodeText(bytes: Uint8Array): string {
   // Hermes has no TextDecoder.
-  return JSON.parse(readUtf8(bytes, 0, bytes.length));
+  return readUtf8(bytes, 0, bytes.length);
 }
 
 function getFrameBody(frame: Uint8Array, expectedType: number): Uint8Array {
@@ -48,12 +46,12 @@ export function isPlaintextFrame(frame: Uint8Array): boolean {
   return frame[0] === PLAINTEXT_FRAME;
 }
 
-export function encodePlaintextFrame(payload: unknown): Uint8Array {
-  return concatBytes(Uint8Array.of(PLAINTEXT_FRAME), encodeJson(payload));
+export function encodePlaintextFrame(message: object): Uint8Array {
+  return concatBytes(Uint8Array.of(PLAINTEXT_FRAME), encodeMessage(message));
 }
 
 export function decodePlaintextFrame(frame: Uint8Array): unknown {
-  return decodeJson(getFrameBody(frame, PLAINTEXT_FRAME));
+  return JSON.parse(decodeText(getFrameBody(frame, PLAINTEXT_FRAME)));
 }
 
 /**
@@ -61,13 +59,8 @@ export function decodePlaintextFrame(frame: Uint8Array): unknown {
  * reordered frame fails authentication.
  */
 function createCipherSequence(sessionKey: Uint8Array, sender: Role) {
-  const key = hkdf(
-    sha256,
-    sessionKey,
-    undefined,
-    `nodkin ${sender}`,
-    KEY_BYTES
-  );
+  const label = `nodkin ${sender}`;
+  const key = hkdf(sha256, sessionKey, undefined, label, KEY_BYTES);
   let frameCount = 0;
   return () =>
     chacha20poly1305(key, numberToBytesBE(frameCount++, NONCE_BYTES));
@@ -82,23 +75,12 @@ export function createFrameCipher(
   const getNextReceiveCipher = createCipherSequence(sessionKey, peerRole);
   return {
     encryptFrame(payload) {
-      const ciphertext = getNextSendCipher().encrypt(encodeJson(payload));
+      const ciphertext = getNextSendCipher().encrypt(payload);
       return concatBytes(Uint8Array.of(ENCRYPTED_FRAME), ciphertext);
     },
     decryptFrame(frame) {
       const ciphertext = getFrameBody(frame, ENCRYPTED_FRAME);
-      return decodeJson(getNextReceiveCipher().decrypt(ciphertext));
+      return decodeText(getNextReceiveCipher().decrypt(ciphertext));
     },
   };
-}
-
-/** Drops the entries that schema rejects, which a newer peer may send. */
-export function parseKnownMessages<Message>(
-  schema: z.ZodType<Message>,
-  payload: unknown
-): Message[] {
-  return messageListSchema.parse(payload).flatMap(entry => {
-    const result = schema.safeParse(entry);
-    return result.success ? [result.data] : [];
-  });
 }

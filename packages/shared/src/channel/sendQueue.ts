@@ -1,14 +1,18 @@
-// Batches events into small frames, and sends them as the phone acknowledges.
+// Packs messages into small frames, and sends them as the phone acknowledges.
 
-import { length as getUtf8Length } from '@protobufjs/utf8';
+import { concatBytes } from '@noble/hashes/utils';
 
-import { MAX_UNACKNOWLEDGED_FRAMES, TARGET_FRAME_BYTES } from '../constants';
+import {
+  MAX_FRAME_PAYLOAD_BYTES,
+  MAX_UNACKNOWLEDGED_FRAMES,
+} from '../constants';
 import type { BridgeEvent } from '../messages';
+import { encodeMessage } from './frames';
 
 type BridgeMessage = BridgeEvent | { type: 'heartbeat' };
 
-interface Batch {
-  messages: BridgeMessage[];
+interface Payload {
+  parts: Uint8Array[];
   byteCount: number;
 }
 
@@ -18,41 +22,52 @@ export interface SendQueue {
   getQueuedFrameCount(): number;
 }
 
+function isUtf8ContinuationByte(byte = 0): boolean {
+  return (byte & 0xc0) === 0x80;
+}
+
+/** Splits between characters, so that each frame can be decoded by itself. */
+function splitIntoParts(bytes: Uint8Array): Uint8Array[] {
+  if (bytes.length <= MAX_FRAME_PAYLOAD_BYTES) return [bytes];
+  let index = MAX_FRAME_PAYLOAD_BYTES;
+  while (isUtf8ContinuationByte(bytes[index])) index -= 1;
+  return [bytes.subarray(0, index), ...splitIntoParts(bytes.subarray(index))];
+}
+
 export function createSendQueue(
-  sendBatch: (messages: BridgeMessage[]) => void
+  sendPayload: (payload: Uint8Array) => void
 ): SendQueue {
-  const batches: Batch[] = [];
+  const payloads: Payload[] = [];
   let unacknowledgedCount = 0;
 
-  function appendMessage(message: BridgeMessage) {
-    const byteCount = getUtf8Length(JSON.stringify(message));
-    const lastBatch = batches[batches.length - 1];
-    if (lastBatch && lastBatch.byteCount + byteCount <= TARGET_FRAME_BYTES) {
-      lastBatch.messages.push(message);
-      lastBatch.byteCount += byteCount;
+  function appendPart(part: Uint8Array) {
+    const last = payloads[payloads.length - 1];
+    if (last && last.byteCount + part.length <= MAX_FRAME_PAYLOAD_BYTES) {
+      last.parts.push(part);
+      last.byteCount += part.length;
     } else {
-      batches.push({ messages: [message], byteCount });
+      payloads.push({ parts: [part], byteCount: part.length });
     }
   }
 
-  function flushBatches() {
+  function flushPayloads() {
     while (unacknowledgedCount < MAX_UNACKNOWLEDGED_FRAMES) {
-      const batch = batches.shift();
-      if (batch === undefined) return;
+      const payload = payloads.shift();
+      if (payload === undefined) return;
       unacknowledgedCount += 1;
-      sendBatch(batch.messages);
+      sendPayload(concatBytes(...payload.parts));
     }
   }
 
   return {
     enqueueMessages(messages) {
-      messages.forEach(appendMessage);
-      flushBatches();
+      messages.map(encodeMessage).flatMap(splitIntoParts).forEach(appendPart);
+      flushPayloads();
     },
     acknowledgeFrame() {
       unacknowledgedCount = Math.max(0, unacknowledgedCount - 1);
-      flushBatches();
+      flushPayloads();
     },
-    getQueuedFrameCount: () => batches.length,
+    getQueuedFrameCount: () => payloads.length,
   };
 }

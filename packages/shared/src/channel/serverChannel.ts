@@ -20,8 +20,8 @@ import { createFrameReceiver } from './frameReceiver';
 import {
   createFrameCipher,
   decodePlaintextFrame,
+  encodeMessage,
   encodePlaintextFrame,
-  parseKnownMessages,
   type FrameCipher,
 } from './frames';
 import {
@@ -32,10 +32,10 @@ import {
   type ChannelFailure,
   type Hello,
   type HelloReply,
-  type Proof,
   type RefusalReason,
   type Welcome,
 } from './handshakeMessages';
+import { createMessageReader } from './messageReader';
 import type { PairingCode } from './pairingCode';
 import { createSendQueue, type SendQueue } from './sendQueue';
 
@@ -129,18 +129,17 @@ export function openServerChannel(
     phone: AuthenticatedPhone,
     pairToken: string | null
   ) {
-    const sendPayload = (payload: unknown) =>
+    const sendPayload = (payload: Uint8Array) =>
       options.sendFrame(cipher.encryptFrame(payload));
     sendQueue = createSendQueue(sendPayload);
     receiver.expectFrames(
-      frame =>
-        parseKnownMessages(phoneMessageSchema, cipher.decryptFrame(frame)),
+      createMessageReader(cipher, phoneMessageSchema),
       messages => messages.forEach(handleMessage),
       failChannel
     );
     const { bridgeId, hostName } = authority;
     const welcome: Welcome = { type: 'welcome', bridgeId, hostName, pairToken };
-    sendPayload(welcome);
+    sendPayload(encodeMessage(welcome));
     options.onReady(phone);
   }
 
@@ -150,8 +149,8 @@ export function openServerChannel(
     const code = authority.getPairingCode();
     const { challenge, cipher } = finishKeyExchange(exchange, code.digits);
     receiver.expectFrames(
-      frame => proofSchema.parse(cipher.decryptFrame(frame)),
-      ({ phoneName, cursor }: Proof) => {
+      frame => proofSchema.parse(JSON.parse(cipher.decryptFrame(frame))),
+      ({ phoneName, cursor }) => {
         const isCurrent = code === authority.getPairingCode();
         if (!isCurrent || !code.redeem()) return sendRefusal('wrong_code');
         const pairToken = generatePairToken();
@@ -172,7 +171,7 @@ export function openServerChannel(
     if (pairToken === undefined) return sendRefusal('not_paired');
     const { challenge, cipher } = finishKeyExchange(exchange, pairToken);
     receiver.expectFrames(
-      frame => proofSchema.parse(cipher.decryptFrame(frame)),
+      frame => proofSchema.parse(JSON.parse(cipher.decryptFrame(frame))),
       ({ cursor }) => {
         const isRevoked = authority.findPairToken(phoneId) === undefined;
         if (isRevoked) return sendRefusal('not_paired');

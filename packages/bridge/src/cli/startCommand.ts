@@ -1,0 +1,94 @@
+// Runs the bridge, and tells the user how to pair and what it watches.
+
+import { existsSync } from 'node:fs';
+import type { AddressInfo } from 'node:net';
+import { createInterface } from 'node:readline';
+
+import { AGENT_ADAPTERS } from '../agents';
+import type { AgentAdapter } from '../agents/types';
+import { createBridge } from '../createBridge';
+import { hasErrorCode } from '../helpers/errors';
+import {
+  getHookStatus,
+  type HookStatus,
+} from '../services/hookSetup/hookInstaller';
+import { listReachableAddresses } from '../services/network/addresses';
+import {
+  commandPrefix,
+  environment,
+  formatPairingCode,
+  writeHookScript,
+} from './context';
+
+export interface StartOptions {
+  host?: string;
+  port: number;
+  discovery: boolean;
+}
+
+const HOOK_STATUS_TEXTS: Record<HookStatus, string> = {
+  installed: 'approvals are on',
+  outdated: 'approvals were set up with another Node: add the hooks again',
+  missing: 'approvals are off',
+};
+
+function describeAgent(adapter: AgentAdapter): string {
+  const directory = adapter.getConfigDirectory(environment);
+  if (!existsSync(directory)) {
+    return `${adapter.displayName}: not found in ${directory}`;
+  }
+  const status = HOOK_STATUS_TEXTS[getHookStatus(adapter, environment)];
+  return `${adapter.displayName}: watching ${directory}; ${status}`;
+}
+
+function formatBanner(address: AddressInfo, pairingCode: string): string {
+  const addresses = listReachableAddresses(address);
+  return [
+    'Nodkin bridge is running.',
+    '',
+    `Address: ${addresses.join(' or ') || 'none yet. Join a Wi-Fi network.'}`,
+    formatPairingCode(pairingCode),
+    '',
+    ...AGENT_ADAPTERS.map(describeAgent),
+    '',
+    'On your phone, open Nodkin, then Agents, then Add computer.',
+    `To answer requests from your phone, run: ${commandPrefix} hooks add`,
+    process.stdin.isTTY
+      ? 'Press Enter for a new code, or Ctrl+C to stop.'
+      : `For a new code, run: ${commandPrefix} code`,
+  ].join('\n');
+}
+
+function explainListenError(error: unknown, { host, port }: StartOptions) {
+  if (['EADDRINUSE', 'EACCES'].some(code => hasErrorCode(error, code))) {
+    return new Error(`Port ${port} is not available. Choose one with --port.`);
+  }
+  if (['EADDRNOTAVAIL', 'ENOTFOUND'].some(code => hasErrorCode(error, code))) {
+    return new Error(`${host} is not an address of this computer.`);
+  }
+  return error;
+}
+
+export async function runStartCommand(options: StartOptions): Promise<void> {
+  const bridge = createBridge({
+    environment,
+    host: options.host,
+    port: options.port,
+    isDiscoverable: options.discovery,
+    onNotice: console.log,
+  });
+  writeHookScript();
+  const address = await bridge.start().catch((error: unknown) => {
+    throw explainListenError(error, options);
+  });
+
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.once(signal, () => void bridge.stop().then(() => process.exit()));
+  }
+  if (process.stdin.isTTY) {
+    createInterface({ input: process.stdin }).on('line', () =>
+      console.log(formatPairingCode(bridge.renewPairingCode()))
+    );
+  }
+  console.log(formatBanner(address, bridge.renewPairingCode()));
+}
