@@ -8,7 +8,7 @@ import { normalizeLoudness } from './dsp/level';
 import { addReverb } from './dsp/reverb';
 import { countSamples, mixSegments, transposePitch } from './dsp/signal';
 import type { SoundFile } from './soundFiles';
-import { trimTail } from './voice/phrase';
+import { shapeEdges } from './voice/phrase';
 import { renderStrike, VOICE_SAMPLE_RATE_HZ } from './voice/sources';
 
 const ROOT_PITCH_HZ = 523.25;
@@ -42,6 +42,6 @@ export function renderChime(): SoundFile {
   const chime = addReverb({ samples, sampleRateHz }, REVERB, getRandom);
   return {
     soundName: CHIME_SOUND_NAME,
-    signal: normalizeLoudness(trimTail(chime), LOUDNESS_LUFS),
+    signal: normalizeLoudness(shapeEdges(chime), LOUDNESS_LUFS),
   };
 }

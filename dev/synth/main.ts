@@ -1,27 +1,20 @@
-// `npm run sounds`: synthesises every sound file and each buddy's voicePack.json.
+// `npm run sounds`: writes every sound file and each buddy's voicePack.json.
 
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 import { format } from 'prettier';
 
-import { renderChime } from './chime';
+import { renderAllSounds } from './renderAllSounds';
 import {
   getSoundUrl,
   listSoundNames,
   SOUNDS_DIRECTORY,
   writeSoundFile,
 } from './soundFiles';
-import { getVoicePackUrl, listBuddyIds, renderVoice } from './voice/voicePack';
+import { getVoicePackUrl } from './voice/voicePack';
 
-// Everything is rendered first, so an invalid recipe changes no file.
-const voices = await Promise.all(
-  listBuddyIds().map(async buddyId => ({
-    buddyId,
-    ...(await renderVoice(buddyId)),
-  }))
-);
-const files = [...voices.flatMap(voice => voice.files), renderChime()];
+const { files, voices } = await renderAllSounds();
 
 mkdirSync(SOUNDS_DIRECTORY, { recursive: true });
 files.forEach(writeSoundFile);
@@ -30,6 +23,7 @@ for (const { buddyId, voicePack } of voices) {
   writeFileSync(getVoicePackUrl(buddyId), json);
 }
 
+// The phone builds bundle the whole directory, so a stale file would ship.
 const currentNames = new Set(files.map(file => file.soundName));
 for (const soundName of listSoundNames()) {
   if (!currentNames.has(soundName)) rmSync(getSoundUrl(soundName));

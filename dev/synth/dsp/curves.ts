@@ -2,6 +2,8 @@
 
 import { drawUniform, type RandomSource } from './signal';
 
+const STEP_TRANSITION_RATIO = 0.3;
+
 /** Smoothstep: 0 at or below `progress` 0, and 1 at or above 1. */
 export function easeInOut(progress: number): number {
   const clamped = Math.min(1, Math.max(0, progress));
@@ -25,6 +27,21 @@ export function sampleCurve(
     (end - start) * easeInOut(fraction) +
     startSlope * fraction * (1 - fraction) ** 2 -
     endSlope * fraction ** 2 * (1 - fraction)
+  );
+}
+
+/** Holds each of `points` in turn, with a short transition to avoid a click. */
+export function sampleSteps(
+  points: readonly number[],
+  progress: number
+): number {
+  const position = progress * points.length;
+  const index = Math.floor(position);
+  const end = points[index] ?? 0;
+  const start = points[Math.max(0, index - 1)] ?? 0;
+  return (
+    start +
+    (end - start) * easeInOut((position - index) / STEP_TRANSITION_RATIO)
   );
 }
 

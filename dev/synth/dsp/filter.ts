@@ -1,7 +1,7 @@
 // A two-pole state-variable filter, which stays stable while its cutoff moves.
 
 /** Gain of each of the filter's three outputs. */
-interface FilterResponse {
+export interface FilterResponse {
   low: number;
   band: number;
   high: number;

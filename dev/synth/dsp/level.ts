@@ -59,3 +59,8 @@ export function normalizeLoudness(signal: Signal, targetLufs: number): Signal {
   const gain = convertDbToGain(targetLufs - measureLoudnessLufs(signal));
   return { ...signal, samples: signal.samples.map(sample => sample * gain) };
 }
+
+/** The level of uncorrelated signals played together. */
+export function sumLevelsDb(levelsDb: readonly number[]): number {
+  return convertGainToDb(Math.hypot(...levelsDb.map(convertDbToGain)));
+}

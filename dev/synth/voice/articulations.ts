@@ -47,8 +47,8 @@ export const ARTICULATIONS: Record<ArticulationName, Articulation> = {
     attackMs: 18,
     releaseMs: 18,
     voicing: [0.15, 0.55, 1, 0.9],
-    aspiration: [0.7, 0.9, 0.4],
-    strikeGain: 0.6,
+    aspiration: [0.6, 0.7, 0.3],
+    strikeGain: 0.45,
     strikeProgress: 0.55,
   },
   sigh: {
@@ -56,7 +56,7 @@ export const ARTICULATIONS: Record<ArticulationName, Articulation> = {
     releaseMs: 90,
     voicing: [0.5, 0.9, 0.65, 0.4, 0.15],
     aspiration: [0.9, 0.55, 0.5, 0.3],
-    strikeGain: 0.35,
+    strikeGain: 0.45,
     strikeProgress: 0.1,
   },
   boing: {
@@ -99,7 +99,7 @@ export const ARTICULATIONS: Record<ArticulationName, Articulation> = {
     releaseMs: 130,
     voicing: [0.3, 0.85, 1, 0.6, 0.3],
     aspiration: [0.6, 0.35, 0.4, 0.65, 0.45],
-    strikeGain: 0.12,
+    strikeGain: 0.2,
     vibrato: { rateHz: 5.5, depthSemitones: [0, 0.15, 0.4] },
     tremolo: { rateHz: 33, depth: 0.14 },
   },

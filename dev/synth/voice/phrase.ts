@@ -21,33 +21,32 @@ import { VOICE_SAMPLE_RATE_HZ } from './sources';
 import { renderSyllable } from './syllable';
 
 const MAX_LINE_MS = 960;
-const FADE_IN_MS = 3;
+/** Silence at the start, so that a player's volume ramp misses the attack. */
+const LEAD_IN_MS = 10;
 const FADE_OUT_MS = 70;
-const MAX_PHRASE_MS = MAX_LINE_MS - FADE_OUT_MS;
+const MAX_PHRASE_MS = MAX_LINE_MS - LEAD_IN_MS - FADE_OUT_MS;
 /** The tail is cut where it stays this far below the peak. */
 const TAIL_THRESHOLD_DB = -42;
 /** Below this fraction of the loudest window, only the room is sounding. */
 const MOUTH_CLOSED_RATIO = 0.14;
 
-/** Cuts the inaudible tail, and fades both ends to zero. */
-export function trimTail({ samples, sampleRateHz }: Signal): Signal {
+/** Adds the lead-in, cuts the inaudible tail, and fades the end to zero. */
+export function shapeEdges({ samples, sampleRateHz }: Signal): Signal {
   const threshold = measurePeak(samples) * convertDbToGain(TAIL_THRESHOLD_DB);
-  const lastIndex = Math.min(
+  const endIndex = Math.min(
     samples.findLastIndex(sample => Math.abs(sample) > threshold),
-    countSamples(MAX_LINE_MS, sampleRateHz) - 1
+    countSamples(MAX_LINE_MS - LEAD_IN_MS, sampleRateHz)
   );
-  const fadeInCount = countSamples(FADE_IN_MS, sampleRateHz);
   const fadeOutCount = countSamples(FADE_OUT_MS, sampleRateHz);
+  const faded = samples
+    .subarray(0, endIndex)
+    .map(
+      (sample, index) => sample * easeInOut((endIndex - index) / fadeOutCount)
+    );
+  const startIndex = countSamples(LEAD_IN_MS, sampleRateHz);
   return {
+    samples: mixSegments([{ samples: faded, startIndex, gain: 1 }]),
     sampleRateHz,
-    samples: samples
-      .subarray(0, lastIndex + 1)
-      .map(
-        (sample, index) =>
-          sample *
-          easeInOut(index / fadeInCount) *
-          easeInOut((lastIndex - index) / fadeOutCount)
-      ),
   };
 }
 
@@ -77,7 +76,7 @@ export function renderPhrase(
     );
   }
   const dry = { samples: mixSegments(segments), sampleRateHz };
-  return trimTail(addReverb(dry, timbre.reverb, getRandom));
+  return shapeEdges(addReverb(dry, timbre.reverb, getRandom));
 }
 
 /** Mouth opening from 0 to 1 for each step of the line. It ends closed. */

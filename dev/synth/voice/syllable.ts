@@ -5,7 +5,12 @@ import type {
   Timbre,
 } from '@nodkin/mobile/src/buddies/voiceRecipeTypes';
 
-import { createRandomCurve, easeInOut, sampleCurve } from '../dsp/curves';
+import {
+  createRandomCurve,
+  easeInOut,
+  sampleCurve,
+  sampleSteps,
+} from '../dsp/curves';
 import {
   countSamples,
   generateSamples,
@@ -46,7 +51,7 @@ function computePitchesHz(
   return generateSamples(sampleCount, index => {
     const progress = index / sampleCount;
     let semitones = isStepped
-      ? (pitch[Math.floor(progress * pitch.length)] ?? 0)
+      ? sampleSteps(pitch, progress)
       : sampleCurve(pitch, progress);
     semitones += timbre.jitterSemitones * getJitter(progress);
     if (vibrato) {
@@ -104,12 +109,21 @@ function renderStrikeLayer(
 ): Segment[] {
   if (!strike) return [];
   const { strikeGain, strikeProgress = 0 } = ARTICULATIONS[style];
+  if (!strike.followsPitch) {
+    const peakSemitones = Math.max(...pitch);
+    const peakProgress = pitch.indexOf(peakSemitones) / pitch.length;
+    const peakPitchHz = transposePitch(basePitchHz, peakSemitones);
+    return [
+      {
+        samples: renderStrike(strike.partials, () => peakPitchHz),
+        startIndex: Math.round(peakProgress * pitchesHz.length),
+        gain: strikeGain,
+      },
+    ];
+  }
   const startIndex = Math.round(strikeProgress * pitchesHz.length);
-  const highestPitchHz = transposePitch(basePitchHz, Math.max(...pitch));
   const getPitchHz = (index: number) =>
-    strike.followsPitch
-      ? (pitchesHz[Math.min(startIndex + index, pitchesHz.length - 1)] ?? 0)
-      : highestPitchHz;
+    pitchesHz[Math.min(startIndex + index, pitchesHz.length - 1)] ?? 0;
   // Starting in phase with the vocal layer keeps the two from cancelling.
   const initialPhase = pitchesHz
     .subarray(0, startIndex)

@@ -56,9 +56,9 @@ export interface Timbre {
   jitterSemitones: number;
   /** Adds a second oscillator at this offset, for a synthesiser's chorus. */
   detuneSemitones?: number;
-  /** A percussive layer at the start of each syllable. */
+  /** A percussive layer on each syllable. */
   strike?: {
-    /** If false, it holds the syllable's highest pitch, as a bell does. */
+    /** If false, it rings at the syllable's highest pitch and holds it. */
     followsPitch: boolean;
     partials: readonly StrikePartial[];
   };

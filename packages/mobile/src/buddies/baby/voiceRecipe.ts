@@ -6,10 +6,10 @@ export const voiceRecipe: VoiceRecipe = {
   timbre: {
     basePitchHz: 880,
     formantScale: 1.9,
-    rolloffDbPerOctave: 7,
-    breathiness: 0.3,
+    rolloffDbPerOctave: 11,
+    breathiness: 0.22,
     jitterSemitones: 0.3,
-    reverb: { wetGain: 0.12, decayMs: 220 },
+    reverb: { wetGain: 0.17, decayMs: 280 },
   },
   phrases: {
     turn: [

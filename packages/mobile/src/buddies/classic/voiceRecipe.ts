@@ -5,21 +5,21 @@ import type { VoiceRecipe } from '../voiceRecipeTypes';
 
 export const voiceRecipe: VoiceRecipe = {
   timbre: {
-    basePitchHz: 392,
-    formantScale: 1.3,
-    rolloffDbPerOctave: 9,
-    breathiness: 0.3,
+    basePitchHz: 440,
+    formantScale: 1.45,
+    rolloffDbPerOctave: 8,
+    breathiness: 0.24,
     jitterSemitones: 0.12,
     strike: {
       followsPitch: true,
       // A marimba bar is tuned to 1:4:10.
       partials: [
-        { ratio: 1, gain: 1.3, decayMs: 65 },
-        { ratio: 3.98, gain: 0.65, decayMs: 26 },
+        { ratio: 1, gain: 1.5, decayMs: 65 },
+        { ratio: 3.98, gain: 0.9, decayMs: 30 },
         { ratio: 9.9, gain: 0.14, decayMs: 9 },
       ],
     },
-    reverb: { wetGain: 0.14, decayMs: 260 },
+    reverb: { wetGain: 0.18, decayMs: 300 },
   },
   phrases: {
     turn: [
@@ -45,7 +45,7 @@ export const voiceRecipe: VoiceRecipe = {
       [
         { style: 'gasp', vowels: 'oa', ms: 140, pitch: [2, 7, 12] },
         { restMs: 170 },
-        { style: 'sigh', vowels: 'iuu', ms: 360, pitch: [9, 4, 0], gain: 0.8 },
+        { style: 'sigh', vowels: 'iuu', ms: 360, pitch: [9, 4, 0] },
       ],
       [
         { style: 'pop', vowels: 'o', ms: 95, pitch: [5, 9] },
@@ -55,7 +55,7 @@ export const voiceRecipe: VoiceRecipe = {
         { style: 'laugh', vowels: 'u', ms: 170, pitch: [0, 4], gain: 0.6 },
       ],
       [
-        { style: 'sing', vowels: 'uo', ms: 160, pitch: [0, 2, 12] },
+        { style: 'sing', vowels: 'uo', ms: 160, pitch: [0, 2, 12], gain: 0.6 },
         { restMs: 130 },
         { style: 'sigh', vowels: 'ao', ms: 240, pitch: [7, 2], gain: 0.8 },
         { style: 'pop', vowels: 'm', ms: 120, pitch: [2, 4], gain: 0.5 },

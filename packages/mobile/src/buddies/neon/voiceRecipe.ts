@@ -4,14 +4,14 @@ import type { VoiceRecipe } from '../voiceRecipeTypes';
 
 export const voiceRecipe: VoiceRecipe = {
   timbre: {
-    basePitchHz: 185,
-    formantScale: 1.05,
-    // A phone's speaker cannot play the fundamental, so the harmonics carry it.
-    rolloffDbPerOctave: 6,
+    basePitchHz: 208,
+    formantScale: 1.15,
+    // Brighter than this resembles a horn; darker is lost on a phone's speaker.
+    rolloffDbPerOctave: 12.5,
     breathiness: 0.06,
     jitterSemitones: 0,
     detuneSemitones: 0.16,
-    reverb: { wetGain: 0.2, decayMs: 340 },
+    reverb: { wetGain: 0.26, decayMs: 380 },
   },
   phrases: {
     turn: [
@@ -38,9 +38,9 @@ export const voiceRecipe: VoiceRecipe = {
         { style: 'pop', vowels: 'om', ms: 150, pitch: [1, 0], gain: 0.7 },
       ],
       [
-        { style: 'sing', vowels: 'a', ms: 140, pitch: [5, 7] },
+        { style: 'sing', vowels: 'ua', ms: 140, pitch: [2, 8] },
         { restMs: 80 },
-        { style: 'sing', vowels: 'aou', ms: 360, pitch: [3, 2, -2] },
+        { style: 'sigh', vowels: 'oum', ms: 380, pitch: [5, 0, -3] },
       ],
     ],
     accel: [

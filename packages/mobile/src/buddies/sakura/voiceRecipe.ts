@@ -4,19 +4,19 @@ import type { VoiceRecipe } from '../voiceRecipeTypes';
 
 export const voiceRecipe: VoiceRecipe = {
   timbre: {
-    basePitchHz: 622,
-    formantScale: 1.5,
+    basePitchHz: 659,
+    formantScale: 1.6,
     rolloffDbPerOctave: 14,
-    breathiness: 0.8,
+    breathiness: 0.45,
     jitterSemitones: 0.16,
     strike: {
       followsPitch: false,
       // The first two partials beat against each other, as in a glass bell.
       partials: [
-        { ratio: 2, gain: 0.55, decayMs: 95 },
-        { ratio: 2.011, gain: 0.2, decayMs: 110 },
+        { ratio: 2, gain: 0.75, decayMs: 95 },
+        { ratio: 2.011, gain: 0.25, decayMs: 110 },
         { ratio: 3.01, gain: 0.16, decayMs: 60 },
-        { ratio: 5.52, gain: 0.14, decayMs: 45 },
+        { ratio: 5.52, gain: 0.18, decayMs: 45 },
       ],
     },
     reverb: { wetGain: 0.22, decayMs: 380 },
@@ -39,7 +39,7 @@ export const voiceRecipe: VoiceRecipe = {
       [
         { style: 'pop', vowels: 'i', ms: 120, pitch: [5, 12, 11] },
         { restMs: 170 },
-        { style: 'tremble', vowels: 'um', ms: 260, pitch: [3, 0], gain: 0.5 },
+        { style: 'tremble', vowels: 'um', ms: 260, pitch: [3, 0], gain: 0.7 },
       ],
       [
         { style: 'gasp', vowels: 'a', ms: 150, pitch: [3, 10] },
@@ -49,8 +49,8 @@ export const voiceRecipe: VoiceRecipe = {
       [
         { style: 'sing', vowels: 'ia', ms: 190, pitch: [5, 10, 7] },
         { restMs: 90 },
-        { style: 'laugh', vowels: 'u', ms: 110, pitch: [3, 2], gain: 0.55 },
-        { style: 'laugh', vowels: 'um', ms: 150, pitch: [0, -2], gain: 0.45 },
+        { style: 'laugh', vowels: 'u', ms: 110, pitch: [3, 2], gain: 0.8 },
+        { style: 'laugh', vowels: 'um', ms: 150, pitch: [0, -2], gain: 0.7 },
       ],
     ],
     accel: [
@@ -70,7 +70,7 @@ export const voiceRecipe: VoiceRecipe = {
       [
         { style: 'gasp', vowels: 'ei', ms: 80, pitch: [2, 12] },
         { restMs: 150 },
-        { style: 'pop', vowels: 'm', ms: 120, pitch: [3, 2], gain: 0.55 },
+        { style: 'pop', vowels: 'm', ms: 140, pitch: [3, 2], gain: 0.7 },
       ],
       [
         { style: 'pop', vowels: 'ui', ms: 85, pitch: [3, 10] },
