@@ -10,6 +10,7 @@ import { createBrowserClock } from './browserClock';
 import { createBrowserNotifier } from './browserNotifier';
 import { createBrowserSpeech } from './browserSpeech';
 import { createBrowserSqlite } from './browserSqlite';
+import { createPersistentRecord } from './browserStorage';
 import { createLocalStorageStore } from './localStorageStore';
 
 /** With a `storageName`, stored data survives a reload under that name. */
@@ -18,8 +19,15 @@ export function createBrowserDevice(seed: number, storageName: string | null) {
     storageName === null
       ? createMemoryStore()
       : createLocalStorageStore(`${storageName}/${storeName}/`);
+  const standIns = createStandIns(seed);
+  if (storageName !== null) {
+    standIns.permissions.statuses = createPersistentRecord(
+      `${storageName}/permissions`,
+      standIns.permissions.statuses
+    );
+  }
   return {
-    ...createStandIns(seed),
+    ...standIns,
     audio: createBrowserAudio(),
     clock: createBrowserClock(),
     notifier: createBrowserNotifier(),

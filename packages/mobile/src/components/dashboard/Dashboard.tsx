@@ -54,11 +54,7 @@ export const Dashboard = memo(function Dashboard({
         { height, padding, backgroundColor: colors.card },
       ]}
     >
-      <DashboardLabel
-        isVisible={isVisible}
-        units={units}
-        hasMotion={hasMotion}
-      />
+      {isVisible && <DashboardLabel units={units} hasMotion={hasMotion} />}
       {width > 0 && (
         <View style={variant === 'row' ? styles.speedColumn : styles.speedRow}>
           <SpeedFigure

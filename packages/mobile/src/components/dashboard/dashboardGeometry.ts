@@ -1,5 +1,6 @@
 // Maps forces and heading to the positions of the dashboard's parts.
 
+import { smoothstep } from '../../animation/math';
 import {
   BRAKE_LIGHT_FULL_G,
   BRAKE_LIGHT_START_G,
@@ -27,13 +28,6 @@ export const COMPASS_POINTS = [
   { abbreviation: 'NW', name: 'north-west' },
 ];
 export const COMPASS_SECTOR_DEG = 360 / COMPASS_POINTS.length;
-
-/** The shortest rotation from `fromDeg` to `toDeg`, from -180 to 180. */
-export function getHeadingDelta(fromDeg: number, toDeg: number): number {
-  'worklet';
-  const deltaDeg = toDeg - fromDeg;
-  return deltaDeg - 360 * Math.round(deltaDeg / 360);
-}
 
 /** The index of the nearest compass point. `headingDeg` may be unwrapped. */
 export function getCompassIndex(headingDeg: number): number {
@@ -78,8 +72,5 @@ export function getSteeringDeg(lateralG: number): number {
 
 export function getBrakeLightOpacity(longitudinalG: number): number {
   'worklet';
-  const ratio =
-    (-longitudinalG - BRAKE_LIGHT_START_G) /
-    (BRAKE_LIGHT_FULL_G - BRAKE_LIGHT_START_G);
-  return Math.min(1, Math.max(0, ratio));
+  return smoothstep(BRAKE_LIGHT_START_G, BRAKE_LIGHT_FULL_G, -longitudinalG);
 }

@@ -7,11 +7,11 @@ import {
   SPEED_TIME_CONSTANT_MS,
   TRAIL_TIME_CONSTANT_MS,
 } from '../../config/dashboard';
+import { getHeadingChangeDeg } from '../../services/drive/scalar';
 import {
   COMPASS_SECTOR_DEG,
   getCompassIndex,
   getDotPosition,
-  getHeadingDelta,
   type Point,
 } from './dashboardGeometry';
 import { formatForce, type DashboardReading } from './dashboardReading';
@@ -74,7 +74,7 @@ function advanceCompassIndex(index: number | null, headingDeg: number): number {
   'worklet';
   const isInSector =
     index !== null &&
-    Math.abs(getHeadingDelta(index * COMPASS_SECTOR_DEG, headingDeg)) <=
+    Math.abs(getHeadingChangeDeg(index * COMPASS_SECTOR_DEG, headingDeg)) <=
       COMPASS_SECTOR_DEG / 2 + COMPASS_HYSTERESIS_DEG;
   return isInSector ? index : getCompassIndex(headingDeg);
 }
@@ -89,7 +89,7 @@ function advanceHeading(
   if (targetDeg !== null) {
     headingStageDeg = approachTarget(
       headingStageDeg,
-      headingStageDeg + getHeadingDelta(headingStageDeg, targetDeg),
+      headingStageDeg + getHeadingChangeDeg(headingStageDeg, targetDeg),
       elapsedMs,
       HEADING_TIME_CONSTANT_MS
     );

@@ -33,7 +33,7 @@ export function createReading(
   units: Units
 ): DashboardReading {
   const isVibration =
-    !speedMps && Math.hypot(lateralG, longitudinalG) < STANDING_DEADBAND_G;
+    speedMps === 0 && Math.hypot(lateralG, longitudinalG) < STANDING_DEADBAND_G;
   return {
     speed:
       speedMps === null

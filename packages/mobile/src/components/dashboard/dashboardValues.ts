@@ -4,6 +4,7 @@
 
 import { makeMutable } from 'react-native-reanimated';
 
+import { quantize } from '../../animation/math';
 import {
   COMPASS_POINTS,
   getBodyTilt,
@@ -15,11 +16,13 @@ import { INITIAL_MOTION, type DashboardMotion } from './dashboardMotion';
 import { formatSpeed, UNKNOWN_TEXT } from './dashboardReading';
 
 // On the largest dial, each step moves its part by half a point or less.
-const HEADING_STEP_DEG = 0.5;
-const STEERING_STEP_DEG = 3;
-const TILT_STEP = 1 / 14;
-const DOT_STEP = 1 / 120;
-const OPACITY_STEP = 1 / 8;
+const STEPS_PER_UNIT = {
+  headingDeg: 2,
+  steeringDeg: 1 / 3,
+  brakeLightOpacity: 8,
+  tilt: 14,
+  dot: 120,
+};
 
 function createSharedPoint() {
   return { x: makeMutable(0), y: makeMutable(0) };
@@ -42,15 +45,14 @@ export function createDashboardValues() {
 export type SharedPoint = ReturnType<typeof createSharedPoint>;
 export type DashboardValues = ReturnType<typeof createDashboardValues>;
 
-function roundToStep(value: number, step: number): number {
+function publishPoint(
+  target: SharedPoint,
+  point: Point,
+  stepsPerUnit: number
+): void {
   'worklet';
-  return Math.round(value / step) * step;
-}
-
-function publishPoint(target: SharedPoint, point: Point, step: number): void {
-  'worklet';
-  target.x.set(roundToStep(point.x, step));
-  target.y.set(roundToStep(point.y, step));
+  target.x.set(quantize(point.x, stepsPerUnit));
+  target.y.set(quantize(point.y, stepsPerUnit));
 }
 
 export function publishMotion(
@@ -64,16 +66,23 @@ export function publishMotion(
   values.speedText.set(formatSpeed(motion.speed));
   values.compassText.set(compassPoint?.abbreviation ?? UNKNOWN_TEXT);
   values.forceText.set(motion.forceText);
-  values.headingDeg.set(roundToStep(motion.headingDeg, HEADING_STEP_DEG));
+  values.headingDeg.set(quantize(motion.headingDeg, STEPS_PER_UNIT.headingDeg));
   values.steeringDeg.set(
-    roundToStep(getSteeringDeg(lateralG), STEERING_STEP_DEG)
+    quantize(getSteeringDeg(lateralG), STEPS_PER_UNIT.steeringDeg)
   );
   values.brakeLightOpacity.set(
-    roundToStep(getBrakeLightOpacity(longitudinalG), OPACITY_STEP)
+    quantize(
+      getBrakeLightOpacity(longitudinalG),
+      STEPS_PER_UNIT.brakeLightOpacity
+    )
   );
-  publishPoint(values.tilt, getBodyTilt(lateralG, longitudinalG), TILT_STEP);
-  publishPoint(values.dot, motion.dot, DOT_STEP);
+  publishPoint(
+    values.tilt,
+    getBodyTilt(lateralG, longitudinalG),
+    STEPS_PER_UNIT.tilt
+  );
+  publishPoint(values.dot, motion.dot, STEPS_PER_UNIT.dot);
   values.trail.forEach((target, index) =>
-    publishPoint(target, motion.trail[index] ?? motion.dot, DOT_STEP)
+    publishPoint(target, motion.trail[index] ?? motion.dot, STEPS_PER_UNIT.dot)
   );
 }

@@ -13,6 +13,7 @@ import { SETTLE_DURATION_MS } from '../../config/dashboard';
 import type { Units } from '../../config/settings';
 import { useRuntime } from '../../context/RuntimeContext';
 import { combineSubscriptions } from '../../helpers/combineSubscriptions';
+import type { DriveTelemetry } from '../../services/drive/types';
 import { advanceMotion, INITIAL_MOTION } from './dashboardMotion';
 import {
   createReading,
@@ -49,15 +50,19 @@ export function useDashboardValues(
     if (!isVisible) return;
     let lastReading: DashboardReading | null = null;
     let hasChangedInInterval = false;
+
+    function applyTelemetry(telemetry: DriveTelemetry) {
+      const nextReading = createReading(telemetry, units);
+      if (shallowEqual(nextReading, lastReading)) return;
+      lastReading = nextReading;
+      hasChangedInInterval = true;
+      reading.set(nextReading);
+      if (!frameCallback.isActive) frameCallback.setActive(true);
+    }
+
+    applyTelemetry(services.drive.getTelemetry());
     return combineSubscriptions([
-      services.drive.events.on('telemetry', telemetry => {
-        const nextReading = createReading(telemetry, units);
-        if (shallowEqual(nextReading, lastReading)) return;
-        lastReading = nextReading;
-        hasChangedInInterval = true;
-        reading.set(nextReading);
-        if (!frameCallback.isActive) frameCallback.setActive(true);
-      }),
+      services.drive.events.on('telemetry', applyTelemetry),
       device.clock.setInterval(() => {
         if (frameCallback.isActive && !hasChangedInInterval) {
           frameCallback.setActive(false);
