@@ -1,11 +1,11 @@
-// The list of buddies.
+// The list of buddies, in the picker's order.
 
-export const BUDDIES = {
-  classic: { name: 'Classic', accent: '#FFB23E', accentOnLight: '#955600' },
-  neon: { name: 'Neon', accent: '#3DF2FF', accentOnLight: '#00707A' },
-  sakura: { name: 'Sakura', accent: '#FF7FAE', accentOnLight: '#B92660' },
-  baby: { name: 'Baby', accent: '#7FD6FF', accentOnLight: '#0A699B' },
-};
+import { baby } from './baby';
+import { classic } from './classic';
+import { neon } from './neon';
+import { sakura } from './sakura';
+
+export const BUDDIES = { classic, neon, sakura, baby };
 
 export type BuddyId = keyof typeof BUDDIES;
 

@@ -12,10 +12,12 @@ import { startAgentsListener } from './agents/agentsListener';
 import { startDriveListener } from './drive/driveListener';
 import { startHistoryListener } from './history/historyListener';
 import { startModeListener } from './modes/modeListener';
+import { runWithErrorNotice } from './notices/runWithErrorNotice';
 import { startPetListener } from './pet/petListener';
 import { rootReducer } from './rootReducer';
 import { startSettingsListener } from './settings/settingsListener';
 import { startSoundListener } from './sound/soundListener';
+import { startKeepAwakeListener } from './system/keepAwakeListener';
 import { startSystemListener } from './system/systemListener';
 import type { ListenerContext } from './types';
 
@@ -25,6 +27,17 @@ export interface Runtime extends ListenerContext {
   dispose(): Promise<void>;
 }
 
+const FEATURE_LISTENERS = [
+  startDriveListener,
+  startHistoryListener,
+  startAgentsListener,
+  startSoundListener,
+  startPetListener,
+  startKeepAwakeListener,
+  // Last, so that every consumer is subscribed before a service starts.
+  startModeListener,
+];
+
 async function startListeners(context: ListenerContext): Promise<Unsubscribe> {
   const loaders = await Promise.all([
     startSettingsListener(context),
@@ -32,13 +45,14 @@ async function startListeners(context: ListenerContext): Promise<Unsubscribe> {
   ]);
   return combineSubscriptions([
     ...loaders,
-    startDriveListener(context),
-    startHistoryListener(context),
-    startAgentsListener(context),
-    startSoundListener(context),
-    startPetListener(context),
-    // Last, so that every consumer is subscribed before a service starts.
-    startModeListener(context),
+    ...FEATURE_LISTENERS.flatMap(
+      startListener =>
+        runWithErrorNotice(
+          context.store,
+          'Part of Nodkin could not start.',
+          () => startListener(context)
+        ) ?? []
+    ),
   ]);
 }
 

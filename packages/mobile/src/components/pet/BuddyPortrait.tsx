@@ -1,25 +1,47 @@
-import { View } from 'react-native';
+// The chosen buddy with one expression, breathing and blinking.
 
-import type { BuddyId } from '../../buddies';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo } from 'react';
+
+import { compileClip } from '../../buddies/compileClip';
 import type { ExpressionName } from '../../buddies/expressions';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectBuddy } from '../../store/pet/petSelectors';
+import { LiveBuddy } from './rig/LiveBuddy';
+import { useRigControls } from './rig/useRigControls';
 
-// SCAFFOLD
-export function BuddyPortrait({
-  size,
-}: {
+interface Props {
   size: number;
   expression?: ExpressionName;
-  buddyId?: BuddyId;
   hasWheel?: boolean;
-}) {
+}
+
+const EXPRESSION_CHANGE_MS = 300;
+
+export function BuddyPortrait({
+  size,
+  expression = 'neutral',
+  hasWheel = false,
+}: Props) {
+  const buddy = useAppSelector(selectBuddy);
+  const isFocused = useIsFocused();
+  const sequence = useMemo(() => {
+    const start = [
+      { ms: EXPRESSION_CHANGE_MS, face: expression, gazeWander: 1 },
+    ];
+    return compileClip(buddy, { start }, 'sustained', { hasWheel });
+  }, [buddy, expression, hasWheel]);
+  const controls = useRigControls(() => sequence);
+  useEffect(() => controls.sequence.set(sequence), [controls, sequence]);
+
   return (
-    <View
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size,
-        backgroundColor: '#F6E7D0',
-      }}
+    <LiveBuddy
+      key={buddy.name}
+      buddy={buddy}
+      size={size}
+      controls={controls}
+      isActive={isFocused}
+      hasWheel={hasWheel}
     />
   );
 }

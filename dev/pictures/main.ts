@@ -1,0 +1,39 @@
+// Renders contact sheets and frame strips from the app's real components.
+
+import { mkdir } from 'node:fs/promises';
+
+import { Argument, program } from 'commander';
+
+import { startAppServer } from '../automation/appServer';
+import { launchChromium } from '../automation/chromium';
+import { GROUP_NAMES } from '../gallery/catalog';
+import { openGalleryCamera } from './galleryCamera';
+import { writeContactSheet, writeFrameStrips } from './gallerySheets';
+
+const OUTPUT_DIRECTORY = 'build/pictures';
+
+program
+  .name('npm run pictures --')
+  .description(`Writes sheets and strips to ${OUTPUT_DIRECTORY}.`)
+  .addArgument(
+    new Argument('[groups...]', 'all by default').choices(GROUP_NAMES)
+  )
+  .parse();
+const isRequested = (name: string) =>
+  program.args.length === 0 || program.args.includes(name);
+
+await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+const server = await startAppServer();
+const browser = await launchChromium();
+try {
+  const camera = await openGalleryCamera(browser, server.url);
+  for (const group of GROUP_NAMES.filter(isRequested)) {
+    await writeContactSheet(camera, group, OUTPUT_DIRECTORY);
+    if (group !== 'expressions')
+      await writeFrameStrips(camera, group, OUTPUT_DIRECTORY);
+    console.log(`${OUTPUT_DIRECTORY}/${group}*.png`);
+  }
+} finally {
+  await browser.close();
+  await server.close();
+}

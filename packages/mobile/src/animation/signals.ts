@@ -1,0 +1,115 @@
+// The values that layers bind to: the pose, and the positions derived from it.
+
+import { RADIANS_PER_DEGREE } from '../config/units';
+import type { Pose } from './channels';
+import { clamp, lerp } from './math';
+import { WHEEL_CENTER, type Point } from './stage';
+import type { Physique } from './types';
+
+/** The right hand's position on the unturned wheel, from the wheel's centre. */
+const GRIP_X = 43;
+const GRIP_Y = -19;
+
+const DERIVED_SIGNALS = {
+  bodyRotation: 0,
+  bodyShear: 0,
+  bodyScaleX: 1,
+  bodyScaleY: 1,
+  wheelOffsetX: 0,
+  wheelOffsetY: 0,
+  leftHandStageX: 0,
+  leftHandStageY: 0,
+  leftHandRotation: 0,
+  rightHandStageX: 0,
+  rightHandStageY: 0,
+  rightHandRotation: 0,
+  timeMs: 0,
+  loopTimeMs: 0,
+};
+
+export type Signals = Pose & typeof DERIVED_SIGNALS;
+export type Signal = keyof Signals;
+
+function rotatePoint(x: number, y: number, degrees: number): Point {
+  'worklet';
+  const cosine = Math.cos(degrees * RADIANS_PER_DEGREE);
+  const sine = Math.sin(degrees * RADIANS_PER_DEGREE);
+  return [x * cosine - y * sine, x * sine + y * cosine];
+}
+
+/** `side` is -1 for the left hand and 1 for the right. */
+function getHandPlacement(
+  signals: Signals,
+  pivot: Point,
+  side: number,
+  hand: { x: number; y: number; grip: number }
+) {
+  'worklet';
+  const bodyX = hand.x - pivot[0];
+  const bodyY = hand.y - pivot[1];
+  const onBody = rotatePoint(
+    (bodyX - signals.bodyShear * bodyY) * signals.bodyScaleX,
+    (bodyY - signals.bodyShear * bodyX) * signals.bodyScaleY,
+    signals.bodyRotation
+  );
+  const onWheel = rotatePoint(side * GRIP_X, GRIP_Y, signals.steer);
+  const grip = clamp(hand.grip * signals.wheel, 0, 1);
+  // At the side a hand hangs down; raised, or in front, it points up.
+  const outward = clamp((side * bodyX - 60) / 50, -0.3, 1);
+  const freeRotation = side * outward * clamp(hand.y - 140, 20, 140);
+  return {
+    x: lerp(
+      pivot[0] + signals.x + onBody[0],
+      WHEEL_CENTER[0] + signals.wheelOffsetX + onWheel[0],
+      grip
+    ),
+    y: lerp(
+      pivot[1] - signals.lift + onBody[1],
+      WHEEL_CENTER[1] + signals.wheelOffsetY + onWheel[1],
+      grip
+    ),
+    rotation: lerp(
+      freeRotation + signals.lean,
+      signals.steer - side * 25,
+      grip
+    ),
+  };
+}
+
+export function updateDerivedSignals(
+  signals: Signals,
+  { pivot, softness }: Physique
+): void {
+  'worklet';
+  signals.bodyRotation = signals.lean * (1 - softness);
+  signals.bodyShear = signals.lean * softness * RADIANS_PER_DEGREE;
+  signals.bodyScaleY = signals.zoom * signals.stretch;
+  signals.bodyScaleX = signals.zoom / Math.sqrt(signals.stretch);
+  // The wheel follows most of the body's travel, so the hands stay attached.
+  signals.wheelOffsetX = 0.7 * signals.x + 0.3 * signals.lean;
+  signals.wheelOffsetY = -0.8 * signals.lift;
+
+  const left = getHandPlacement(signals, pivot, -1, {
+    x: signals.leftHandX,
+    y: signals.leftHandY,
+    grip: signals.leftGrip,
+  });
+  signals.leftHandStageX = left.x;
+  signals.leftHandStageY = left.y;
+  signals.leftHandRotation = left.rotation;
+  const right = getHandPlacement(signals, pivot, 1, {
+    x: signals.rightHandX,
+    y: signals.rightHandY,
+    grip: signals.rightGrip,
+  });
+  signals.rightHandStageX = right.x;
+  signals.rightHandStageY = right.y;
+  signals.rightHandRotation = right.rotation;
+}
+
+export function createSignals(pose: Pose, physique: Physique): Signals {
+  'worklet';
+  const signals = { ...pose, ...DERIVED_SIGNALS };
+  updateDerivedSignals(signals, physique);
+  return signals;
+}

@@ -1,0 +1,77 @@
+// The layers that every buddy has: glow, body, steering wheel, props and hands.
+
+import type { Layer } from '../../animation/layer';
+import { WHEEL_CENTER } from '../../animation/stage';
+import type { Buddy } from '../types';
+import { createSprite, defineGlow } from './svgParts';
+
+export function createGlowLayer({ accent }: Buddy): Layer {
+  const svg = `${defineGlow(accent, 0.2)}<circle r="196" fill="url(#glow)"/>`;
+  return createSprite([200, 218], 196, svg);
+}
+
+export function createBodyLayers({ art, physique }: Buddy): Layer[] {
+  const { pivot, softness } = physique;
+  // Android drops skew from a view's transform. Scaling along the diagonals,
+  // between two opposite rotations, gives the same shear.
+  const sheared: Layer = {
+    pivot,
+    motion: {
+      rotation: { base: 45 },
+      scaleX: { base: 1, bodyShear: -1 },
+      scaleY: { base: 1, bodyShear: 1 },
+    },
+    children: [
+      { pivot, motion: { rotation: { base: -45 } }, children: art.body },
+    ],
+  };
+  return [
+    ...art.ground,
+    {
+      pivot,
+      motion: {
+        x: { x: 1 },
+        y: { lift: -1 },
+        rotation: { bodyRotation: 1 },
+        scaleX: { bodyScaleX: 1 },
+        scaleY: { bodyScaleY: 1 },
+      },
+      children: softness > 0 ? [sheared] : art.body,
+    },
+  ];
+}
+
+export function createWheelLayer({ accent }: Buddy): Layer {
+  const svg = `<circle r="46" fill="none" stroke="#14161E" stroke-width="16"/>
+    <path d="M-43 0H43M0 0V43" stroke="#3E4456" stroke-width="11"/>
+    <circle r="46" fill="none" stroke="#545C73" stroke-width="11"/>
+    <path d="M-33-35A48 48 0 0 1 33-35" fill="none" stroke="#78819C" stroke-width="2.5" stroke-linecap="round"/>
+    <path d="M-6-45.7H6" stroke="${accent}" stroke-width="11"/>
+    <circle r="15" fill="#2A2E3C"/><circle r="6" fill="${accent}"/>`;
+  return {
+    ...createSprite(WHEEL_CENTER, 55, svg),
+    testID: 'steering-wheel',
+    motion: {
+      x: { wheelOffsetX: 1 },
+      y: { base: 34, wheel: -34, wheelOffsetY: 1 },
+      rotation: { base: -50, wheel: 50, steer: 1 },
+      scale: { base: 0.5, wheel: 0.5 },
+      opacity: { wheel: 2.5 },
+    },
+  };
+}
+
+export function createPropsLayer(props: readonly Layer[]): Layer {
+  return { motion: { opacity: { propPresence: 1.2 } }, children: props };
+}
+
+export function createHandLayers({ art }: Buddy): Layer[] {
+  return (['left', 'right'] as const).map(side => ({
+    ...createSprite([0, 0], 25, art.handSvg),
+    motion: {
+      x: { [`${side}HandStageX`]: 1 },
+      y: { [`${side}HandStageY`]: 1 },
+      rotation: { [`${side}HandRotation`]: 1 },
+    },
+  }));
+}

@@ -1,0 +1,42 @@
+// What the pet is doing, as a pure function of the app's state.
+
+import type { WORK_CLIPS } from '../../buddies/sharedClips/deskClips';
+import type { DriveStatus } from '../drive/types';
+
+export type WorkActivity = keyof typeof WORK_CLIPS;
+
+export type PetActivity =
+  | WorkActivity
+  | 'idle'
+  | 'dozing'
+  | 'parked'
+  | 'expectant'
+  | 'cruising'
+  | 'stopped'
+  | 'tunnel'
+  | 'worriedOnRoad';
+
+export interface PetActivityInput {
+  /** In Drive mode, or in Auto on a confirmed drive. */
+  isDriveActivity: boolean;
+  isAwaitingConfirmation: boolean;
+  drive: Pick<DriveStatus, 'fix' | 'drivingConfirmed' | 'moving' | 'dozing'>;
+  isIdleTimedOut: boolean;
+  workState: WorkActivity | null;
+}
+
+function getRoadActivity({ drive, workState }: PetActivityInput): PetActivity {
+  if (drive.dozing) return 'dozing';
+  if (workState === 'waiting_approval') return 'worriedOnRoad';
+  if (!drive.drivingConfirmed) return drive.moving ? 'expectant' : 'parked';
+  if (!drive.moving) return 'stopped';
+  return drive.fix === 'none' ? 'tunnel' : 'cruising';
+}
+
+export function getPetActivity(input: PetActivityInput): PetActivity {
+  if (input.isDriveActivity) return getRoadActivity(input);
+  if (input.isIdleTimedOut) return 'dozing';
+  return (
+    input.workState ?? (input.isAwaitingConfirmation ? 'expectant' : 'idle')
+  );
+}
