@@ -62,7 +62,9 @@ export function createEventDetector() {
     const isDirectionKnown =
       felt.isForwardLearned || (car.speedKmh ?? Infinity) >= CONFIRM_SPEED_KMH;
     const isDeferred =
-      felt.resemblesTilt || timeMs - lastJoltMs < JOLT_DEFERRAL_MS;
+      felt.resemblesTilt ||
+      felt.isLevelDoubtful ||
+      timeMs - lastJoltMs < JOLT_DEFERRAL_MS;
 
     const events: DriveEvent[] = [];
     for (const { kind, axis, sign, detect } of manoeuvres) {

@@ -5,20 +5,23 @@ import { EVENT_COOLDOWN_MS, GENTLE_FRACTION } from '../../../config/drive';
 import { createConditionTimer } from '../conditionTimer';
 import type { DriveEventLevel } from '../types';
 
-/** A level re-arms once the force is this far below its threshold. */
+/** A level re-arms once the force has stayed this far below its threshold. */
 const REARM_DROP_G = 0.1;
+const REARM_HOLD_MS = 300;
 /** A dip this small is vibration, and does not restart the hold. */
-const HOLD_DIP_G = 0.03;
+const HOLD_DIP_G = 0.01;
 
 function createLevel(thresholdG: number, holdMs: number) {
   const holdTimer = createConditionTimer();
+  const rearmTimer = createConditionTimer();
   let isArmed = true;
   let isHolding = false;
   let cooldownEndMs = -Infinity;
 
   return {
     update(forceG: number, timeMs: number, isEnabled: boolean): void {
-      if (forceG < thresholdG - REARM_DROP_G) isArmed = true;
+      rearmTimer.update(forceG < thresholdG - REARM_DROP_G, timeMs);
+      if (rearmTimer.hasHeldFor(REARM_HOLD_MS, timeMs)) isArmed = true;
       const minForceG = isHolding ? thresholdG - HOLD_DIP_G : thresholdG;
       isHolding =
         isEnabled && isArmed && timeMs >= cooldownEndMs && forceG >= minForceG;

@@ -1,14 +1,22 @@
 // Low-passes the car's force, only as much as the present vibration needs: a
-// clean step keeps its edges, and a rough road or a loose mount is smoothed.
+// step keeps its edges, and a rough road or a loose mount is smoothed.
 
-import { clamp, getFilterGain } from '../scalar';
+import { SECOND_MS } from '../../../config/units';
+import { getFilterGain } from '../scalar';
 import type { CarForce } from '../types';
+import type { MotionFeatures } from './motionFeatures';
 
-const MIN_TIME_CONSTANT_MS = 12;
-const MAX_TIME_CONSTANT_MS = 120;
-const TIME_CONSTANT_MS_PER_G = 1500;
-/** A step in the force itself raises the shake by about this much. */
-const IGNORED_SHAKE_G = 0.02;
+const MAX_TIME_CONSTANT_MS = 160;
+/** Time constants for each g of shake: for a steady force, and at an edge. */
+const STEADY_MS_PER_G = 3000;
+const EDGE_MS_PER_G = 250;
+/** The road's shake is remembered through a short stop. */
+const SHAKE_RELEASE_MS = 15 * SECOND_MS;
+const MIN_SHAKE_G = 0.001;
+const FAST_TIME_CONSTANT_MS = 50;
+const EDGE_RELEASE_MS = 200;
+/** A change of this many times the shake halves the time constant. */
+const EDGE_SHAKE_FACTOR = 2;
 
 export const ZERO_FORCE: CarForce = {
   longitudinalG: 0,
@@ -27,20 +35,52 @@ function lerpForce(from: CarForce, to: CarForce, fraction: number): CarForce {
 
 /** Two first-order stages: steeper than one, and with no overshoot. */
 export function createForceFilter() {
+  let fastForce = ZERO_FORCE;
   let firstStage = ZERO_FORCE;
   let secondStage = ZERO_FORCE;
+  let heldShakeG = MIN_SHAKE_G;
+  let edgeG = 0;
+
+  function getTimeConstantMs(
+    force: CarForce,
+    { stepMs, shakeG }: MotionFeatures
+  ): number {
+    heldShakeG -= heldShakeG * getFilterGain(stepMs, SHAKE_RELEASE_MS);
+    heldShakeG = Math.max(heldShakeG, shakeG, MIN_SHAKE_G);
+
+    fastForce = lerpForce(
+      fastForce,
+      force,
+      getFilterGain(stepMs, FAST_TIME_CONSTANT_MS)
+    );
+    const lagG = Math.hypot(
+      fastForce.longitudinalG - secondStage.longitudinalG,
+      fastForce.lateralG - secondStage.lateralG
+    );
+    edgeG = Math.max(
+      lagG,
+      edgeG - edgeG * getFilterGain(stepMs, EDGE_RELEASE_MS)
+    );
+
+    const smoothingMs = Math.min(
+      heldShakeG * STEADY_MS_PER_G,
+      MAX_TIME_CONSTANT_MS
+    );
+    const edgeRatio = edgeG / (heldShakeG * EDGE_SHAKE_FACTOR);
+    return Math.max(
+      smoothingMs / (1 + edgeRatio ** 4),
+      heldShakeG * EDGE_MS_PER_G
+    );
+  }
 
   return function filterForce(
     force: CarForce,
-    stepMs: number,
-    shakeG: number
+    features: MotionFeatures
   ): CarForce {
-    const timeConstantMs = clamp(
-      (shakeG - IGNORED_SHAKE_G) * TIME_CONSTANT_MS_PER_G,
-      MIN_TIME_CONSTANT_MS,
-      MAX_TIME_CONSTANT_MS
+    const gain = getFilterGain(
+      features.stepMs,
+      getTimeConstantMs(force, features)
     );
-    const gain = getFilterGain(stepMs, timeConstantMs);
     firstStage = lerpForce(firstStage, force, gain);
     secondStage = lerpForce(secondStage, firstStage, gain);
     return secondStage;

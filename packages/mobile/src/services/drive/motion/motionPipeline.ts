@@ -18,6 +18,7 @@ import { createWalkDetector } from './walkDetector';
 
 /** A longer step is a gap, and nothing is known about the motion during it. */
 export const MAX_SAMPLE_STEP_MS = 1500;
+const MIN_ROAD_SHAKE_G = 0.03;
 
 /** What the location side knows about the car. */
 export interface CarState {
@@ -38,6 +39,8 @@ export interface FeltMotion {
   isForwardLearned: boolean;
   /** The force could equally be a tilt of the phone. */
   resemblesTilt: boolean;
+  /** Gravity was just measured on the move, perhaps during a manoeuvre. */
+  isLevelDoubtful: boolean;
   isStill: boolean;
   isPullingAway: boolean;
   isCarriedOnFoot: boolean;
@@ -58,7 +61,6 @@ export function createMotionPipeline() {
     if (stepMs <= MAX_SAMPLE_STEP_MS) {
       return getMotionFeatures(previous, sample, stepMs);
     }
-    mountTracker.clearHistory();
     return getMotionFeatures(null, sample, SAMPLE_INTERVAL_MS);
   }
 
@@ -73,12 +75,8 @@ export function createMotionPipeline() {
     const verdict = mountTracker.getGyroscopeVerdict();
     const hasGyroscope =
       sample.rotationRadPerSec !== null && verdict !== 'useless';
-    const { up } = mountTracker.getEstimate().getFit().axes;
-    const isHandled = detectHandling(features, {
-      up: mountTracker.isMounted() ? up : null,
-      speedKmh,
-      hasGyroscope,
-    });
+    const up = mountTracker.getUp(features);
+    const isHandled = detectHandling(features, { up, speedKmh, hasGyroscope });
     const isStanding = isStill && !isMoving;
     mountTracker.addSample(features, { isHandled, isStanding, hasGyroscope });
 
@@ -87,7 +85,7 @@ export function createMotionPipeline() {
     const rawForce = isMounted
       ? mount.toCarForce(sample.accelerationG)
       : ZERO_FORCE;
-    const force = filterForce(rawForce, stepMs, features.shakeG);
+    const force = filterForce(rawForce, features);
     const horizontalG = Math.hypot(force.longitudinalG, force.lateralG);
 
     const isYawReliable = hasGyroscope && verdict === 'reliable';
@@ -114,6 +112,8 @@ export function createMotionPipeline() {
       resemblesTilt:
         !(isMoving && hasGyroscope) &&
         isTiltSignature(horizontalG, force.verticalG),
+      isLevelDoubtful:
+        mount.isUnchecked(timeMs) && features.shakeG > MIN_ROAD_SHAKE_G,
       isStill,
       // A phone that was nudged on a desk shows a force too, but no shake.
       isPullingAway: hasGainedSpeed && (isDriveUnderWay || isShaking),

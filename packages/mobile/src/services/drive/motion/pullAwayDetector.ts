@@ -2,7 +2,7 @@
 
 import { LOCK_SPEED_KMH } from '../../../config/drive';
 import { GRAVITY_MPS2, KMH_PER_MPS, SECOND_MS } from '../../../config/units';
-import { getFilterGain } from '../scalar';
+import { clamp, getFilterGain } from '../scalar';
 import type { CarForce } from '../types';
 
 const REST_TIME_CONSTANT_MS = 2 * SECOND_MS;
@@ -10,39 +10,46 @@ const REST_TIME_CONSTANT_MS = 2 * SECOND_MS;
 const LEAK_TIME_CONSTANT_MS = 10 * SECOND_MS;
 const KMH_PER_G_MS = (GRAVITY_MPS2 * KMH_PER_MPS) / SECOND_MS;
 
+function createAxisIntegrator() {
+  let restG = 0;
+  let speedKmh = 0;
+
+  return function integrateForce(
+    forceG: number,
+    stepMs: number,
+    isStill: boolean
+  ): number {
+    if (isStill)
+      restG += (forceG - restG) * getFilterGain(stepMs, REST_TIME_CONSTANT_MS);
+    // `restG` is a slope, or else the tail of the braking that ended in this
+    // stop. So any force between it and zero may be standing.
+    const standingG = clamp(forceG, Math.min(restG, 0), Math.max(restG, 0));
+    const leakMs = isStill ? REST_TIME_CONSTANT_MS : LEAK_TIME_CONSTANT_MS;
+    speedKmh -= speedKmh * getFilterGain(stepMs, leakMs);
+    speedKmh += (forceG - standingG) * KMH_PER_G_MS * stepMs;
+    return speedKmh;
+  };
+}
+
 /** Serves one stop. */
 export function createPullAwayDetector() {
-  let stillMs = 0;
-  let restLongitudinalG = 0;
-  let restLateralG = 0;
-  let forwardKmh = 0;
-  let leftKmh = 0;
+  const integrateForward = createAxisIntegrator();
+  const integrateLeft = createAxisIntegrator();
+  let hasStood = false;
 
   return function detectPullAway(
     { longitudinalG, lateralG }: CarForce,
     stepMs: number,
     isStill: boolean
   ): boolean {
-    if (isStill) {
-      const gain = getFilterGain(
-        stepMs,
-        Math.min(stillMs, REST_TIME_CONSTANT_MS)
-      );
-      restLongitudinalG += (longitudinalG - restLongitudinalG) * gain;
-      restLateralG += (lateralG - restLateralG) * gain;
-      stillMs += stepMs;
-    }
-    const leakMs = isStill ? REST_TIME_CONSTANT_MS : LEAK_TIME_CONSTANT_MS;
-    const retention = 1 - getFilterGain(stepMs, leakMs);
-    const kmhPerG = KMH_PER_G_MS * stepMs;
-    forwardKmh =
-      forwardKmh * retention + (longitudinalG - restLongitudinalG) * kmhPerG;
-    leftKmh = leftKmh * retention + (lateralG - restLateralG) * kmhPerG;
-    if (stillMs === 0) {
-      // The car may still be braking into the stop, so only forward counts.
-      forwardKmh = Math.max(forwardKmh, 0);
-      leftKmh = 0;
-    }
-    return Math.hypot(forwardKmh, leftKmh) > LOCK_SPEED_KMH;
+    hasStood ||= isStill;
+    // Until then the car may be braking into the stop, so only forward counts.
+    const forwardG = hasStood ? longitudinalG : Math.max(longitudinalG, 0);
+    const leftG = hasStood ? lateralG : 0;
+    const speedKmh = Math.hypot(
+      integrateForward(forwardG, stepMs, isStill),
+      integrateLeft(leftG, stepMs, isStill)
+    );
+    return speedKmh > LOCK_SPEED_KMH;
   };
 }

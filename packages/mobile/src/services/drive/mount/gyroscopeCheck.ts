@@ -4,35 +4,38 @@
 const MIN_TURN_RAD_PER_SEC = 0.05;
 /** A faster change of heading is a glitch of the receiver. */
 const MAX_TURN_RAD_PER_SEC = 0.8;
-/** Sum of squared turn rates: about half of a turn at a junction. */
-const MIN_EVIDENCE = 0.15;
-const MIN_RELIABLE_AGREEMENT = 0.8;
+/** Sum of the turn rates compared: about half of a turn at a junction. */
+const MIN_EVIDENCE = 0.7;
+const MIN_RELIABLE_AGREEMENT = 0.75;
 const MAX_USELESS_AGREEMENT = 0.5;
-const RETENTION = 0.97;
+const RETENTION = 0.98;
 
 export type GyroscopeVerdict = 'unproven' | 'reliable' | 'useless';
 
 export function createGyroscopeCheck() {
-  let productSum = 0;
-  let gyroscopeSquareSum = 0;
-  let headingSquareSum = 0;
-  let verdict: GyroscopeVerdict = 'unproven';
+  let agreementSum = 0;
+  let evidence = 0;
 
   /** Both rates are in rad/s, over the same interval. */
   function compareYawRates(gyroscopeRate: number, headingRate: number): void {
     const turnRate = Math.abs(headingRate);
-    if (turnRate < MIN_TURN_RAD_PER_SEC || turnRate > MAX_TURN_RAD_PER_SEC)
+    if (turnRate < MIN_TURN_RAD_PER_SEC || turnRate > MAX_TURN_RAD_PER_SEC) {
       return;
-    productSum = productSum * RETENTION + gyroscopeRate * headingRate;
-    gyroscopeSquareSum = gyroscopeSquareSum * RETENTION + gyroscopeRate ** 2;
-    headingSquareSum = headingSquareSum * RETENTION + headingRate ** 2;
-    if (headingSquareSum < MIN_EVIDENCE) return;
+    }
     // 1 for equal rates, and 0 for unrelated ones.
     const agreement =
-      (2 * productSum) / (gyroscopeSquareSum + headingSquareSum);
-    if (agreement >= MIN_RELIABLE_AGREEMENT) verdict = 'reliable';
-    if (agreement <= MAX_USELESS_AGREEMENT) verdict = 'useless';
+      (2 * gyroscopeRate * headingRate) /
+      (gyroscopeRate ** 2 + headingRate ** 2);
+    agreementSum = agreementSum * RETENTION + turnRate * Math.max(agreement, 0);
+    evidence = evidence * RETENTION + turnRate;
   }
 
-  return { compareYawRates, getVerdict: () => verdict };
+  function getVerdict(): GyroscopeVerdict {
+    if (evidence < MIN_EVIDENCE) return 'unproven';
+    const agreement = agreementSum / evidence;
+    if (agreement >= MIN_RELIABLE_AGREEMENT) return 'reliable';
+    return agreement <= MAX_USELESS_AGREEMENT ? 'useless' : 'unproven';
+  }
+
+  return { compareYawRates, getVerdict };
 }

@@ -3,8 +3,12 @@
 import { RADIANS_PER_DEGREE } from '../../../config/units';
 import type { CarAxes } from '../types';
 import { dot } from '../vector';
-import { getExcessForceG, getLocatedForceG, type MountFit } from './mountFit';
-import type { Observation } from './observationSource';
+import type { MountFit } from './mountFit';
+import {
+  getExcessForceG,
+  getLocatedForceG,
+  type Observation,
+} from './observation';
 
 /** More than a steep street puts on the horizontal axes. */
 const MAX_EXCESS_G = 0.2;

@@ -12,8 +12,12 @@ import {
   scale,
   ZERO_VECTOR,
 } from '../vector';
-import { assumeForward, createAxes } from './assumedAxes';
-import type { Observation } from './observationSource';
+import { assumeForward, createAxes } from './axes';
+import {
+  getExcessForceG,
+  getLocatedForceG,
+  type Observation,
+} from './observation';
 
 /** In g²·s, like all evidence here. One second at 0.1 g gives 0.01. */
 const ASSUMPTION_EVIDENCE = 0.004;
@@ -27,16 +31,6 @@ export interface MountFit {
   /** What this accelerometer reads for 1 g. */
   gravityG: number;
   isForwardLearned: boolean;
-}
-
-export function getLocatedForceG(observation: Observation): number {
-  return Math.hypot(observation.longitudinalG, observation.lateralG);
-}
-
-/** Felt minus located horizontal force. It does not depend on forward. */
-export function getExcessForceG(observation: Observation, up: Vector3): number {
-  const feltG = getLength(projectOnPlane(observation.accelerationG, up));
-  return feltG - getLocatedForceG(observation);
 }
 
 /** Near 1 when the two forces agree in size, and near 0 for a speed jump. */

@@ -6,8 +6,8 @@ import type { Vector3 } from '../../../device/motion';
 import type { GradedFix } from '../input/validation';
 import type { MotionFeatures } from '../motion/motionFeatures';
 import type { CarAxes } from '../types';
-import { dot, getLength, lerp, normalize, rotate, scale } from '../vector';
-import { createAxes } from './assumedAxes';
+import { dot, lerp, normalize, scale } from '../vector';
+import { rotateAxes } from './axes';
 import { createMountEstimate } from './mountEstimate';
 import { createObservationSource } from './observationSource';
 
@@ -15,104 +15,120 @@ import { createObservationSource } from './observationSource';
 const LEVELLING_MS = 600;
 /** After longer, the gyroscope's drift and the car's own turns add up. */
 const MAX_TRACKED_HANDLING_MS = 8 * SECOND_MS;
-const UNMOVED_COSINE = Math.cos(8 * RADIANS_PER_DEGREE);
-const FACE_UP_GRAVITY = { x: 0, y: 0, z: 1 };
+const UNMOVED_COSINE = Math.cos(6 * RADIANS_PER_DEGREE);
+const FACE_UP = { x: 0, y: 0, z: 1 };
 
-type MountPhase =
-  | {
-      name: 'levelling';
-      elapsedMs: number;
-      meanG: Vector3;
-      knownAxes: CarAxes[];
-    }
-  | { name: 'mounted' }
-  | { name: 'handled'; elapsedMs: number; trackedAxes: CarAxes };
+interface LevellingPhase {
+  name: 'levelling';
+  elapsedMs: number;
+  meanG: Vector3;
+  knownAxes: CarAxes[];
+}
 
-/** Where the car's axes lie after the phone has turned by `rotationRad`. */
-function rotateAxes({ forward, up }: CarAxes, rotationRad: Vector3): CarAxes {
-  const axis = normalize(rotationRad);
-  const angleRad = -getLength(rotationRad);
-  return createAxes(
-    rotate(up, axis, angleRad),
-    rotate(forward, axis, angleRad)
-  );
+interface HandledPhase {
+  name: 'handled';
+  elapsedMs: number;
+  /** The old axes, turned with the gyroscope. Null once they are lost. */
+  trackedAxes: CarAxes | null;
+}
+
+type MountPhase = LevellingPhase | HandledPhase | { name: 'mounted' };
+
+interface MountContext {
+  isHandled: boolean;
+  isStanding: boolean;
+  hasGyroscope: boolean;
 }
 
 function startLevelling(knownAxes: CarAxes[]): MountPhase {
-  return { name: 'levelling', elapsedMs: 0, meanG: FACE_UP_GRAVITY, knownAxes };
+  return { name: 'levelling', elapsedMs: 0, meanG: FACE_UP, knownAxes };
 }
 
 export function createMountTracker() {
   const observations = createObservationSource();
-  let estimate = createMountEstimate(FACE_UP_GRAVITY, []);
+  let estimate = createMountEstimate(FACE_UP, 0, []);
   let phase = startLevelling([]);
   /** The last learned mount, if any: a phone is usually put back into it. */
   let learnedAxes: CarAxes[] = [];
 
-  function trackHandling(features: MotionFeatures): MountPhase {
+  function trackHandling(
+    features: MotionFeatures,
+    hasGyroscope: boolean
+  ): HandledPhase {
     const { stepMs, rotationRadPerSec, recentRotationRad } = features;
     if (phase.name !== 'handled') {
-      observations.clearHistory();
-      const trackedAxes = rotateAxes(estimate.getFit().axes, recentRotationRad);
+      const trackedAxes =
+        hasGyroscope && phase.name === 'mounted'
+          ? rotateAxes(estimate.getFit().axes, recentRotationRad)
+          : null;
       return { name: 'handled', elapsedMs: 0, trackedAxes };
     }
+    const elapsedMs = phase.elapsedMs + stepMs;
     const rotationRad = scale(rotationRadPerSec, stepMs / SECOND_MS);
-    return {
-      name: 'handled',
-      elapsedMs: phase.elapsedMs + stepMs,
-      trackedAxes: rotateAxes(phase.trackedAxes, rotationRad),
-    };
+    const trackedAxes =
+      phase.trackedAxes !== null && elapsedMs <= MAX_TRACKED_HANDLING_MS
+        ? rotateAxes(phase.trackedAxes, rotationRad)
+        : null;
+    return { name: 'handled', elapsedMs, trackedAxes };
   }
 
-  function finishHandling(trackedAxes: CarAxes | null): MountPhase {
-    if (trackedAxes === null) return startLevelling(learnedAxes);
+  function finishHandling({ trackedAxes }: HandledPhase): MountPhase {
     const { axes, isForwardLearned } = estimate.getFit();
+    if (trackedAxes === null || !isForwardLearned) {
+      return startLevelling(learnedAxes);
+    }
     const isUnmoved =
       dot(trackedAxes.up, axes.up) > UNMOVED_COSINE &&
       dot(trackedAxes.forward, axes.forward) > UNMOVED_COSINE;
-    if (!isForwardLearned) return startLevelling(learnedAxes);
     return isUnmoved
       ? { name: 'mounted' }
       : startLevelling([trackedAxes, ...learnedAxes]);
   }
 
-  function addSample(
-    features: MotionFeatures,
-    context: { isHandled: boolean; isStanding: boolean; hasGyroscope: boolean }
-  ): void {
+  function measureGravity(
+    levelling: LevellingPhase,
+    { timeMs, stepMs, accelerationG }: MotionFeatures
+  ): MountPhase {
+    const elapsedMs = levelling.elapsedMs + stepMs;
+    const meanG = lerp(levelling.meanG, accelerationG, stepMs / elapsedMs);
+    estimate = createMountEstimate(
+      meanG,
+      timeMs - elapsedMs,
+      levelling.knownAxes
+    );
+    return elapsedMs < LEVELLING_MS
+      ? { ...levelling, elapsedMs, meanG }
+      : { name: 'mounted' };
+  }
+
+  function getUp({ slowMeanG }: MotionFeatures): Vector3 {
+    if (phase.name === 'mounted') return estimate.getFit().axes.up;
+    const trackedAxes = phase.name === 'handled' ? phase.trackedAxes : null;
+    return trackedAxes?.up ?? normalize(slowMeanG);
+  }
+
+  function addSample(features: MotionFeatures, context: MountContext): void {
+    observations.addSample(features, getUp(features));
     if (context.isHandled) {
-      phase = trackHandling(features);
+      phase = trackHandling(features, context.hasGyroscope);
     } else if (phase.name === 'handled') {
-      const isTracked =
-        context.hasGyroscope && phase.elapsedMs <= MAX_TRACKED_HANDLING_MS;
-      phase = finishHandling(isTracked ? phase.trackedAxes : null);
+      phase = finishHandling(phase);
     } else if (phase.name === 'levelling') {
-      phase.elapsedMs += features.stepMs;
-      const weight = features.stepMs / phase.elapsedMs;
-      phase.meanG = lerp(phase.meanG, features.accelerationG, weight);
-      estimate = createMountEstimate(phase.meanG, phase.knownAxes);
-      if (phase.elapsedMs >= LEVELLING_MS) phase = { name: 'mounted' };
+      phase = measureGravity(phase, features);
     } else if (estimate.isObsolete()) {
-      restart();
+      phase = startLevelling(learnedAxes);
     } else {
-      const { up } = estimate.getFit().axes;
-      const observation = observations.addSample(
-        features,
-        up,
+      const observation = observations.pollUnlocated(
+        features.timeMs,
         context.isStanding
       );
       if (observation !== null) estimate.addObservation(observation);
     }
   }
 
-  function restart(): void {
-    observations.clearHistory();
-    phase = startLevelling(learnedAxes);
-  }
-
   function addFix(fix: GradedFix): void {
     const observation = observations.addFix(fix, estimate.getFit().axes.up);
-    if (observation === null) return;
+    if (observation === null || phase.name !== 'mounted') return;
     estimate.addObservation(observation);
     const { axes, isForwardLearned } = estimate.getFit();
     if (isForwardLearned) learnedAxes = [axes];
@@ -121,7 +137,7 @@ export function createMountTracker() {
   return {
     addSample,
     addFix,
-    clearHistory: observations.clearHistory,
+    getUp,
     getGyroscopeVerdict: observations.getGyroscopeVerdict,
     getEstimate: () => estimate,
     isMounted: () => phase.name === 'mounted',

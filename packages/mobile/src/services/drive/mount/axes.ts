@@ -1,9 +1,16 @@
-// The forward direction that stands in until the drive has shown the real one.
+// Builds and turns the car's axes, and assumes a forward until one is learned.
 
 import { RADIANS_PER_DEGREE } from '../../../config/units';
 import type { Vector3 } from '../../../device/motion';
 import type { CarAxes } from '../types';
-import { cross, dot, normalize, projectOnPlane } from '../vector';
+import {
+  cross,
+  dot,
+  getLength,
+  normalize,
+  projectOnPlane,
+  rotate,
+} from '../vector';
 
 const SAME_MOUNT_COSINE = Math.cos(20 * RADIANS_PER_DEGREE);
 const FLAT_COSINE = Math.cos(25 * RADIANS_PER_DEGREE);
@@ -14,6 +21,19 @@ const BEHIND_SCREEN = { x: 0, y: 0, z: -1 };
 export function createAxes(up: Vector3, direction: Vector3): CarAxes {
   const forward = normalize(projectOnPlane(direction, up));
   return { forward, left: cross(up, forward), up };
+}
+
+/** Where the car's axes lie after the phone has turned by `rotationRad`. */
+export function rotateAxes(
+  { forward, up }: CarAxes,
+  rotationRad: Vector3
+): CarAxes {
+  const axis = normalize(rotationRad);
+  const angleRad = -getLength(rotationRad);
+  return createAxes(
+    rotate(up, axis, angleRad),
+    rotate(forward, axis, angleRad)
+  );
 }
 
 /** Takes the first of `knownAxes` that agrees with `up`, if one does. */
