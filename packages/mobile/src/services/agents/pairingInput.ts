@@ -26,7 +26,7 @@ function extractAuthority(input: string): string {
     .replace(/^["'`<(]+|["'`>).,;]+$/g, '')
     .replace(/[,。]/g, '.')
     .replace(/\s*([.:/])\s*/g, '$1')
-    .replace(/^(wss?|https?):\/\//, '')
+    .replace(/^[a-z]+:\/\//, '')
     .replace(/[/?#].*$/, '');
 }
 
@@ -47,7 +47,8 @@ function parseHost(host: string): string | null {
     const decimal = name.replace(/\b0+(?=\d)/g, '');
     return regexes.ipv4.test(decimal) ? decimal : null;
   }
-  return regexes.hostname.test(name) ? name : null;
+  // Local names never use Punycode, and an invalid one makes the URL malformed.
+  return regexes.hostname.test(name) && !/\bxn--/.test(name) ? name : null;
 }
 
 export function parseEndpoint(
