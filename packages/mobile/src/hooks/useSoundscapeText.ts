@@ -10,9 +10,10 @@ import {
   replaceFade,
   type Fade,
 } from '../services/sound/fades';
+import { selectIdleDozeAtMs } from '../store/pet/petSlice';
+import { selectSettings } from '../store/settings/settingsSlice';
 import { selectSoundscapeSession } from '../store/sound/soundSlice';
 import { selectIsForeground } from '../store/system/systemSlice';
-import { selectSettings } from '../store/settings/settingsSlice';
 import { useAppSelector } from './useStore';
 
 export interface SoundscapeForecast {
@@ -25,7 +26,7 @@ export interface SoundscapeForecast {
   buddyName: string;
 }
 
-/** Renders again only when the result of `formatText` changes. */
+/** Polls each second, and renders only if the result of `formatText` changed. */
 export function useSoundscapeText<Text extends string | null>(
   formatText: (forecast: SoundscapeForecast) => Text
 ): Text {
@@ -33,6 +34,9 @@ export function useSoundscapeText<Text extends string | null>(
   const { clock } = device;
   const session = useAppSelector(selectSoundscapeSession);
   const { fadeWithDoze, buddyId } = useAppSelector(selectSettings);
+  const dozeAtMs = useAppSelector(state =>
+    fadeWithDoze ? selectIdleDozeAtMs(state) : null
+  );
   const isForeground = useAppSelector(selectIsForeground);
   const subscribe = useCallback(
     (onChange: () => void) =>
@@ -42,11 +46,8 @@ export function useSoundscapeText<Text extends string | null>(
 
   function getExpectedFades(): Fade[] {
     const fades = session?.fades ?? services.sound.soundscape.getInitialFades();
-    const isDozePending =
-      fadeWithDoze && !fades.some(fade => fade.kind === 'doze');
-    return isDozePending
-      ? replaceFade(fades, 'doze', services.pet.getDozeAtMs())
-      : fades;
+    const hasDozeFade = fades.some(fade => fade.kind === 'doze');
+    return hasDozeFade ? fades : replaceFade(fades, 'doze', dozeAtMs);
   }
 
   return useSyncExternalStore(subscribe, () =>

@@ -10,7 +10,7 @@ import {
 } from '../../config/sound';
 import type { Device } from '../../device';
 import type { AudioPlayer } from '../../device/audio';
-import type { Unsubscribe } from '../../device/subscription';
+import { createRestartableTimer } from '../../helpers/restartableTimer';
 import { guardPlayer } from './guardedPlayer';
 
 export interface LoopPlayback {
@@ -37,14 +37,11 @@ export function startLoopPlayback(
   let level = 0;
   let targetLevel = 0;
   /** The load timeout while loading, and afterwards the next step of a ramp. */
-  let cancelTimer: Unsubscribe | null = clock.setTimeout(
-    handleError,
-    SOUNDSCAPE_LOAD_TIMEOUT_MS
-  );
+  const timer = createRestartableTimer(clock);
 
   function release() {
     phase = 'released';
-    cancelTimer?.();
+    timer.cancel();
     for (const player of players.splice(0)) {
       player.stop();
       player.release();
@@ -58,31 +55,30 @@ export function startLoopPlayback(
   }
 
   function stepRamp() {
-    cancelTimer = null;
     if (level === targetLevel) {
       if (phase === 'fadingOut') release();
       return;
     }
-    cancelTimer = clock.setTimeout(stepRamp, VOLUME_RAMP_STEP_MS);
+    timer.start(VOLUME_RAMP_STEP_MS, stepRamp);
     level = clamp(targetLevel, level - MAX_LEVEL_STEP, level + MAX_LEVEL_STEP);
     players.forEach(player => player.setVolume(convertLevelToGain(level)));
   }
 
   function setLevel(nextLevel: number) {
     targetLevel = nextLevel;
-    if (cancelTimer === null && phase !== 'released') stepRamp();
+    if (!timer.isPending() && phase !== 'released') stepRamp();
   }
 
   function handleLoad(loadedPlayer: AudioPlayer) {
     players.push(guardPlayer(loadedPlayer, handleError));
-    if (phase === 'released') release();
+    if (phase === 'released') return release();
     if (players.length < soundNames.length) return;
     phase = 'playing';
-    cancelTimer?.();
-    cancelTimer = clock.setTimeout(stepRamp, VOLUME_RAMP_STEP_MS);
+    timer.start(VOLUME_RAMP_STEP_MS, stepRamp);
     players.forEach(player => player.play({ volume: 0, loop: true }));
   }
 
+  timer.start(SOUNDSCAPE_LOAD_TIMEOUT_MS, handleError);
   for (const soundName of soundNames) {
     audio.loadSound(soundName).then(handleLoad, handleError);
   }

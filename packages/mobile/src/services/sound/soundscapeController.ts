@@ -6,7 +6,7 @@ import { SOUNDSCAPES } from '../../config/sound';
 import { MINUTE_MS } from '../../config/units';
 import type { Device } from '../../device';
 import type { AudioSessionEvent } from '../../device/audio';
-import type { Unsubscribe } from '../../device/subscription';
+import { createRestartableTimer } from '../../helpers/restartableTimer';
 import {
   getFadeLevel,
   getNextStepMs,
@@ -49,11 +49,11 @@ export function createSoundscapeController(
     stopImmediately();
     options.onPlaybackError();
   });
+  const fadeTimer = createRestartableTimer(clock);
   let session: SoundscapeSession | null = null;
   let volume = 0;
   let sleepTimerMin: number | null = null;
   let isDozeFadeDue = false;
-  let cancelStep: Unsubscribe | undefined;
 
   /** Runs before each change, because timers are late in a suspended app. */
   function endOverdueSession() {
@@ -63,14 +63,14 @@ export function createSoundscapeController(
   }
 
   function updateOutput() {
-    cancelStep?.();
+    fadeTimer.cancel();
     endOverdueSession();
     if (session === null) return output.fadeOutSound();
     const { soundId, pauseReason, fades } = session;
     const nowMs = clock.getMonotonicMs();
     if (fades.length > 0) {
       const delayMs = getNextStepMs(fades, nowMs) - nowMs;
-      cancelStep = clock.setTimeout(updateOutput, Math.ceil(delayMs));
+      fadeTimer.start(Math.ceil(delayMs), updateOutput);
     }
     const level = (volume / MAX_VOLUME) * getFadeLevel(fades, nowMs);
     if (pauseReason === null) output.playSound(soundId, level);
