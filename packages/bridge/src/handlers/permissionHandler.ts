@@ -15,18 +15,22 @@ export async function handlePermissionRequest(
   caller: LocalCaller
 ): Promise<void> {
   const { adapter, toolName, toolInput, transcriptPath = '' } = event;
-  const metadata = await transcripts.readMetadata(transcriptPath);
+  const call = getToolCall(event);
+  const toolUseId = toolCalls.claimCall(call);
+  const metadata = await transcripts.readMetadata(
+    call.sessionId,
+    transcriptPath
+  );
   if (metadata?.hasAutomaticReviewer || toolName === '') {
     return caller.sendReply();
   }
 
-  const call = getToolCall(event);
   const description = describeToolInput(toolName, toolInput);
   const isComplete =
     toolInput !== undefined && !event.isTruncated && fitsTextLimit(description);
   const request: PermissionRequest = {
     ...call,
-    toolUseId: toolCalls.claimCall(call),
+    toolUseId,
     summary: isComplete
       ? description
       : truncateToLength(description, MAX_TOOL_SUMMARY_LENGTH),

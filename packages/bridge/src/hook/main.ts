@@ -3,6 +3,7 @@
 
 import { notifyBridge, queryBridge } from '../local/localClient';
 import {
+  DENIAL_MESSAGE,
   MAX_LOCAL_MESSAGE_LENGTH,
   type LocalCommand,
 } from '../local/localProtocol';
@@ -10,7 +11,7 @@ import {
 const MAX_TOOL_INPUT_LENGTH = MAX_LOCAL_MESSAGE_LENGTH / 8;
 const OUTPUT_DECISIONS = {
   allow: { behavior: 'allow' },
-  deny: { behavior: 'deny', message: 'The user denied this from their phone.' },
+  deny: { behavior: 'deny', message: DENIAL_MESSAGE },
 };
 
 async function readStandardInput(): Promise<Record<string, unknown>> {

@@ -8,6 +8,8 @@ export const ENDPOINT_FILE_NAME = 'endpoint.json';
 export const MAX_LOCAL_MESSAGE_LENGTH = 1024 * 1024;
 /** While a request is held, the bridge writes a space at this interval. */
 export const KEEPALIVE_INTERVAL_MS = 1_000;
+/** What the agent is told, and records as the tool's output, on a deny. */
+export const DENIAL_MESSAGE = 'The user denied this from their phone.';
 
 /** The content of the endpoint file, which only the user can read. */
 export interface LocalEndpoint {

@@ -42,6 +42,8 @@ const baseLineSchema = z.object({
   cwd: lenientString,
   version: lenientString,
   isSidechain: lenientBoolean,
+  /** Set in a sub-agent's own file, but not on inline sidechain lines. */
+  agentId: lenientString,
 });
 
 const userLineSchema = baseLineSchema.extend({

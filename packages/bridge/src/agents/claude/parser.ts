@@ -30,7 +30,7 @@ function readMetadata(line: ClaudeLine, path: string): TranscriptMetadata {
     sessionId: isNamedBySession ? fileName : line.sessionId || fileName,
     workingDirectory: line.cwd,
     agentVersion: line.version,
-    isSubagent: line.isSidechain === true && !isNamedBySession,
+    isSubagent: line.isSidechain === true && line.agentId !== undefined,
     hasAutomaticReviewer: false,
   };
 }

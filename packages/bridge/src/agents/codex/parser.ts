@@ -40,6 +40,8 @@ export function createCodexParser(): TranscriptParser {
   let isReplayedLine: (line: CodexLine) => boolean = () => false;
   /** Early versions write neither task_started nor task_complete. */
   let hasTurnMarkers = false;
+  /** An error fails its turn only if no reply follows it. */
+  let hasUnansweredError = false;
 
   function parsePrompt(message: string, atMs?: number): TranscriptEvent[] {
     usage.recordInput(atMs);
@@ -49,6 +51,7 @@ export function createCodexParser(): TranscriptParser {
 
   function parseReply(text: string, atMs?: number): TranscriptEvent[] {
     usage.recordOutput(atMs);
+    hasUnansweredError = false;
     if (text.trim() === '') return [];
     return [{ type: 'reply', text, mayEndTurn: !hasTurnMarkers }];
   }
@@ -81,14 +84,16 @@ export function createCodexParser(): TranscriptParser {
         return usage.recordUsage(message.info);
       case 'task_started':
         hasTurnMarkers = true;
+        hasUnansweredError = false;
         usage.recordTurnStart(atMs);
         return [{ type: 'thinking' }];
       case 'task_complete':
-        return endTurn(message.error ? 'error' : 'done');
+        return endTurn(message.error || hasUnansweredError ? 'error' : 'done');
       case 'turn_aborted':
         return endTurn('idle');
       case 'error':
-        return endTurn('error');
+        hasUnansweredError = true;
+        return [];
     }
   }
 

@@ -4,6 +4,7 @@ import { isRecord, parseJson } from '../../helpers/json';
 import type { ToolCall } from './lineSchema';
 
 const MAX_SCANNED_SCRIPT_LENGTH = 64 * 1024;
+const SHELL_PROGRAM = /sh(ell)?(\.exe)?$/;
 const SHELL_SCRIPT_FLAG = /^-(l?c|Command)$/;
 /** A string literal that is a `cmd` argument or a patch, in an `exec` script. */
 const SCRIPT_COMMAND_LITERAL =
@@ -11,11 +12,11 @@ const SCRIPT_COMMAND_LITERAL =
 
 /** `["bash", "-lc", "ls"]` becomes `ls`. */
 function formatArgumentList(argumentList: unknown[]): string {
-  const flagIndex = argumentList.length - 2;
+  const words = argumentList.filter(word => typeof word === 'string');
   const isShellScript =
-    /sh(ell)?(\.exe)?$/.test(String(argumentList[0])) &&
-    SHELL_SCRIPT_FLAG.test(String(argumentList[flagIndex]));
-  return argumentList.slice(isShellScript ? -1 : 0).join(' ');
+    SHELL_PROGRAM.test(words[0] ?? '') &&
+    SHELL_SCRIPT_FLAG.test(words.at(-2) ?? '');
+  return words.slice(isShellScript ? -1 : 0).join(' ');
 }
 
 /** Returns the commands that script runs, or script itself if it names none. */

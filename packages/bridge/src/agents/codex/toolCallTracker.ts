@@ -4,6 +4,7 @@
 import { MAX_OPEN_TOOL_CALLS } from '../../config';
 import { createBoundedMap } from '../../helpers/boundedMap';
 import { isRecord, parseJson } from '../../helpers/json';
+import { DENIAL_MESSAGE } from '../../local/localProtocol';
 import type { TranscriptEvent } from '../types';
 import type { RunResult, ToolCall, ToolOutput } from './lineSchema';
 import { readToolInput, readToolName } from './toolCallInput';
@@ -13,7 +14,8 @@ const RUNNING_HEADER =
   /^(?:Process running with session|Script running with cell) ID (\S+)/m;
 const FAILURE_HEADERS = [
   /^(Process exited with code|Exit code:) -?[1-9]/m,
-  /^Script failed/,
+  /^\w+ (verification )?failed/,
+  /^(aborted|(exec command|patch) rejected) by user|^Rejected\(/m,
 ];
 const FAILURE_STATUSES = ['failed', 'declined'];
 
@@ -28,7 +30,10 @@ function isFailureOutput(output: string): boolean {
     return Boolean(envelope.metadata.exit_code);
   }
   const header = readHeader(output);
-  return FAILURE_HEADERS.some(pattern => pattern.test(header));
+  return (
+    header.startsWith(DENIAL_MESSAGE) ||
+    FAILURE_HEADERS.some(pattern => pattern.test(header))
+  );
 }
 
 function isFailureResult(result: RunResult): boolean {

@@ -81,6 +81,9 @@ export function startPhoneFeed(
       await sendHistory(file);
     }
     isCatchingUp = false;
+    if (isStopped) return;
+    cursor.advanceBase(Date.now());
+    channel.sendEvents([{ type: 'cursor', cursor: cursor.serialize() }]);
   }
 
   function forwardBatch(batch: TranscriptBatch) {
@@ -101,7 +104,6 @@ export function startPhoneFeed(
   channel.sendEvents([
     ...sessions.listCurrentSessions().flatMap(filterUnsentSession),
     ...requests.listOpenRequests(),
-    { type: 'cursor', cursor: cursor.serialize() },
   ]);
   void catchUp(
     transcripts

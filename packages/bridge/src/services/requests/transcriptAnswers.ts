@@ -1,6 +1,7 @@
 // No hook reports a refusal at the terminal. Only the transcript shows it.
 
 import type { AgentAdapter } from '../../agents/types';
+import { isTurnRunning } from '../sessions/sessionState';
 import type { ConversationChange } from '../transcripts/conversation';
 import type { PermissionRequest } from './requestRegistry';
 
@@ -10,14 +11,22 @@ export function isAnsweredByChange(
   adapter: AgentAdapter
 ): boolean {
   const { toolUseId, agentId, inputSummary, createdAt } = request;
-  // Sub-agents write to other files, and can outlive their parent's turn.
-  const canConcernRequest =
-    agentId === undefined && change.revision >= createdAt;
-  if (change.type === 'turnEnd') return canConcernRequest;
+  const isAfterRequest = change.revision >= createdAt;
+  // A sub-agent writes to another file, and can outlive its parent's turn.
+  const isFromMainAgent = agentId === undefined;
+  if (change.type === 'activity') {
+    const { state } = change.activity;
+    const endsRequest = isFromMainAgent
+      ? !isTurnRunning(state)
+      : state === 'idle';
+    return isAfterRequest && endsRequest;
+  }
 
   const { id, text, toolStatus } = change.item;
   if (toolStatus === null || toolStatus === 'running') return false;
-  return toolUseId !== undefined && adapter.hooks.isTranscriptCallId(toolUseId)
-    ? id === toolUseId
-    : canConcernRequest && `\n${text}\n`.includes(`\n${inputSummary}\n`);
+  if (toolUseId !== undefined && adapter.hooks.isTranscriptCallId(toolUseId)) {
+    return id === toolUseId;
+  }
+  const hasSameInput = `\n${text}\n`.includes(`\n${inputSummary}\n`);
+  return isAfterRequest && isFromMainAgent && hasSameInput;
 }

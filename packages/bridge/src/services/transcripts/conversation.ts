@@ -25,7 +25,8 @@ type ItemFields = Pick<ItemEvent, 'kind' | 'text'> & Partial<ItemEvent>;
  * depends only on the transcript, so every read yields the same revisions.
  */
 export type ConversationChange = { revision: number } & (
-  { type: 'item'; item: ItemEvent } | { type: 'turnEnd' }
+  | { type: 'item'; item: ItemEvent }
+  | { type: 'activity'; activity: Activity; tokPerSec: number }
 );
 
 interface RunningTool {
@@ -33,10 +34,17 @@ interface RunningTool {
   state: AgentState;
 }
 
+interface ToolResult {
+  hasFailed: boolean;
+  atMs: number;
+}
+
 export type Conversation = ReturnType<typeof createConversation>;
 
 export function createConversation(adapter: AgentAdapter, sessionId: string) {
   const runningTools = createBoundedMap<RunningTool>(MAX_OPEN_TOOL_CALLS);
+  /** Claude Code can write a result ahead of its call, with a later time. */
+  const earlyResults = createBoundedMap<ToolResult>(MAX_OPEN_TOOL_CALLS);
   let activity: Activity | null = null;
   let tokPerSec = 0;
   let revision = 0;
@@ -50,8 +58,9 @@ export function createConversation(adapter: AgentAdapter, sessionId: string) {
   }
 
   function setState(state: AgentState, mayEndTurn = false) {
-    advanceRevision();
     activity = { state, mayEndTurn, atMs: Math.max(atMs, activity?.atMs ?? 0) };
+    advanceRevision();
+    changes.push({ type: 'activity', revision, activity, tokPerSec });
   }
 
   /** A test run or a question stays visible while other calls come and go. */
@@ -88,11 +97,16 @@ export function createConversation(adapter: AgentAdapter, sessionId: string) {
     });
     runningTools.set(id, { item, state: adapter.classifyTool(name, input) });
     setStateFromTools();
+    const result = earlyResults.get(id);
+    if (result && result.atMs >= atMs) endTool(id, result.hasFailed);
   }
 
   function endTool(id: string, hasFailed: boolean) {
     const tool = runningTools.peek(id);
-    if (tool === undefined) return;
+    if (tool === undefined) {
+      earlyResults.set(id, { hasFailed, atMs });
+      return;
+    }
     runningTools.delete(id);
     changes.push({
       type: 'item',
@@ -109,7 +123,6 @@ export function createConversation(adapter: AgentAdapter, sessionId: string) {
     [...runningTools.rkeys()].forEach(id => endTool(id, true));
     tokPerSec = 0;
     setState(outcome);
-    changes.push({ type: 'turnEnd', revision });
   }
 
   function updateRate(response: EventOfType<'responseEnd'>) {

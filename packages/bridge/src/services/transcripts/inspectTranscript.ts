@@ -7,6 +7,7 @@ import { parseJson } from '../../helpers/json';
 import {
   createSessionEvent,
   isSameSessionEvent,
+  type SessionSnapshot,
 } from '../sessions/sessionState';
 import { createLineSplitter } from './lineSplitter';
 import { createTranscript, type Transcript } from './transcript';
@@ -36,6 +37,16 @@ export async function* inspectTranscript(
   let transcript: Transcript | undefined;
   let lastSessionEvent: SessionEvent | undefined;
 
+  function* describeSession(session: SessionSnapshot) {
+    const event = createSessionEvent(
+      session,
+      Date.now(),
+      session.activity.state
+    );
+    if (!isSameSessionEvent(lastSessionEvent, event)) yield event;
+    lastSessionEvent = event;
+  }
+
   for await (const text of readLines(chunks, onOversizedLine)) {
     const line = parseJson(text);
     const changes = (transcript ? [transcript] : candidates).flatMap(
@@ -45,11 +56,14 @@ export async function* inspectTranscript(
     const session = transcript?.getSession();
     if (!session) continue;
 
-    const { state } = session.activity;
-    const sessionEvent = createSessionEvent(session, Date.now(), state);
-    if (!isSameSessionEvent(lastSessionEvent, sessionEvent)) yield sessionEvent;
-    lastSessionEvent = sessionEvent;
-    for (const change of changes) if (change.type === 'item') yield change.item;
+    for (const change of changes) {
+      if (change.type === 'activity') {
+        yield* describeSession({ ...session, ...change });
+      } else {
+        if (lastSessionEvent === undefined) yield* describeSession(session);
+        yield change.item;
+      }
+    }
   }
 
   transcript?.applyEndOfFile();

@@ -16,18 +16,28 @@ export function createTranscript(adapter: AgentAdapter, path: string) {
   let conversation: Conversation | undefined;
   let startedAt: number | undefined;
 
+  function parseAndApplyLine(value: unknown): ConversationChange[] {
+    const line = parser.parseLine(value);
+    const sessionId = parser.getMetadata()?.sessionId;
+    if (line === null || sessionId === undefined) return [];
+    conversation ??= createConversation(adapter, truncateName(sessionId));
+    startedAt ??= line.atMs;
+    return conversation.applyEvents(line.events, line.atMs);
+  }
+
   return {
     getMetadata: () => parser.getMetadata(),
     getOutputTokenCount: () => parser.getOutputTokenCount(),
     getRevision: () => conversation?.getStatus().revision ?? 0,
 
     applyLine(value: unknown): ConversationChange[] {
-      const line = parser.parseLine(value);
-      const sessionId = parser.getMetadata()?.sessionId;
-      if (line === null || sessionId === undefined) return [];
-      conversation ??= createConversation(adapter, truncateName(sessionId));
-      startedAt ??= line.atMs;
-      return conversation.applyEvents(line.events, line.atMs);
+      try {
+        return parseAndApplyLine(value);
+      } catch (error) {
+        // A deeply nested tool input overflows the stack in JSON.stringify.
+        if (error instanceof RangeError) return [];
+        throw error;
+      }
     },
 
     applyEndOfFile(): void {

@@ -97,13 +97,15 @@ export function createTranscriptMonitor(
       if (!isUpToDate) yield* readBatches(createTranscriptReader(file), file);
     },
 
-    /** The metadata of a followed transcript, including its latest lines. */
-    async readMetadata(path: string) {
+    /** A followed session's metadata, after reading the latest lines of path. */
+    async readMetadata(sessionId: string, path: string) {
       watchers.forEach(watcher => watcher.refreshFile(path));
       // A read in progress may predate the latest lines; the next one cannot.
       if (changedFiles.has(path)) await activeReads.get(path);
       await activeReads.get(path);
-      return readers.peek(path)?.transcript.getMetadata() ?? null;
+      return [...readers.values()]
+        .map(reader => reader.transcript.getMetadata())
+        .find(metadata => metadata?.sessionId === sessionId);
     },
 
     async start() {
