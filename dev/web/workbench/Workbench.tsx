@@ -8,6 +8,7 @@ import { Provider } from 'react-redux';
 
 import { startSensorPlayback } from '../device/sensorPlayback';
 import type { LaunchedApp } from '../launchApp';
+import { AgentControls } from './AgentControls';
 import { CarPanel } from './CarPanel';
 import { ClockPanel } from './ClockPanel';
 import { ConditionsPanel } from './ConditionsPanel';
@@ -62,11 +63,12 @@ export function Workbench() {
         <QuickStartPanel />
         <CarPanel />
         <RecordingPanel />
+        <ClockPanel />
       </Sidebar>
       <PhoneFrame onLaunch={startSession} />
       <Sidebar session={session} label="Phone">
         <ForcesPanel />
-        <ClockPanel />
+        <AgentControls />
         <PermissionsPanel />
         <ConditionsPanel />
       </Sidebar>

@@ -36,7 +36,7 @@ export function FixBadge() {
         { backgroundColor: colors[color] + TINT_ALPHA_HEX },
       ]}
     >
-      <Svg width={ICON_SIZE} height={ICON_SIZE}>
+      <Svg aria-hidden width={ICON_SIZE} height={ICON_SIZE}>
         {BAR_HEIGHTS.map((height, index) => (
           <Rect
             key={height}
