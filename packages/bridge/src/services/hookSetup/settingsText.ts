@@ -1,17 +1,9 @@
-// Adds and removes the bridge's hooks in the text of an agent's settings file,
-// by minimal edits, so that the rest keeps its order and layout.
+// Adds and removes the bridge's hooks in the text of an agent's settings file.
 
-import {
-  applyEdits,
-  modify,
-  parse,
-  printParseErrorCode,
-  type JSONPath,
-  type ParseError,
-} from 'jsonc-parser';
 import * as z from 'zod';
 
 import { HOOK_SCRIPT_NAME } from '../../paths';
+import { parseStrictJson, removeValue, setValue } from './jsonText';
 
 const handlerSchema = z.object({
   command: z.unknown().optional(),
@@ -24,26 +16,11 @@ const settingsSchema = z.object({
 
 /** Throws an error that names the first problem in text. */
 function parseHooks(text: string) {
-  const errors: ParseError[] = [];
-  const value: unknown = parse(text, errors, { disallowComments: true });
-  if (errors[0] !== undefined) {
-    const lineNumber = text.slice(0, errors[0].offset).split('\n').length;
-    const reason = printParseErrorCode(errors[0].error);
-    throw new Error(`line ${lineNumber} is not valid JSON (${reason})`);
-  }
-  const result = settingsSchema.safeParse(value);
+  const result = settingsSchema.safeParse(parseStrictJson(text));
   if (result.success) return result.data.hooks;
   const [issue] = result.error.issues;
   const location = issue?.path.join('.') || 'the top level';
   throw new Error(`${location} has the wrong type (${issue?.message})`);
-}
-
-/** An undefined value removes the entry at path. */
-function setValue(text: string, path: JSONPath, value: unknown): string {
-  const indentation = /^[ \t]+(?=")/m.exec(text)?.[0] ?? '  ';
-  const insertSpaces = !indentation.startsWith('\t');
-  const formattingOptions = { insertSpaces, tabSize: indentation.length };
-  return applyEdits(text, modify(text, path, value, { formattingOptions }));
 }
 
 function listOwnHandlers(text: string) {
@@ -91,6 +68,7 @@ export function addOwnHooks(
       result = setValue(result, existing.path, handler);
     }
   }
+
   return result;
 }
 
@@ -98,5 +76,5 @@ export function removeOwnHooks(text: string): string {
   const [handler] = listOwnHandlers(text);
   return handler === undefined
     ? text
-    : removeOwnHooks(setValue(text, handler.removalPath, undefined));
+    : removeOwnHooks(removeValue(text, handler.removalPath));
 }
