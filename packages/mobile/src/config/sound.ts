@@ -1,7 +1,7 @@
 // The bundled sounds, and the limits and timing of their playback.
 
 import type { SoundId } from './settings';
-import { SECOND_MS } from './units';
+import { MINUTE_MS, SECOND_MS } from './units';
 
 export const CHIME_SOUND_NAME = 'chime';
 
@@ -31,6 +31,12 @@ export const FADE_DURATIONS_MS = {
   drive: 5 * SECOND_MS,
 } as const;
 export const FADE_STEP_MS = 100;
+
+/**
+ * A soundscape stays off after a longer call. A suspended app learns that a call
+ * has ended only when it is next opened, which must not start a sound.
+ */
+export const MAX_CALL_PAUSE_MS = 10 * MINUTE_MS;
 
 /** Time for a soundscape to move between silence and full volume. */
 export const VOLUME_RAMP_MS = SECOND_MS;

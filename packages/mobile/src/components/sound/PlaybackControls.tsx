@@ -15,7 +15,7 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 
 const PAUSE_MESSAGES: Record<PauseReason, string> = {
-  call: 'Paused until your call ends.',
+  call: 'Paused for your call.',
   headphones: 'Paused because your headphones disconnected.',
 };
 

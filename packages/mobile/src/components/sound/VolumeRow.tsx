@@ -25,7 +25,7 @@ function VolumeSlider({ volume, isLocked }: SliderProps) {
   const [initialVolume] = useState(volume);
   return (
     <Slider
-      aria-label="Volume"
+      accessibilityLabel="Volume"
       aria-valuemin={0}
       aria-valuemax={MAX_VOLUME}
       aria-valuenow={volume}

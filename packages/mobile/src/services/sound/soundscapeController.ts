@@ -2,7 +2,7 @@
 // playSoundscape starts one.
 
 import { MAX_VOLUME, type SoundId } from '../../config/settings';
-import { SOUNDSCAPES } from '../../config/sound';
+import { MAX_CALL_PAUSE_MS, SOUNDSCAPES } from '../../config/sound';
 import { MINUTE_MS } from '../../config/units';
 import type { Device } from '../../device';
 import type { AudioSessionEvent } from '../../device/audio';
@@ -40,6 +40,12 @@ const PAUSE_REASONS = {
   headphonesDisconnected: 'headphones',
 } as const satisfies Record<AudioSessionEvent, PauseReason | null>;
 
+/** A call keeps background playback, as Android cannot restart it off screen. */
+function getBackgroundTitle(session: SoundscapeSession | null): string | null {
+  if (session === null || session.pauseReason === 'headphones') return null;
+  return SOUNDSCAPES[session.soundId].name;
+}
+
 export function createSoundscapeController(
   device: Pick<Device, 'audio' | 'clock'>,
   options: ControllerOptions
@@ -54,6 +60,7 @@ export function createSoundscapeController(
   let volume = 0;
   let sleepTimerMin: number | null = null;
   let isDozeFadeDue = false;
+  let callStartMs = 0;
 
   /** Runs before each change, because timers are late in a suspended app. */
   function endOverdueSession() {
@@ -78,13 +85,9 @@ export function createSoundscapeController(
   }
 
   function setSession(nextSession: SoundscapeSession | null) {
-    // It stays on while paused: Android cannot restart it from the background.
-    if (nextSession?.soundId !== session?.soundId) {
-      audio
-        .setBackgroundPlayback(
-          nextSession && SOUNDSCAPES[nextSession.soundId].name
-        )
-        .catch(options.onBackgroundError);
+    const title = getBackgroundTitle(nextSession);
+    if (title !== getBackgroundTitle(session)) {
+      audio.setBackgroundPlayback(title).catch(options.onBackgroundError);
     }
     session = nextSession;
     updateOutput();
@@ -111,7 +114,9 @@ export function createSoundscapeController(
   /** The fades of a soundscape played now. A timer still counting down is kept. */
   function getInitialFades(): Fade[] {
     const nowMs = clock.getMonotonicMs();
-    const runningTimer = session?.fades.find(fade => fade.startMs > nowMs);
+    const runningTimer = session?.fades.find(
+      fade => fade.kind === 'sleepTimer' && fade.startMs > nowMs
+    );
     const deadlineMs = runningTimer?.startMs ?? getSleepDeadlineMs();
     const fades = replaceFade([], 'sleepTimer', deadlineMs);
     return replaceFade(fades, 'doze', isDozeFadeDue ? nowMs : null);
@@ -148,10 +153,16 @@ export function createSoundscapeController(
       setFade('drive', clock.getMonotonicMs());
     },
     handleSessionEvent(event: AudioSessionEvent) {
+      const nowMs = clock.getMonotonicMs();
+      if (event === 'callStarted') callStartMs = nowMs;
       endOverdueSession();
       // Only the user ends this pause, or the speaker would start by itself.
       if (session === null || session.pauseReason === 'headphones') return;
-      setSession({ ...session, pauseReason: PAUSE_REASONS[event] });
+      const isExpired =
+        event === 'callEnded' && nowMs - callStartMs > MAX_CALL_PAUSE_MS;
+      setSession(
+        isExpired ? null : { ...session, pauseReason: PAUSE_REASONS[event] }
+      );
     },
   };
 }

@@ -64,8 +64,9 @@ describe('the sleep timer', () => {
 
   it('does not resume after a call that outlasts it', async () => {
     const app = await startRain({ sleepTimerMin: 15 });
+    app.clock.advanceTime(14 * MINUTE_MS);
     app.audio.emitSessionEvent('callStarted');
-    app.clock.suspendTimers(20 * MINUTE_MS);
+    app.clock.suspendTimers(2 * MINUTE_MS);
     app.audio.emitSessionEvent('callEnded');
     await app.clock.advanceTimeAsync(0);
     expect(app.getLoopNames()).toEqual([]);

@@ -1,7 +1,7 @@
 import { startSensorFeed } from '../../../../../../dev/simulator/sensorFeed';
 import { SOUND_IDS } from '../../../config/settings';
 import { SOUNDSCAPES } from '../../../config/sound';
-import { HOUR_MS } from '../../../config/units';
+import { HOUR_MS, MINUTE_MS } from '../../../config/units';
 import { updateSettings } from '../../settings/settingsSlice';
 import { selectIsSleepSession } from '../soundSelectors';
 import { playSoundscape, stopSoundscape } from '../soundThunks';
@@ -111,6 +111,24 @@ describe('calls and headphones', () => {
     app.audio.emitSessionEvent('callStarted');
     await app.playSound('rain');
     expect(app.audio.playedSounds).toEqual([]);
+  });
+
+  it('leave a soundscape off after a call of over 10 minutes', async () => {
+    const app = await startRain();
+    app.audio.emitSessionEvent('callStarted');
+    app.clock.suspendTimers(11 * MINUTE_MS);
+    app.audio.emitSessionEvent('callEnded');
+    await app.clock.advanceTimeAsync(1000);
+    expect(app.getLoopNames()).toEqual([]);
+  });
+
+  it.each([
+    ['callStarted', 'Rain'],
+    ['headphonesDisconnected', null],
+  ])('after %s, background playback is %s', async (event, expectedTitle) => {
+    const app = await startRain();
+    app.audio.emitSessionEvent(event);
+    expect(app.audio.backgroundTitle).toBe(expectedTitle);
   });
 
   it('let the user resume without headphones', async () => {
