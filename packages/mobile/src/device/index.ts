@@ -19,7 +19,8 @@ import type { WifiMonitor } from './wifi';
 export interface Device {
   audio: AudioOutput;
   clock: Clock;
-  cloud: CloudStore;
+  /** Null on a platform that has no private cloud. */
+  cloud: CloudStore | null;
   discovery: BridgeDiscovery;
   keepAwake: KeepAwake;
   lifecycle: AppLifecycle;

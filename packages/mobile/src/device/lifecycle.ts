@@ -2,7 +2,10 @@
 
 import type { Unsubscribe } from './subscription';
 
-/** `inactive` is on screen but under a system overlay or prompt. */
+/**
+ * `inactive` is on screen without focus: under a system overlay or prompt, or
+ * beside another app in split screen, which can last for hours.
+ */
 export type LifecycleState = 'active' | 'inactive' | 'background';
 
 export interface AppLifecycle {

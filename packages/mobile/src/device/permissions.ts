@@ -11,5 +11,6 @@ export interface Permissions {
   /** Never shows a system prompt. */
   getStatus(name: PermissionName): Promise<PermissionStatus>;
   requestAccess(name: PermissionName): Promise<PermissionStatus>;
-  openSystemSettings(): Promise<void>;
+  /** Opens the page that can fix `name`, by default the app's own page. */
+  openSystemSettings(name?: PermissionName): Promise<void>;
 }
