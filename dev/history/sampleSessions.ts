@@ -1,4 +1,4 @@
-// Made-up finished sessions, for the History scene and the stored-format fixture.
+// Made-up finished sessions, for the History scene, the benchmark and checks.
 
 import { DAY_MS, MINUTE_MS } from '@nodkin/mobile/src/config/units';
 import type { EventBatch } from '@nodkin/mobile/src/services/history/sessionStorage';
@@ -35,13 +35,14 @@ const TASKS = [
 export function createSampleBatch(
   index: number,
   ageDays: number,
-  nowMs: number
+  nowMs: number,
+  itemCount = 3
 ): EventBatch {
   const task = TASKS[index % TASKS.length] ?? TASKS[0];
   const sessionId = `sample-${index}`;
   const ageMs = Math.round(ageDays * DAY_MS);
   const endedAt = nowMs - ageMs;
-  const startedAt = endedAt - 2 * MINUTE_MS;
+  const startedAt = endedAt - (itemCount - 1) * MINUTE_MS;
   const contents = [
     { kind: 'prompt', text: task.prompt, toolName: null, toolStatus: null },
     { kind: 'tool', text: task.command, toolName: 'Bash', toolStatus: 'ok' },
@@ -61,8 +62,8 @@ export function createSampleBatch(
         ageMs,
       },
     ],
-    items: contents.map((content, seq) => ({
-      ...content,
+    items: Array.from({ length: itemCount }, (_value, seq) => ({
+      ...(contents[seq % contents.length] ?? contents[0]),
       id: `item-${seq}`,
       sessionId,
       seq,

@@ -1,6 +1,7 @@
 // Made-up sessions, and the history services on a real SQLite.
 
 import { createMemoryCloud } from '../../dev/standIns/memoryCloud';
+import { UNDO_DELETE_WINDOW_MS } from '../../packages/mobile/src/config/history';
 import { createHistoryServices } from '../../packages/mobile/src/services/history/historyServices';
 import { createManualClock } from './manualClock';
 import { createTestSqlite } from './testSqlite';
@@ -106,4 +107,35 @@ export async function dumpTables(sqlite) {
       ([table]) => [table, selectRows(`SELECT * FROM ${table}`)]
     )
   );
+}
+
+/** The ids of the sessions in History, in the order shown. */
+export async function listArchivedIds({ archive }) {
+  const { projects } = await archive.loadPage({ projectLimit: 100 });
+  return projects.flatMap(({ sessions }) => sessions.map(({ id }) => id));
+}
+
+/** Deletes a session as the user does, and lets the time to undo pass. */
+export async function deletePermanently({ clock, deletes }, sessionId) {
+  await deletes.deleteSession(sessionId);
+  await clock.advanceTimeAsync(UNDO_DELETE_WINDOW_MS);
+}
+
+/** One more answer in a session that createFinishedBatch began. */
+export function createLaterTurn(sessionId, seq, updatedAt, state = 'done') {
+  return {
+    hostId: 'host-1',
+    sessions: [createSession({ id: sessionId, state, updatedAt })],
+    items: [createItem(seq, { sessionId, createdAt: updatedAt })],
+  };
+}
+
+/** Turns sync on for one run, and resolves to the status that it ended with. */
+export async function syncOnce({ sync }) {
+  let lastStatus;
+  const unsubscribe = sync.subscribe(status => (lastStatus = status));
+  await sync.setEnabled(true);
+  unsubscribe();
+  await sync.setEnabled(false);
+  return lastStatus;
 }

@@ -9,7 +9,9 @@ export function createTestSqlite(fileBytes?: Uint8Array) {
   let opening;
   /** The sql.js database, for inspecting or exporting the file. */
   const getRawDatabase = () =>
-    (opening ??= initSqlJs().then(({ Database }) => new Database(fileBytes)));
+    (opening ??= initSqlJs().then(
+      ({ Database }) => new Database(fileBytes && Uint8Array.from(fileBytes))
+    ));
   /** Set `beforeStatement` to record statements, or to throw from one. */
   const hooks = {};
   return {

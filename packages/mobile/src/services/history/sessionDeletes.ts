@@ -17,6 +17,7 @@ import {
   queryPendingDeletes,
 } from './tables/archive';
 import { buildProjectRefresh, querySession } from './tables/sessions';
+import type { SessionHistory } from './types';
 
 type UndoListener = (undoableCount: number) => void;
 
@@ -35,26 +36,30 @@ export function createSessionDeletes(
     events.emit('change', undoTimers.size);
   }
 
-  const updateListing = (sessionId: string, statement: SqlStatement) =>
+  /** Commits a change to pending_deletes, which decides what History lists. */
+  const updateListing = (
+    sessionId: string,
+    statement: SqlStatement,
+    histories: SessionHistory[] = []
+  ) =>
     writer.runExclusive(async commit => {
       const session = await querySession(database, sessionId);
       const refresh = session ? buildProjectRefresh(session.project) : [];
-      await commit({ statements: [statement, ...refresh] });
+      await commit({ histories, statements: [statement, ...refresh] });
     });
 
   /** Erases every deleted session whose delete can no longer be undone. */
-  const completePendingDeletes = () =>
-    writer.runExclusive(async commit => {
-      const cutoffs = (await queryPendingDeletes(database)).filter(
-        cutoff => !undoTimers.has(cutoff.sessionId)
-      );
-      await commit({
-        histories: cutoffs.map(cutoff => createRemoval('tombstone', cutoff)),
-        statements: cutoffs.map(cutoff =>
-          buildPendingDeleteRemoval(cutoff.sessionId)
-        ),
-      });
+  async function completePendingDeletes(): Promise<void> {
+    const cutoffs = await writer.runExclusive(async () => {
+      const pendingCutoffs = await queryPendingDeletes(database);
+      return pendingCutoffs.filter(cutoff => !undoTimers.has(cutoff.sessionId));
     });
+    for (const cutoff of cutoffs) {
+      const removal = buildPendingDeleteRemoval(cutoff.sessionId);
+      const tombstone = createRemoval('tombstone', cutoff);
+      await updateListing(cutoff.sessionId, removal, [tombstone]);
+    }
+  }
 
   async function deleteSession(sessionId: string): Promise<void> {
     if (undoTimers.has(sessionId)) return;

@@ -4,7 +4,7 @@ import { createNanoEvents } from 'nanoevents';
 
 import { SYNC_DELAY_MS, SYNC_INTERVAL_MS } from '../../config/history';
 import { CloudError } from '../../device/cloud';
-import type { Unsubscribe } from '../../device/subscription';
+import { createRestartableTimer } from '../../helpers/restartableTimer';
 import { StorageError } from '../history/storageError';
 import { syncHistory } from './syncHistory';
 import type { SyncContext, SyncStatus } from './types';
@@ -14,11 +14,11 @@ type StatusListener = (status: SyncStatus) => void;
 export function createSyncService(context: Omit<SyncContext, 'isCancelled'>) {
   const { clock } = context;
   const events = createNanoEvents<{ status: StatusListener }>();
+  const timer = createRestartableTimer(clock);
   let isEnabled = false;
   let isRunning = false;
   let isRequested = false;
   let lastDownloadingCount = 0;
-  let cancelTimer: Unsubscribe | undefined;
 
   async function attemptSync(): Promise<SyncStatus> {
     try {
@@ -46,9 +46,8 @@ export function createSyncService(context: Omit<SyncContext, 'isCancelled'>) {
   }
 
   function scheduleSync(): void {
-    cancelTimer?.();
     const delayMs = isRequested ? SYNC_DELAY_MS : SYNC_INTERVAL_MS;
-    cancelTimer = clock.setTimeout(() => void syncNow(), delayMs);
+    timer.start(delayMs, () => void syncNow());
   }
 
   /** Syncs shortly, so that a burst of changes makes one sync. */
@@ -61,7 +60,7 @@ export function createSyncService(context: Omit<SyncContext, 'isCancelled'>) {
   async function syncNow(): Promise<void> {
     if (!isEnabled) return;
     if (isRunning) return requestSync();
-    cancelTimer?.();
+    timer.cancel();
     isRunning = true;
     isRequested = false;
     const status = await attemptSync().finally(() => (isRunning = false));
@@ -70,11 +69,11 @@ export function createSyncService(context: Omit<SyncContext, 'isCancelled'>) {
     events.emit('status', status);
   }
 
-  function setEnabled(nextIsEnabled: boolean): void {
+  function setEnabled(nextIsEnabled: boolean): Promise<void> {
     isEnabled = nextIsEnabled;
-    cancelTimer?.();
+    timer.cancel();
     events.emit('status', { phase: isEnabled ? 'syncing' : 'off' });
-    void syncNow();
+    return syncNow();
   }
 
   return {

@@ -15,7 +15,11 @@ export function startSyncListener({
   if (sync === null) return () => {};
   return combineSubscriptions([
     sync.subscribe(status => store.dispatch(setSyncStatus(status))),
-    observeStore(store, state => state.settings.syncEnabled, sync.setEnabled),
+    observeStore(
+      store,
+      state => state.settings.syncEnabled,
+      isEnabled => void sync.setEnabled(isEnabled)
+    ),
     storage.subscribe(changes => {
       if (changes.some(change => change.isArchiveChanged)) sync.requestSync();
     }),
@@ -23,6 +27,6 @@ export function startSyncListener({
     device.lifecycle.subscribe(state => {
       if (state !== 'inactive') void sync.syncNow();
     }),
-    () => sync.setEnabled(false),
+    () => void sync.setEnabled(false),
   ]);
 }

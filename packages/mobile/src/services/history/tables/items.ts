@@ -81,7 +81,7 @@ export function buildItemWrites(
       tool_status: item.toolStatus,
       created_at: item.createdAt,
       is_synced: Number(isSynced),
-      // The iOS driver passes text as a C string, which would end at a NUL.
+      // SQLite's length() and substr() stop at the first NUL.
       text: item.text.replaceAll('\0', '\uFFFD'),
     }))
   );

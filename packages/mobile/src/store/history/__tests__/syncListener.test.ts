@@ -1,0 +1,119 @@
+import { createMemoryCloud } from '../../../../../../dev/standIns/memoryCloud';
+import {
+  createFinishedBatch,
+  createTestHistory,
+  listArchivedIds,
+  START_MS,
+  syncOnce,
+} from '../../../../../../test/support/historyFixtures';
+import { launchHistory } from '../../../../../../test/support/launchHistory';
+import { SYNC_DELAY_MS, SYNC_INTERVAL_MS } from '../../../config/history';
+import { DAY_MS } from '../../../config/units';
+import { updateSettings } from '../../settings/settingsSlice';
+import { selectSyncStatus } from '../historySlice';
+
+const getStatus = ({ store }) => selectSyncStatus(store.getState());
+
+async function pushFromOtherDevice({ cloud }, batch) {
+  const other = createTestHistory({ cloud: createMemoryCloud(cloud.files) });
+  await other.storage.saveBatch(batch);
+  await syncOnce(other);
+}
+
+it('never contacts the cloud by default', async () => {
+  const cloud = createMemoryCloud();
+  const listChanges = jest.spyOn(cloud, 'listChanges');
+  const app = await launchHistory({}, { cloud });
+  await app.storage.saveBatch(createFinishedBatch('session-1'));
+  app.lifecycle.setState('background');
+  await app.clock.advanceTimeAsync(SYNC_INTERVAL_MS);
+
+  expect(listChanges).not.toHaveBeenCalled();
+  expect(cloud.files.size).toBe(0);
+});
+
+it('pushes the existing history when the user turns sync on', async () => {
+  const app = await launchHistory();
+  await app.storage.saveBatch(createFinishedBatch('session-1'));
+  app.store.dispatch(updateSettings({ syncEnabled: true }));
+  await app.clock.advanceTimeAsync(0);
+
+  expect(app.cloud.files.size).toBe(1);
+  expect(getStatus(app)).toEqual({ phase: 'synced', syncedAt: START_MS });
+});
+
+it('pushes no further file once the user turns sync off', async () => {
+  const app = await launchHistory();
+  await app.storage.saveBatch(createFinishedBatch('session-1'));
+  await app.storage.saveBatch(createFinishedBatch('session-2'));
+  const pushChange = jest
+    .spyOn(app.cloud, 'pushChange')
+    .mockImplementation(async () => {
+      app.store.dispatch(updateSettings({ syncEnabled: false }));
+    });
+  app.store.dispatch(updateSettings({ syncEnabled: true }));
+  await app.clock.advanceTimeAsync(SYNC_INTERVAL_MS);
+
+  expect(pushChange).toHaveBeenCalledTimes(1);
+  expect(getStatus(app)).toEqual({ phase: 'off' });
+});
+
+describe('with sync on', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await launchHistory({ syncEnabled: true, retentionDays: 7 });
+  });
+
+  it('pushes a session shortly after it finishes', async () => {
+    await app.storage.saveBatch(createFinishedBatch('session-1'));
+    await app.clock.advanceTimeAsync(SYNC_DELAY_MS);
+
+    expect(app.cloud.files.size).toBe(1);
+  });
+
+  it('pulls when the user returns to the app', async () => {
+    await pushFromOtherDevice(app, createFinishedBatch('remote'));
+    app.lifecycle.setState('active');
+    await app.clock.advanceTimeAsync(0);
+
+    expect(await listArchivedIds(app)).toEqual(['remote']);
+  });
+
+  it('comes back early for a file that was still downloading', async () => {
+    await pushFromOtherDevice(app, createFinishedBatch('remote'));
+    jest.spyOn(app.cloud, 'pullChange').mockResolvedValueOnce(null);
+    await app.clock.advanceTimeAsync(SYNC_INTERVAL_MS);
+    expect(getStatus(app)).toEqual({ phase: 'downloading' });
+
+    await app.clock.advanceTimeAsync(SYNC_DELAY_MS);
+    expect(await listArchivedIds(app)).toEqual(['remote']);
+  });
+
+  it("applies this device's retention to what it pulls", async () => {
+    await pushFromOtherDevice(app, createFinishedBatch('recent'));
+    await pushFromOtherDevice(
+      app,
+      createFinishedBatch('old', { endedAt: START_MS - 8 * DAY_MS })
+    );
+    await app.clock.advanceTimeAsync(SYNC_INTERVAL_MS);
+
+    expect(await listArchivedIds(app)).toEqual(['recent']);
+  });
+
+  it.each(['signedOut', 'full'])(
+    'reports %s, keeps local history, and catches up afterwards',
+    async problem => {
+      app.cloud.setCondition(problem);
+      await app.storage.saveBatch(createFinishedBatch('session-1'));
+      await app.clock.advanceTimeAsync(SYNC_DELAY_MS);
+      expect(getStatus(app)).toEqual({ phase: 'failed', problem });
+      expect(await listArchivedIds(app)).toEqual(['session-1']);
+
+      app.cloud.setCondition('available');
+      await app.clock.advanceTimeAsync(SYNC_INTERVAL_MS);
+      expect(getStatus(app).phase).toBe('synced');
+      expect(app.cloud.files.size).toBe(1);
+    }
+  );
+});

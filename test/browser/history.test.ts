@@ -1,0 +1,120 @@
+import { describe, expect, it } from 'vitest';
+
+import { openScene } from './support/openScene';
+
+const getButton = (page, name) =>
+  page.getByRole('button', { name, exact: true });
+const countRows = page => page.getByTestId('history-session').count();
+
+async function swipeLeft(page, row) {
+  const { x, y, width, height } = await row.boundingBox();
+  await page.mouse.move(x + width - 20, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width - 200, y + height / 2, { steps: 8 });
+  await page.mouse.up();
+}
+
+describe('History', () => {
+  it('opens a session as a conversation', async () => {
+    const page = await openScene('scene=history');
+    await page.getByTestId('history-session').click();
+
+    await expect
+      .poll(() => page.getByText('Frost warning added').isVisible())
+      .toBe(true);
+  });
+
+  it('deletes a session with a swipe, and restores it with Undo', async () => {
+    const page = await openScene('scene=history');
+    // The time to undo must not run out on a slow machine.
+    await page.evaluate(() => {
+      window.nodkin.device.clock.setTimeout = () => () => {};
+    });
+    await swipeLeft(page, page.getByTestId('history-session'));
+    await page
+      .getByRole('button', { name: 'Delete session: Add a frost' })
+      .click();
+    await page.getByText('No finished sessions').waitFor();
+
+    await getButton(page, 'Undo').click();
+
+    await expect.poll(() => countRows(page)).toBe(1);
+  });
+
+  it('deletes a session without a swipe, and it stays deleted after a reload', async () => {
+    const page = await openScene('scene=history&retention=forever');
+    await page
+      .getByRole('button', { name: 'Delete session: Why does' })
+      .press('Enter');
+    await expect.poll(() => countRows(page)).toBe(2);
+
+    await page.reload();
+
+    await expect
+      .poll(() => page.getByTestId('history-project').allTextContents())
+      .toEqual(['garden-planner']);
+  });
+
+  it('asks before it deletes a project', async () => {
+    const page = await openScene('scene=history&retention=forever');
+    await getButton(page, 'Delete project garden-planner').click();
+    await page.getByText('This deletes 2 sessions').waitFor();
+    expect(await countRows(page)).toBe(3);
+
+    await getButton(page, 'Delete project').click();
+
+    await expect
+      .poll(() => page.getByTestId('history-project').allTextContents())
+      .toEqual(['recipe-box']);
+  });
+
+  it("shows a project's older sessions on request", async () => {
+    const page = await openScene(
+      'scene=history&retention=forever&sessions=13',
+      {
+        viewport: { width: 390, height: 1600 },
+      }
+    );
+    await expect.poll(() => countRows(page)).toBe(11);
+
+    await getButton(page, 'Show older, 2 sessions').click();
+
+    await expect.poll(() => countRows(page)).toBe(13);
+  });
+});
+
+describe('History in Settings', () => {
+  async function openSettings() {
+    const page = await openScene('scene=history&retention=forever');
+    await getButton(page, 'Back').click();
+    await page.getByText('No computer paired').waitFor();
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Settings').click();
+    return page;
+  }
+
+  it('says how many sessions a shorter retention deletes, and waits for the answer', async () => {
+    const page = await openSettings();
+    const countStored = () =>
+      page.evaluate(() =>
+        window.nodkin.runtime.services.history.archive.countExpiredSessions(0)
+      );
+    await page.getByRole('radio', { name: '7 days' }).click();
+    await page.getByText('2 sessions will be deleted now').waitFor();
+    expect(await countStored()).toBe(3);
+
+    await getButton(page, 'Delete 2 sessions').click();
+
+    await expect.poll(countStored).toBe(1);
+  });
+
+  it('shows an error beside the toggle when the cloud is full', async () => {
+    const page = await openSettings();
+    await page.evaluate(() => window.nodkin.device.cloud.setCondition('full'));
+    await page.getByRole('switch', { name: 'Cloud sync' }).click();
+
+    await expect
+      .poll(() => page.getByRole('alert').allInnerTexts())
+      .toEqual([expect.stringContaining('storage is full')]);
+  });
+});
