@@ -18,12 +18,21 @@ export const TILT_SCALE_G = 0.35;
 
 export const FORCE_TIME_CONSTANT_MS = 110;
 export const TRAIL_TIME_CONSTANT_MS = 380;
+/** Slow enough that a rough road does not make the brake lights flash. */
+export const BRAKE_LIGHT_TIME_CONSTANT_MS = 300;
 export const SPEED_TIME_CONSTANT_MS = 280;
-export const HEADING_TIME_CONSTANT_MS = 300;
+export const HEADING_TIME_CONSTANT_MS = 200;
+
+/** The mean age of the latest fix's heading: the receiver's lag, and half a fix. */
+export const HEADING_AGE_MS = 1100;
+/** How fast the heading that is estimated from forces converges on the fixes. */
+export const HEADING_CORRECTION_TIME_CONSTANT_MS = 900;
+/** The turn rate fades out below this speed, where it would be mostly noise. */
+export const MIN_TURN_SPEED_MPS = 2.5;
 
 /** The G figure changes at most this often, so that it stays legible. */
 export const FORCE_FIGURE_INTERVAL_MS = 150;
 /** Every part is at rest this long after the last change of a reading. */
-export const SETTLE_DURATION_MS = 3500;
+export const SETTLE_DURATION_MS = 7000;
 /** Each update of the screen reader's label is a React commit. */
 export const LABEL_INTERVAL_MS = 2000;

@@ -1,30 +1,31 @@
 // Advances the dashboard by one frame, toward the latest reading.
 
 import {
+  BRAKE_LIGHT_TIME_CONSTANT_MS,
   FORCE_FIGURE_INTERVAL_MS,
   FORCE_TIME_CONSTANT_MS,
-  HEADING_TIME_CONSTANT_MS,
   SPEED_TIME_CONSTANT_MS,
   TRAIL_TIME_CONSTANT_MS,
 } from '../../config/dashboard';
-import { getHeadingChangeDeg } from '../../services/drive/scalar';
+import { approachTarget } from './approachTarget';
 import {
-  COMPASS_SECTOR_DEG,
-  getCompassIndex,
+  getBrakeLightOpacity,
   getDotPosition,
   type Point,
 } from './dashboardGeometry';
 import { formatForce, type DashboardReading } from './dashboardReading';
+import {
+  advanceHeading,
+  INITIAL_HEADING,
+  type HeadingMotion,
+} from './headingMotion';
 
 export interface DashboardMotion {
   speed: number | null;
-  /** Unwrapped, so it passes through north without a jump. */
-  headingDeg: number;
-  /** The first of two filter stages, which turn 1 Hz steps into a steady turn. */
-  headingStageDeg: number;
-  compassIndex: number | null;
+  heading: HeadingMotion;
   lateralG: number;
   longitudinalG: number;
+  brakeLightOpacity: number;
   forceText: string;
   forceTextAgeMs: number;
   dot: Point;
@@ -33,32 +34,19 @@ export interface DashboardMotion {
 }
 
 export const TRAIL_POINT_COUNT = 2;
-const COMPASS_HYSTERESIS_DEG = 3;
 const ORIGIN: Point = { x: 0, y: 0 };
 
 export const INITIAL_MOTION: DashboardMotion = {
   speed: null,
-  headingDeg: 0,
-  headingStageDeg: 0,
-  compassIndex: null,
+  heading: INITIAL_HEADING,
   lateralG: 0,
   longitudinalG: 0,
+  brakeLightOpacity: 0,
   forceText: formatForce(0, 0),
   forceTextAgeMs: 0,
   dot: ORIGIN,
   trail: Array.from({ length: TRAIL_POINT_COUNT }, () => ORIGIN),
 };
-
-/** One step of a first-order low-pass filter, exact for any `elapsedMs`. */
-function approachTarget(
-  value: number,
-  target: number,
-  elapsedMs: number,
-  timeConstantMs: number
-): number {
-  'worklet';
-  return target + (value - target) * Math.exp(-elapsedMs / timeConstantMs);
-}
 
 function advanceSpeed(
   speed: number | null,
@@ -68,40 +56,6 @@ function advanceSpeed(
   'worklet';
   if (speed === null || targetSpeed === null) return targetSpeed;
   return approachTarget(speed, targetSpeed, elapsedMs, SPEED_TIME_CONSTANT_MS);
-}
-
-function advanceCompassIndex(index: number | null, headingDeg: number): number {
-  'worklet';
-  const isInSector =
-    index !== null &&
-    Math.abs(getHeadingChangeDeg(index * COMPASS_SECTOR_DEG, headingDeg)) <=
-      COMPASS_SECTOR_DEG / 2 + COMPASS_HYSTERESIS_DEG;
-  return isInSector ? index : getCompassIndex(headingDeg);
-}
-
-function advanceHeading(
-  motion: DashboardMotion,
-  targetDeg: number | null,
-  elapsedMs: number
-) {
-  'worklet';
-  let { headingDeg, headingStageDeg, compassIndex } = motion;
-  if (targetDeg !== null) {
-    headingStageDeg = approachTarget(
-      headingStageDeg,
-      headingStageDeg + getHeadingChangeDeg(headingStageDeg, targetDeg),
-      elapsedMs,
-      HEADING_TIME_CONSTANT_MS
-    );
-    headingDeg = approachTarget(
-      headingDeg,
-      headingStageDeg,
-      elapsedMs,
-      HEADING_TIME_CONSTANT_MS
-    );
-    compassIndex = advanceCompassIndex(compassIndex, headingDeg);
-  }
-  return { headingDeg, headingStageDeg, compassIndex };
 }
 
 function advanceTrail(trail: Point[], dot: Point, elapsedMs: number): Point[] {
@@ -137,10 +91,16 @@ export function advanceMotion(
   const forceTextAgeMs = motion.forceTextAgeMs + elapsedMs;
   const isForceTextDue = forceTextAgeMs >= FORCE_FIGURE_INTERVAL_MS;
   return {
-    ...advanceHeading(motion, reading.headingDeg, elapsedMs),
+    heading: advanceHeading(motion.heading, reading, elapsedMs),
     speed: advanceSpeed(motion.speed, reading.speed, elapsedMs),
     lateralG,
     longitudinalG,
+    brakeLightOpacity: approachTarget(
+      motion.brakeLightOpacity,
+      getBrakeLightOpacity(longitudinalG),
+      elapsedMs,
+      BRAKE_LIGHT_TIME_CONSTANT_MS
+    ),
     forceText: isForceTextDue
       ? formatForce(lateralG, longitudinalG)
       : motion.forceText,

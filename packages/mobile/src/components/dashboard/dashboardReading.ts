@@ -1,8 +1,16 @@
 // The part of the drive's telemetry that the dashboard shows, and its wording.
 
-import { STANDING_DEADBAND_G } from '../../config/dashboard';
+import {
+  MIN_TURN_SPEED_MPS,
+  STANDING_DEADBAND_G,
+} from '../../config/dashboard';
 import type { Units } from '../../config/settings';
-import { KMH_PER_MPS, MPH_PER_MPS } from '../../config/units';
+import {
+  GRAVITY_MPS2,
+  KMH_PER_MPS,
+  MPH_PER_MPS,
+  RADIANS_PER_DEGREE,
+} from '../../config/units';
 import type { DriveTelemetry } from '../../services/drive/types';
 import { COMPASS_POINTS, getCompassIndex } from './dashboardGeometry';
 
@@ -10,6 +18,8 @@ export interface DashboardReading {
   /** In the user's units. Null while unknown. */
   speed: number | null;
   headingDeg: number | null;
+  /** Clockwise. */
+  turnRateDegPerSec: number;
   lateralG: number;
   longitudinalG: number;
 }
@@ -19,6 +29,7 @@ export const UNKNOWN_TEXT = '--';
 export const UNKNOWN_READING: DashboardReading = {
   speed: null,
   headingDeg: null,
+  turnRateDegPerSec: 0,
   lateralG: 0,
   longitudinalG: 0,
 };
@@ -27,6 +38,16 @@ export const SPEED_UNITS = {
   metric: { perMps: KMH_PER_MPS, symbol: 'km/h', name: 'kilometres per hour' },
   imperial: { perMps: MPH_PER_MPS, symbol: 'mph', name: 'miles per hour' },
 } as const satisfies Record<Units, object>;
+
+/** In a bend, the turn rate is the lateral acceleration divided by the speed. */
+function getTurnRateDegPerSec(
+  lateralG: number,
+  speedMps: number | null
+): number {
+  if (speedMps === null || speedMps === 0) return 0;
+  const inverseSpeed = speedMps / (speedMps ** 2 + MIN_TURN_SPEED_MPS ** 2);
+  return (-lateralG * GRAVITY_MPS2 * inverseSpeed) / RADIANS_PER_DEGREE;
+}
 
 export function createReading(
   { speedMps, headingDeg, lateralG, longitudinalG }: DriveTelemetry,
@@ -40,6 +61,7 @@ export function createReading(
         ? null
         : Math.round(speedMps * SPEED_UNITS[units].perMps),
     headingDeg,
+    turnRateDegPerSec: getTurnRateDegPerSec(lateralG, speedMps),
     lateralG: isVibration ? 0 : lateralG,
     longitudinalG: isVibration ? 0 : longitudinalG,
   };

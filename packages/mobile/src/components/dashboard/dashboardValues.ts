@@ -8,7 +8,6 @@ import { quantize } from '../../animation/math';
 import {
   COMPASS_POINTS,
   getBodyTilt,
-  getBrakeLightOpacity,
   getSteeringDeg,
   type Point,
 } from './dashboardGeometry';
@@ -60,21 +59,19 @@ export function publishMotion(
   motion: DashboardMotion
 ): void {
   'worklet';
-  const { lateralG, longitudinalG, compassIndex } = motion;
+  const { lateralG, longitudinalG } = motion;
+  const { compassIndex, displayedDeg } = motion.heading;
   const compassPoint =
     compassIndex === null ? undefined : COMPASS_POINTS[compassIndex];
   values.speedText.set(formatSpeed(motion.speed));
   values.compassText.set(compassPoint?.abbreviation ?? UNKNOWN_TEXT);
   values.forceText.set(motion.forceText);
-  values.headingDeg.set(quantize(motion.headingDeg, STEPS_PER_UNIT.headingDeg));
+  values.headingDeg.set(quantize(displayedDeg, STEPS_PER_UNIT.headingDeg));
   values.steeringDeg.set(
     quantize(getSteeringDeg(lateralG), STEPS_PER_UNIT.steeringDeg)
   );
   values.brakeLightOpacity.set(
-    quantize(
-      getBrakeLightOpacity(longitudinalG),
-      STEPS_PER_UNIT.brakeLightOpacity
-    )
+    quantize(motion.brakeLightOpacity, STEPS_PER_UNIT.brakeLightOpacity)
   );
   publishPoint(
     values.tilt,

@@ -8,6 +8,7 @@ import {
 import { startSensorFeed } from '../../../../../../dev/simulator/sensorFeed';
 import { startTestRuntime } from '../../../../../../test/support/testRuntime';
 import { findPlainFunctions } from '../../../../test/worklets';
+import { SETTLE_DURATION_MS } from '../../../config/dashboard';
 import { RuntimeProvider } from '../../../context/RuntimeContext';
 import { ThemeProvider } from '../../../context/ThemeContext';
 import { Dashboard } from '../Dashboard';
@@ -25,8 +26,11 @@ jest.mock('react-native-reanimated', () => {
   };
 });
 
-async function renderDashboard() {
-  const runtime = await startTestRuntime({ mode: 'drive' });
+// The drawn figures are hidden from screen readers, which get one label.
+const INCLUDE_HIDDEN = { includeHiddenElements: true };
+
+async function renderDashboard(settings = {}) {
+  const runtime = await startTestRuntime({ mode: 'drive', ...settings });
   const feed = startSensorFeed(runtime.device, { speedKmh: 0 });
   const wrapper = ({ children }) => (
     <RuntimeProvider runtime={runtime}>
@@ -57,9 +61,28 @@ it('calls no plain function on the UI thread', async () => {
   expect(worklets.flatMap(worklet => findPlainFunctions(worklet))).toEqual([]);
 });
 
+it('shows miles per hour with imperial units', async () => {
+  await renderDashboard({ units: 'imperial' });
+  expect(screen.getByText('mph', INCLUDE_HIDDEN)).toBeTruthy();
+});
+
+it.each([
+  [true, 2],
+  [false, 0],
+])(
+  'with motion consent %s, shows %d dials',
+  async (motionConsent, expected) => {
+    await renderDashboard({ motionConsent });
+    expect(screen.getByTestId('dashboard-speed', INCLUDE_HIDDEN)).toBeTruthy();
+    expect(
+      screen.queryAllByTestId(/^(mirror-car|force-disc)$/, INCLUDE_HIDDEN)
+    ).toHaveLength(expected);
+  }
+);
+
 it('stops its frames while the readings are constant', async () => {
   const { feed, advanceTime } = await renderDashboard();
-  await advanceTime(10_000);
+  await advanceTime(2 * SETTLE_DURATION_MS);
   expect(isAnimating()).toBe(false);
 
   act(() => feed.setInput({ speedKmh: 20 }));
