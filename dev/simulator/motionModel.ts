@@ -1,8 +1,8 @@
 // Turns the car's true motion into a mounted phone's raw, noisy samples.
 
+import { clamp } from '@nodkin/mobile/src/animation/math';
 import { SECOND_MS } from '@nodkin/mobile/src/config/units';
 import type { MotionSample, Vector3 } from '@nodkin/mobile/src/device/motion';
-import { clamp } from '@nodkin/mobile/src/services/drive/scalar';
 import type { CarAxes } from '@nodkin/mobile/src/services/drive/types';
 import {
   addScaled,

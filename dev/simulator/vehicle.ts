@@ -1,12 +1,12 @@
 // The simulated car's true motion. The app never sees these values.
 
+import { clamp } from '@nodkin/mobile/src/animation/math';
 import {
   GRAVITY_MPS2,
   RADIANS_PER_DEGREE,
   SECOND_MS,
 } from '@nodkin/mobile/src/config/units';
 import {
-  clamp,
   getFilterGain,
   wrapHeadingDeg,
 } from '@nodkin/mobile/src/services/drive/scalar';

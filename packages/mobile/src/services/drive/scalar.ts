@@ -1,7 +1,13 @@
 // Scalar arithmetic that the engine's stages share.
 
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
+import { GRAVITY_MPS2, KMH_PER_MPS } from '../../config/units';
+
+/** The speed that 1 g adds in a second. */
+export const KMH_PER_G_SEC = GRAVITY_MPS2 * KMH_PER_MPS;
+
+/** A speed change per second, or a speed times a yaw rate, as a force. */
+export function toForceG(kmhPerSec: number): number {
+  return kmhPerSec / KMH_PER_G_SEC;
 }
 
 /** Weight of a new value in a first-order low-pass filter, for any step. */

@@ -6,7 +6,7 @@ import {
   TURN_HOLD_MS,
 } from '../../../config/drive';
 import { SECOND_MS } from '../../../config/units';
-import type { CarState, FeltMotion } from '../motion/motionPipeline';
+import type { CarState, FeltMotion } from '../motion/feltMotion';
 import type { DriveEvent } from '../types';
 import { createBumpDetector } from './bumpDetector';
 import { createManoeuvreDetector } from './manoeuvreDetector';
@@ -62,9 +62,7 @@ export function createEventDetector() {
     const isDirectionKnown =
       felt.isForwardLearned || (car.speedKmh ?? Infinity) >= CONFIRM_SPEED_KMH;
     const isDeferred =
-      felt.resemblesTilt ||
-      felt.isLevelDoubtful ||
-      timeMs - lastJoltMs < JOLT_DEFERRAL_MS;
+      felt.isForceDoubtful || timeMs - lastJoltMs < JOLT_DEFERRAL_MS;
 
     const events: DriveEvent[] = [];
     for (const { kind, axis, sign, detect } of manoeuvres) {

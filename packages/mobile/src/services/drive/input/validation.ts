@@ -23,6 +23,11 @@ function keepInRange(value: number | null, max: number): number | null {
   return value !== null && value >= 0 && value <= max ? value : null;
 }
 
+/** Rounded, so that a speed of exactly 5 km/h is not a hair above the limit. */
+function toKmh(speedMps: number): number {
+  return Number((speedMps * KMH_PER_MPS).toFixed(3));
+}
+
 /** Returns null when the acceleration is unusable. */
 export function validateSample(
   { accelerationG, rotationRadPerSec }: MotionSample,
@@ -46,7 +51,7 @@ export function gradeFix(fix: LocationFix, timeMs: number): GradedFix {
   const headingDeg = keepInRange(fix.headingDeg, 360);
   return {
     timeMs,
-    speedKmh: speedMps === null ? null : speedMps * KMH_PER_MPS,
+    speedKmh: speedMps === null ? null : toKmh(speedMps),
     headingDeg: headingDeg === null ? null : wrapHeadingDeg(headingDeg),
     isAccurate: keepInRange(fix.accuracyM, GOOD_FIX_ACCURACY_M) !== null,
   };

@@ -1,14 +1,15 @@
 // Detects motion that a mounted phone cannot have: it is in a hand or a pocket,
 // is falling, or its mount is being adjusted.
 
+import { clamp } from '../../../animation/math';
 import {
   KMH_PER_MPS,
   RADIANS_PER_DEGREE,
   SECOND_MS,
 } from '../../../config/units';
 import type { Vector3 } from '../../../device/motion';
-import { toForceG } from '../mount/fixIntervals';
-import { clamp, getFilterGain } from '../scalar';
+import type { GyroscopeVerdict } from '../mount/gyroscopeCheck';
+import { getFilterGain, toForceG } from '../scalar';
 import {
   cross,
   dot,
@@ -19,9 +20,10 @@ import {
 } from '../vector';
 import type { MotionFeatures } from './motionFeatures';
 
-/** The limit rises between these two with the gyroscope's usual noise. */
+/** The limit rises with the gyroscope's usual noise. */
 const MIN_TILT_LIMIT_RAD = 5 * RADIANS_PER_DEGREE;
-const MAX_TILT_LIMIT_RAD = 11 * RADIANS_PER_DEGREE;
+const MAX_TILT_LIMIT_RAD = 7 * RADIANS_PER_DEGREE;
+const MAX_UNPROVEN_TILT_LIMIT_RAD = 11 * RADIANS_PER_DEGREE;
 const USUAL_TILT_FACTOR = 9;
 const USUAL_TILT_TIME_CONSTANT_MS = 10 * SECOND_MS;
 /** While handled, a smaller tilt shows that the hand is still there. */
@@ -37,26 +39,45 @@ const SPIN_MARGIN_FACTOR = 1.5;
 
 const MAX_FREE_FALL_G = 0.2;
 const MIN_UPRIGHT_G = 0.55;
+/** A real force of this size would raise the magnitude to 1.12 g. */
+const MIN_STEEP_TILT_G = 0.5;
+const MAX_GRAVITY_G = 1.02;
 const SETTLE_MS = SECOND_MS;
 
 interface HandlingContext {
   up: Vector3;
   speedKmh: number | null;
-  hasGyroscope: boolean;
+  gyroscope: GyroscopeVerdict;
 }
 
-/** The gyroscope's tilt, as far as gravity has moved with it. */
-function getConfirmedTiltRad(
+/** The part of `tiltRad` that the car's own body roll does not explain. */
+function getHandTiltRad(
   features: MotionFeatures,
-  tiltRad: Vector3
+  tiltRad: Vector3,
+  gyroscope: GyroscopeVerdict
 ): number {
   const shiftG = subtract(features.fastMeanG, features.slowMeanG);
-  // Doubled, because the car's own force may hide part of the shift.
-  const confirmedRad = Math.min(
-    getLength(tiltRad),
-    2 * dot(shiftG, normalize(tiltRad))
+  // An unproven gyroscope is believed only as far as gravity has moved with it.
+  // That is doubled, because the car's own force may hide part of the shift.
+  const maxRad =
+    gyroscope === 'reliable' ? Infinity : 2 * dot(shiftG, normalize(tiltRad));
+  return (
+    Math.min(getLength(tiltRad), maxRad) -
+    BODY_ROLL_RAD_PER_G * getLength(shiftG)
   );
-  return confirmedRad - BODY_ROLL_RAD_PER_G * getLength(shiftG);
+}
+
+/** True once gravity has turned further than a car's force can turn it. */
+function isOverturned(
+  { mediumMeanG, slowMeanG }: MotionFeatures,
+  { up, gyroscope }: HandlingContext
+): boolean {
+  if (dot(mediumMeanG, up) < MIN_UPRIGHT_G) return true;
+  return (
+    gyroscope === 'useless' &&
+    getLength(projectOnPlane(slowMeanG, up)) > MIN_STEEP_TILT_G &&
+    getLength(slowMeanG) < MAX_GRAVITY_G
+  );
 }
 
 /** True for a yaw without the lateral force that a turning car would cause. */
@@ -84,7 +105,10 @@ export function createHandlingDetector() {
   let settledAtMs = -Infinity;
   let usualTiltRad = 0;
 
-  function isTilting(features: MotionFeatures, up: Vector3): boolean {
+  function isTilting(
+    features: MotionFeatures,
+    { up, gyroscope }: HandlingContext
+  ): boolean {
     const tiltRad = cross(up, features.recentRotationRad);
     const isHandled = features.timeMs < settledAtMs;
     if (!isHandled) {
@@ -94,23 +118,24 @@ export function createHandlingDetector() {
     const limitRad = clamp(
       usualTiltRad * USUAL_TILT_FACTOR,
       MIN_TILT_LIMIT_RAD,
-      MAX_TILT_LIMIT_RAD
+      gyroscope === 'reliable'
+        ? MAX_TILT_LIMIT_RAD
+        : MAX_UNPROVEN_TILT_LIMIT_RAD
     );
     const factor = isHandled ? HANDLED_LIMIT_FACTOR : 1;
-    return getConfirmedTiltRad(features, tiltRad) > limitRad * factor;
+    return getHandTiltRad(features, tiltRad, gyroscope) > limitRad * factor;
   }
 
   return function detectHandling(
     features: MotionFeatures,
     context: HandlingContext
   ): boolean {
-    const { timeMs, fastMeanG, mediumMeanG } = features;
+    const { timeMs, fastMeanG } = features;
     const isRotating =
-      context.hasGyroscope &&
-      (isTilting(features, context.up) || isSpinning(features, context));
+      context.gyroscope !== 'useless' &&
+      (isTilting(features, context) || isSpinning(features, context));
     const isFalling = getLength(fastMeanG) < MAX_FREE_FALL_G;
-    const isOverturned = dot(mediumMeanG, context.up) < MIN_UPRIGHT_G;
-    if (isRotating || isFalling || isOverturned) {
+    if (isRotating || isFalling || isOverturned(features, context)) {
       settledAtMs = timeMs + SETTLE_MS;
     }
     return timeMs < settledAtMs;

@@ -17,6 +17,7 @@ export interface MotionFeatures {
   /** Time since the first sample, or since the last gap in the samples. */
   ageMs: number;
   accelerationG: Vector3;
+  hasGyroscope: boolean;
   /** Zero without a gyroscope. */
   rotationRadPerSec: Vector3;
   fastMeanG: Vector3;
@@ -54,6 +55,7 @@ export function getMotionFeatures(
     stepMs,
     ageMs: last.ageMs + stepMs,
     accelerationG,
+    hasGyroscope: rotation !== null,
     rotationRadPerSec,
     fastMeanG: lerp(last.fastMeanG, accelerationG, getGain(FAST_MS)),
     mediumMeanG: lerp(last.mediumMeanG, accelerationG, getGain(MEDIUM_MS)),

@@ -6,45 +6,19 @@ import { isTiltSignature } from '../mount/mountChange';
 import { createMountTracker } from '../mount/mountTracker';
 import type { CarForce } from '../types';
 import { dot } from '../vector';
+import type { CarState, FeltMotion } from './feltMotion';
 import { createForceFilter, ZERO_FORCE } from './forceFilter';
 import { createHandlingDetector } from './handlingDetector';
 import { getMotionFeatures, type MotionFeatures } from './motionFeatures';
 import { createPullAwayDetector } from './pullAwayDetector';
-import {
-  createStillnessDetector,
-  type StillnessContext,
-} from './stillnessDetector';
+import { createStillnessDetector } from './stillnessDetector';
 import { createWalkDetector } from './walkDetector';
 
 /** A longer step is a gap, and nothing is known about the motion during it. */
 export const MAX_SAMPLE_STEP_MS = 1500;
 const MIN_ROAD_SHAKE_G = 0.03;
-
-/** What the location side knows about the car. */
-export interface CarState {
-  speedKmh: number | null;
-  isMoving: boolean;
-  isDozing: boolean;
-  isDriveUnderWay: boolean;
-  locatedState: StillnessContext['locatedState'];
-}
-
-export interface FeltMotion {
-  timeMs: number;
-  stepMs: number;
-  /** Both forces are zero while the phone is not mounted. */
-  rawForce: CarForce;
-  force: CarForce;
-  isMounted: boolean;
-  isForwardLearned: boolean;
-  /** The force could equally be a tilt of the phone. */
-  resemblesTilt: boolean;
-  /** Gravity was just measured on the move, perhaps during a manoeuvre. */
-  isLevelDoubtful: boolean;
-  isStill: boolean;
-  isPullingAway: boolean;
-  isCarriedOnFoot: boolean;
-}
+/** On the road, the car's heave hides the signature of a smaller tilt. */
+const MIN_ROAD_TILT_G = 0.25;
 
 export function createMotionPipeline() {
   const mountTracker = createMountTracker();
@@ -56,52 +30,52 @@ export function createMotionPipeline() {
   let previous: MotionFeatures | null = null;
   let isStill = false;
 
-  function getFeatures(sample: MotionSample): MotionFeatures {
-    const stepMs = sample.timeMs - (previous?.timeMs ?? -Infinity);
-    if (stepMs <= MAX_SAMPLE_STEP_MS) {
-      return getMotionFeatures(previous, sample, stepMs);
-    }
-    return getMotionFeatures(null, sample, SAMPLE_INTERVAL_MS);
+  function hasGainedSpeed(
+    force: CarForce,
+    stepMs: number,
+    isStopped: boolean
+  ): boolean {
+    detectPullAway = isStopped
+      ? (detectPullAway ?? createPullAwayDetector())
+      : null;
+    return detectPullAway?.(force, stepMs, isStill) ?? false;
   }
 
-  /** Returns null for a sample that is no newer than the previous one. */
-  function addSample(sample: MotionSample, car: CarState): FeltMotion | null {
-    if (previous !== null && sample.timeMs <= previous.timeMs) return null;
-    const features = getFeatures(sample);
-    previous = features;
-    const { timeMs, stepMs } = features;
-    const { speedKmh, isMoving, isDriveUnderWay, locatedState } = car;
-
-    const verdict = mountTracker.getGyroscopeVerdict();
-    const hasGyroscope =
-      sample.rotationRadPerSec !== null && verdict !== 'useless';
+  function feelMotion(features: MotionFeatures, car: CarState): FeltMotion {
+    const { timeMs, stepMs, accelerationG, shakeG } = features;
+    const { speedKmh, isMoving, isDriveUnderWay } = car;
+    const gyroscope = mountTracker.getGyroscopeVerdict();
     const up = mountTracker.getUp(features);
-    const isHandled = detectHandling(features, { up, speedKmh, hasGyroscope });
+    const isHandled = detectHandling(features, { up, speedKmh, gyroscope });
     const isStanding = isStill && !isMoving;
-    mountTracker.addSample(features, { isHandled, isStanding, hasGyroscope });
+    mountTracker.addSample(features, { isHandled, isStanding, gyroscope });
 
     const isMounted = mountTracker.isMounted();
     const mount = mountTracker.getEstimate();
-    const rawForce = isMounted
-      ? mount.toCarForce(sample.accelerationG)
-      : ZERO_FORCE;
+    const rawForce = isMounted ? mount.toCarForce(accelerationG) : ZERO_FORCE;
     const force = filterForce(rawForce, features);
     const horizontalG = Math.hypot(force.longitudinalG, force.lateralG);
+    const isOnRoad = shakeG > MIN_ROAD_SHAKE_G;
+    const resemblesTilt =
+      (!isOnRoad || horizontalG > MIN_ROAD_TILT_G) &&
+      isTiltSignature(horizontalG, force.verticalG);
 
-    const isYawReliable = hasGyroscope && verdict === 'reliable';
     const { isSteady, isShaking } = detectStillness(features, {
       horizontalG,
-      yawRadPerSec: isYawReliable ? dot(features.meanRotationRadPerSec, up) : 0,
-      locatedState: isMounted ? locatedState : null,
+      gravityG: mount.getFit().gravityG,
+      yawRadPerSec:
+        gyroscope === 'reliable' ? dot(features.meanRotationRadPerSec, up) : 0,
+      locatedState: isMounted ? car.locatedState : null,
       isDriveUnderWay,
     });
     isStill = isSteady && !isShaking && !isHandled;
+    const drivingForce =
+      resemblesTilt && horizontalG > MIN_ROAD_TILT_G ? ZERO_FORCE : force;
+    const isPullingAway =
+      hasGainedSpeed(drivingForce, stepMs, isMounted && !isMoving) &&
+      // A phone that was nudged on a desk shows a force too, but no shake.
+      (isDriveUnderWay || isShaking);
 
-    detectPullAway =
-      isMounted && !isMoving
-        ? (detectPullAway ?? createPullAwayDetector())
-        : null;
-    const hasGainedSpeed = detectPullAway?.(force, stepMs, isStill) ?? false;
     return {
       timeMs,
       stepMs,
@@ -109,19 +83,25 @@ export function createMotionPipeline() {
       force,
       isMounted,
       isForwardLearned: mount.getFit().isForwardLearned,
-      resemblesTilt:
-        !(isMoving && hasGyroscope) &&
-        isTiltSignature(horizontalG, force.verticalG),
-      isLevelDoubtful:
-        mount.isUnchecked(timeMs) && features.shakeG > MIN_ROAD_SHAKE_G,
+      isForceDoubtful: resemblesTilt || (isOnRoad && mount.isUnchecked(timeMs)),
       isStill,
-      // A phone that was nudged on a desk shows a force too, but no shake.
-      isPullingAway: hasGainedSpeed && (isDriveUnderWay || isShaking),
+      isPullingAway,
       isCarriedOnFoot: detectWalk(
         features,
-        speedKmh !== null && speedKmh <= WAKE_SPEED_KMH
+        (speedKmh ?? Infinity) <= WAKE_SPEED_KMH
       ),
     };
+  }
+
+  /** Returns null for a sample that is no newer than the previous one. */
+  function addSample(sample: MotionSample, car: CarState): FeltMotion | null {
+    const stepMs = sample.timeMs - (previous?.timeMs ?? -Infinity);
+    if (stepMs <= 0) return null;
+    previous =
+      stepMs > MAX_SAMPLE_STEP_MS
+        ? getMotionFeatures(null, sample, SAMPLE_INTERVAL_MS)
+        : getMotionFeatures(previous, sample, stepMs);
+    return feelMotion(previous, car);
   }
 
   return { addSample, addFix: mountTracker.addFix };

@@ -1,14 +1,15 @@
 // Feels a stopped car gain speed, by integrating its force since it stood still.
 
+import { clamp } from '../../../animation/math';
 import { LOCK_SPEED_KMH } from '../../../config/drive';
-import { GRAVITY_MPS2, KMH_PER_MPS, SECOND_MS } from '../../../config/units';
-import { clamp, getFilterGain } from '../scalar';
+import { SECOND_MS } from '../../../config/units';
+import { getFilterGain, KMH_PER_G_SEC } from '../scalar';
 import type { CarForce } from '../types';
 
 const REST_TIME_CONSTANT_MS = 2 * SECOND_MS;
 /** The integral leaks, so that a sensor's offset never adds up to a speed. */
 const LEAK_TIME_CONSTANT_MS = 10 * SECOND_MS;
-const KMH_PER_G_MS = (GRAVITY_MPS2 * KMH_PER_MPS) / SECOND_MS;
+const KMH_PER_G_MS = KMH_PER_G_SEC / SECOND_MS;
 
 function createAxisIntegrator() {
   let restG = 0;

@@ -4,12 +4,13 @@
 import { SECOND_MS } from '../../../config/units';
 import { getFilterGain } from '../scalar';
 import { getLength, lerp, subtract, ZERO_VECTOR } from '../vector';
+import type { CarState } from './feltMotion';
 import type { MotionFeatures } from './motionFeatures';
 
 const BASELINE_TIME_CONSTANT_MS = 1.5 * SECOND_MS;
 const MAX_FORCE_CHANGE_G = 0.035;
-/** A smaller steady force may be the slope on which the car stands. */
-const MAX_STEADY_FORCE_G = 0.15;
+/** It must also add to gravity's magnitude, which a slope does not. */
+const MIN_SUSTAINED_FORCE_G = 0.15;
 const MAX_YAW_RAD_PER_SEC = 0.05;
 const STANDING_TIME_CONSTANT_MS = 2 * SECOND_MS;
 const CRUISING_TIME_CONSTANT_MS = 10 * SECOND_MS;
@@ -20,15 +21,16 @@ const CRUISING_SHAKE_FACTOR = 0.35;
 /** Outside a drive, this much is always allowed: typing shakes a desk. */
 const DESK_SHAKE_G = 0.02;
 
-export interface StillnessContext {
+interface StillnessContext extends Pick<
+  CarState,
+  'locatedState' | 'isDriveUnderWay'
+> {
   horizontalG: number;
+  gravityG: number;
   yawRadPerSec: number;
-  /** What location says. Null when it says neither. */
-  locatedState: 'standing' | 'cruising' | null;
-  isDriveUnderWay: boolean;
 }
 
-export interface Stillness {
+interface Stillness {
   /** No sustained force and no turning. */
   isSteady: boolean;
   isShaking: boolean;
@@ -58,9 +60,13 @@ export function createStillnessDetector() {
 
     const baselineMs = Math.min(BASELINE_TIME_CONSTANT_MS, ageMs - stepMs);
     baselineG = lerp(baselineG, mediumMeanG, getFilterGain(stepMs, baselineMs));
+    const hasSustainedForce =
+      context.horizontalG > MIN_SUSTAINED_FORCE_G &&
+      getLength(baselineG) >
+        Math.hypot(context.gravityG, MIN_SUSTAINED_FORCE_G);
     const isSteady =
       getLength(subtract(mediumMeanG, baselineG)) < MAX_FORCE_CHANGE_G &&
-      context.horizontalG < MAX_STEADY_FORCE_G &&
+      !hasSustainedForce &&
       Math.abs(context.yawRadPerSec) < MAX_YAW_RAD_PER_SEC;
 
     if (context.locatedState === 'standing' && isSteady) {

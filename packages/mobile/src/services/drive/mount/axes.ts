@@ -10,10 +10,14 @@ import {
   normalize,
   projectOnPlane,
   rotate,
+  scale,
 } from '../vector';
 
 const SAME_MOUNT_COSINE = Math.cos(20 * RADIANS_PER_DEGREE);
 const FLAT_COSINE = Math.cos(25 * RADIANS_PER_DEGREE);
+const MIN_CORNERING_MAGNITUDE_G = 1.07;
+const MIN_CORNERING_RAD_PER_SEC = 0.15;
+const MIN_GRAVITY_G = 0.85;
 const TOP_EDGE = { x: 0, y: 1, z: 0 };
 const BEHIND_SCREEN = { x: 0, y: 0, z: -1 };
 
@@ -34,6 +38,23 @@ export function rotateAxes(
     rotate(up, axis, angleRad),
     rotate(forward, axis, angleRad)
   );
+}
+
+/**
+ * Gravity from a mean acceleration. In a hard corner that mean leans outward,
+ * but the car still turns about the true vertical.
+ */
+export function estimateGravity(
+  meanG: Vector3,
+  rotationRadPerSec: Vector3
+): Vector3 {
+  const axis = normalize(rotationRadPerSec);
+  const alongAxisG = dot(meanG, axis);
+  const isCornering =
+    getLength(meanG) > MIN_CORNERING_MAGNITUDE_G &&
+    getLength(rotationRadPerSec) > MIN_CORNERING_RAD_PER_SEC &&
+    Math.abs(alongAxisG) > MIN_GRAVITY_G;
+  return isCornering ? scale(axis, alongAxisG) : meanG;
 }
 
 /** Takes the first of `knownAxes` that agrees with `up`, if one does. */

@@ -1,13 +1,8 @@
 // Derives the car's forces from the changes of speed and heading between fixes.
 
-import {
-  GRAVITY_MPS2,
-  KMH_PER_MPS,
-  RADIANS_PER_DEGREE,
-  SECOND_MS,
-} from '../../../config/units';
+import { RADIANS_PER_DEGREE, SECOND_MS } from '../../../config/units';
 import type { GradedFix } from '../input/validation';
-import { getHeadingChangeDeg } from '../scalar';
+import { getHeadingChangeDeg, toForceG } from '../scalar';
 
 /** Spanning two fixes halves the effect of noise and of a misjudged lag. */
 const MIN_INTERVAL_MS = 1700;
@@ -28,11 +23,6 @@ export interface FixInterval {
   /** Left is positive. Null without two usable headings. */
   yawRadPerSec: number | null;
   isAccurate: boolean;
-}
-
-/** Speed times a yaw rate, or a speed change per second, as a force. */
-export function toForceG(kmhPerSec: number): number {
-  return kmhPerSec / KMH_PER_MPS / GRAVITY_MPS2;
 }
 
 function getTurnRad(start: SpeedFix, end: SpeedFix): number | null {

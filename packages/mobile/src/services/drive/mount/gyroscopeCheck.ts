@@ -10,6 +10,7 @@ const MIN_RELIABLE_AGREEMENT = 0.75;
 const MAX_USELESS_AGREEMENT = 0.5;
 const RETENTION = 0.98;
 
+/** A missing gyroscope is `useless` too. */
 export type GyroscopeVerdict = 'unproven' | 'reliable' | 'useless';
 
 export function createGyroscopeCheck() {

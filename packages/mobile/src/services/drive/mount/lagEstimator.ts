@@ -2,11 +2,12 @@
 // the felt and the located force, so it works before forward is known.
 
 import type { Vector3 } from '../../../device/motion';
+import { toForceG } from '../scalar';
 import { getLength, projectOnPlane } from '../vector';
-import { toForceG, type FixInterval } from './fixIntervals';
+import type { FixInterval } from './fixIntervals';
 import type { MotionHistory } from './motionHistory';
 
-const CANDIDATE_LAGS_MS = [0, 400, 800, 1200, 1600, 2100];
+const CANDIDATE_LAGS_MS = [0, 400, 800, 1200, 1600, 2200, 3000, 4000];
 const TYPICAL_LAG_MS = 800;
 /** The typical lag's head start, for each millisecond of distance from it. */
 const PRIOR_COST_PER_MS = 0.0001;

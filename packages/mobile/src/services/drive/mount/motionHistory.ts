@@ -4,7 +4,7 @@ import type { Vector3 } from '../../../device/motion';
 import { addScaled, scale, subtract, ZERO_VECTOR } from '../vector';
 
 const ENTRY_INTERVAL_MS = 90;
-const MAX_ENTRY_COUNT = 90;
+const MAX_ENTRY_COUNT = 100;
 
 /** Running integrals: the mean over any interval is a difference of two. */
 interface HistoryEntry {

@@ -3,7 +3,7 @@
 import { RADIANS_PER_DEGREE } from '../../../config/units';
 import type { CarAxes } from '../types';
 import { dot } from '../vector';
-import type { MountFit } from './mountFit';
+import { getVerticalG, type MountFit } from './mountFit';
 import {
   getExcessForceG,
   getLocatedForceG,
@@ -40,7 +40,7 @@ export function hasUnexplainedForce(
 export function isTilted(observation: Observation, fit: MountFit): boolean {
   if (!hasUnexplainedForce(observation, fit)) return false;
   const { up } = fit.axes;
-  const verticalG = dot(observation.accelerationG, up) - fit.gravityG;
+  const verticalG = getVerticalG(observation.accelerationG, fit);
   return (
     observation.source === 'standing' ||
     isTiltSignature(getExcessForceG(observation, up), verticalG)

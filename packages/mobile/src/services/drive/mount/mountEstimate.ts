@@ -9,12 +9,18 @@ import {
   isTilted,
   isTurnedAboutVertical,
 } from './mountChange';
-import { fitMount } from './mountFit';
-import { createRestObservation, type Observation } from './observation';
+import { fitMount, getVerticalG } from './mountFit';
+import {
+  createRestObservation,
+  getLocatedForceG,
+  type Observation,
+} from './observation';
 import { createObservationWindow } from './observationWindow';
 import { createReverseFilter } from './reverseFilter';
 
 const FIRST_CHECK_TIMEOUT_MS = 4500;
+/** More than this is a jump in the fixes. */
+const MAX_CAR_FORCE_G = 1.4;
 const TILTED_OBSERVATION_COUNT = 3;
 const TURNED_OBSERVATION_COUNT = 6;
 /** Until then, a disagreement is more likely the fit's fault than the data's. */
@@ -26,20 +32,22 @@ export function createMountEstimate(
   mountedAtMs: number,
   knownAxes: readonly CarAxes[]
 ) {
-  const window = createObservationWindow();
+  const observations = createObservationWindow();
   const releaseObservations = createReverseFilter();
-  window.addObservation(createRestObservation(gravity, mountedAtMs, false));
-  let fit = fitMount(window.getObservations(), knownAxes);
+  observations.addObservation(
+    createRestObservation(gravity, mountedAtMs, false)
+  );
+  let fit = fitMount(observations.getObservations(), knownAxes);
   let gravityLeak = createGravityLeak();
   let locatedCount = 0;
   let tiltedCount = 0;
 
   function projectOnAxes(accelerationG: Vector3): CarForce {
-    const { forward, left, up } = fit.axes;
+    const { forward, left } = fit.axes;
     return {
       longitudinalG: dot(accelerationG, forward),
       lateralG: dot(accelerationG, left),
-      verticalG: dot(accelerationG, up) - fit.gravityG,
+      verticalG: getVerticalG(accelerationG, fit),
     };
   }
 
@@ -49,13 +57,13 @@ export function createMountEstimate(
     const isFitTrusted = !isLocated || locatedCount > MIN_LOCATED_COUNT;
     // This keeps a long bend in a tunnel from being absorbed into gravity.
     if (isFitTrusted && hasUnexplainedForce(observation, fit)) return;
-    window.addObservation(observation);
-    const latest = window.getLatestManoeuvres(TURNED_OBSERVATION_COUNT);
+    observations.addObservation(observation);
+    const latest = observations.getLatestManoeuvres(TURNED_OBSERVATION_COUNT);
     if (isTurnedAboutVertical(latest, fit.axes)) {
-      window.keepLatest(TURNED_OBSERVATION_COUNT);
+      observations.keepLatest(TURNED_OBSERVATION_COUNT);
       gravityLeak = createGravityLeak();
     }
-    fit = fitMount(window.getObservations(), knownAxes);
+    fit = fitMount(observations.getObservations(), knownAxes);
     if (isLocated && isFitTrusted) {
       gravityLeak.addObservation(
         projectOnAxes(observation.accelerationG),
@@ -66,6 +74,7 @@ export function createMountEstimate(
 
   function addObservation(observation: Observation): void {
     if (observation.startMs < mountedAtMs) return;
+    if (getLocatedForceG(observation) > MAX_CAR_FORCE_G) return;
     tiltedCount = isTilted(observation, fit) ? tiltedCount + 1 : 0;
     releaseObservations(observation).forEach(learnFrom);
   }

@@ -1,11 +1,13 @@
 // Finds the rotation that best maps the located forces onto the felt ones:
 // acceleration = gravity + forward * longitudinalG + left * lateralG.
 
+import { smoothstep } from '../../../animation/math';
 import type { Vector3 } from '../../../device/motion';
 import type { CarAxes } from '../types';
 import {
   addScaled,
   cross,
+  dot,
   getLength,
   normalize,
   projectOnPlane,
@@ -22,6 +24,9 @@ import {
 /** In g²·s, like all evidence here. One second at 0.1 g gives 0.01. */
 const ASSUMPTION_EVIDENCE = 0.004;
 const MIN_LEARNED_EVIDENCE = 0.02;
+/** Noisy fixes yield evidence too, but it hardly agrees with what was felt. */
+const MIN_COHERENCE = 0.3;
+const FULL_COHERENCE = 0.65;
 const OUTLIER_SCALE_G = 0.08;
 const OUTLIER_SCALE_PER_G = 0.25;
 const SOLVER_ITERATION_COUNT = 4;
@@ -33,11 +38,16 @@ export interface MountFit {
   isForwardLearned: boolean;
 }
 
+export function getVerticalG(accelerationG: Vector3, fit: MountFit): number {
+  return dot(accelerationG, fit.axes.up) - fit.gravityG;
+}
+
 /** Near 1 when the two forces agree in size, and near 0 for a speed jump. */
 function getInlierWeight(observation: Observation, up: Vector3): number {
-  const scaleG =
-    OUTLIER_SCALE_G + OUTLIER_SCALE_PER_G * getLocatedForceG(observation);
-  return 1 / (1 + (getExcessForceG(observation, up) / scaleG) ** 4);
+  const excessG = getExcessForceG(observation, up);
+  const smallerG = getLocatedForceG(observation) + Math.min(excessG, 0);
+  const scaleG = OUTLIER_SCALE_G + OUTLIER_SCALE_PER_G * smallerG;
+  return 1 / (1 + (excessG / scaleG) ** 4);
 }
 
 /** Weighted means, and the covariance of acceleration with each force. */
@@ -45,6 +55,8 @@ function getMoments(observations: readonly Observation[], up: Vector3 | null) {
   let weightSum = 0;
   let longitudinalSum = 0;
   let lateralSum = 0;
+  let locatedSquareSum = 0;
+  let feltSquareSum = 0;
   let sum = ZERO_VECTOR;
   let byLongitudinal = ZERO_VECTOR;
   let byLateral = ZERO_VECTOR;
@@ -55,6 +67,8 @@ function getMoments(observations: readonly Observation[], up: Vector3 | null) {
     weightSum += weight;
     longitudinalSum += weight * longitudinalG;
     lateralSum += weight * lateralG;
+    locatedSquareSum += weight * (longitudinalG ** 2 + lateralG ** 2);
+    feltSquareSum += weight * dot(accelerationG, accelerationG);
     sum = addScaled(sum, accelerationG, weight);
     byLongitudinal = addScaled(
       byLongitudinal,
@@ -64,8 +78,13 @@ function getMoments(observations: readonly Observation[], up: Vector3 | null) {
     byLateral = addScaled(byLateral, accelerationG, weight * lateralG);
   }
   const mean = scale(sum, 1 / weightSum);
+  const locatedSpread =
+    locatedSquareSum - (longitudinalSum ** 2 + lateralSum ** 2) / weightSum;
+  const feltSpread = feltSquareSum - dot(sum, mean);
   return {
     mean,
+    /** The evidence that there would be if the two forces agreed exactly. */
+    maxEvidence: Math.max((locatedSpread + feltSpread) / 2, Number.EPSILON),
     meanLongitudinalG: longitudinalSum / weightSum,
     meanLateralG: lateralSum / weightSum,
     forwardEvidence: addScaled(byLongitudinal, mean, -longitudinalSum),
@@ -85,10 +104,15 @@ function solveMount(
   const assumedForward = assumeForward(normalize(mean), knownAxes);
   for (let iteration = 0; iteration < SOLVER_ITERATION_COUNT; iteration++) {
     const up = normalize(gravity);
-    evidence = addScaled(
+    const covariance = addScaled(
       projectOnPlane(moments.forwardEvidence, up),
       cross(moments.leftEvidence, up),
       1
+    );
+    const coherence = getLength(covariance) / moments.maxEvidence;
+    evidence = scale(
+      covariance,
+      smoothstep(MIN_COHERENCE, FULL_COHERENCE, coherence)
     );
     const axes = createAxes(
       up,

@@ -7,7 +7,8 @@ import type { GradedFix } from '../input/validation';
 import type { MotionFeatures } from '../motion/motionFeatures';
 import type { CarAxes } from '../types';
 import { dot, lerp, normalize, scale } from '../vector';
-import { rotateAxes } from './axes';
+import { estimateGravity, rotateAxes } from './axes';
+import type { GyroscopeVerdict } from './gyroscopeCheck';
 import { createMountEstimate } from './mountEstimate';
 import { createObservationSource } from './observationSource';
 
@@ -37,7 +38,7 @@ type MountPhase = LevellingPhase | HandledPhase | { name: 'mounted' };
 interface MountContext {
   isHandled: boolean;
   isStanding: boolean;
-  hasGyroscope: boolean;
+  gyroscope: GyroscopeVerdict;
 }
 
 function startLevelling(knownAxes: CarAxes[]): MountPhase {
@@ -87,12 +88,12 @@ export function createMountTracker() {
 
   function measureGravity(
     levelling: LevellingPhase,
-    { timeMs, stepMs, accelerationG }: MotionFeatures
+    { timeMs, stepMs, accelerationG, meanRotationRadPerSec }: MotionFeatures
   ): MountPhase {
     const elapsedMs = levelling.elapsedMs + stepMs;
     const meanG = lerp(levelling.meanG, accelerationG, stepMs / elapsedMs);
     estimate = createMountEstimate(
-      meanG,
+      estimateGravity(meanG, meanRotationRadPerSec),
       timeMs - elapsedMs,
       levelling.knownAxes
     );
@@ -101,16 +102,22 @@ export function createMountTracker() {
       : { name: 'mounted' };
   }
 
-  function getUp({ slowMeanG }: MotionFeatures): Vector3 {
+  function getUp({
+    slowMeanG,
+    meanRotationRadPerSec,
+  }: MotionFeatures): Vector3 {
     if (phase.name === 'mounted') return estimate.getFit().axes.up;
     const trackedAxes = phase.name === 'handled' ? phase.trackedAxes : null;
-    return trackedAxes?.up ?? normalize(slowMeanG);
+    return (
+      trackedAxes?.up ??
+      normalize(estimateGravity(slowMeanG, meanRotationRadPerSec))
+    );
   }
 
   function addSample(features: MotionFeatures, context: MountContext): void {
     observations.addSample(features, getUp(features));
     if (context.isHandled) {
-      phase = trackHandling(features, context.hasGyroscope);
+      phase = trackHandling(features, context.gyroscope !== 'useless');
     } else if (phase.name === 'handled') {
       phase = finishHandling(phase);
     } else if (phase.name === 'levelling') {
@@ -120,7 +127,8 @@ export function createMountTracker() {
     } else {
       const observation = observations.pollUnlocated(
         features.timeMs,
-        context.isStanding
+        context.isStanding,
+        estimate.getFit()
       );
       if (observation !== null) estimate.addObservation(observation);
     }

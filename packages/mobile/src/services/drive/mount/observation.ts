@@ -6,7 +6,7 @@ import { getLength, projectOnPlane } from '../vector';
 const UNLOCATED_WEIGHT = 0.1;
 
 export interface Observation {
-  /** `unlocated` has no reference: its two forces are assumed to be zero. */
+  /** `unlocated` has no fix behind it: its two forces are only assumed. */
   source: 'moving' | 'standing' | 'unlocated';
   startMs: number;
   /** Mean accelerometer reading, in the phone's axes. */

@@ -4,28 +4,45 @@
 import type { Vector3 } from '../../../device/motion';
 import type { GradedFix } from '../input/validation';
 import type { MotionFeatures } from '../motion/motionFeatures';
+import { toForceG } from '../scalar';
 import { dot } from '../vector';
-import { createFixIntervals, toForceG, type FixInterval } from './fixIntervals';
+import { createFixIntervals, type FixInterval } from './fixIntervals';
 import { createGyroscopeCheck } from './gyroscopeCheck';
+import { createInertialClues } from './inertialClues';
 import { createLagEstimator } from './lagEstimator';
 import { createMotionHistory, type MeanMotion } from './motionHistory';
-import { createRestObservation, type Observation } from './observation';
+import type { MountFit } from './mountFit';
+import {
+  createRestObservation,
+  getExcessForceG,
+  type Observation,
+} from './observation';
 
 const UNLOCATED_INTERVAL_MS = 1000;
 const LOCATED_TIMEOUT_MS = 3500;
 const MAX_STANDING_SPEED_KMH = 1.5;
+const MAX_GYROSCOPE_BIAS_RAD_PER_SEC = 0.025;
+/** As a fraction of the lateral force that the heading implies. */
+const MAX_FELT_TURN_ERROR = 0.4;
 const WEAK_FIX_WEIGHT = 0.5;
 
 export function createObservationSource() {
   const fixIntervals = createFixIntervals();
   const lagEstimator = createLagEstimator();
   const gyroscopeCheck = createGyroscopeCheck();
+  const interpretForce = createInertialClues();
   let history = createMotionHistory();
   let nextUnlocatedMs = -Infinity;
+  let hasGyroscope = false;
+
+  const getGyroscopeVerdict = () =>
+    hasGyroscope ? gyroscopeCheck.getVerdict() : 'useless';
 
   function addSample(features: MotionFeatures, up: Vector3): void {
     const { timeMs, stepMs, accelerationG } = features;
-    if (features.ageMs === stepMs) history = createMotionHistory();
+    hasGyroscope ||= features.hasGyroscope;
+    const followsGap = features.ageMs === stepMs;
+    if (followsGap) history = createMotionHistory();
     const yawRadPerSec = dot(features.rotationRadPerSec, up);
     history.addMotion({ accelerationG, yawRadPerSec }, timeMs, stepMs);
   }
@@ -33,29 +50,40 @@ export function createObservationSource() {
   /** Returns an observation once a second, while fixes yield none. */
   function pollUnlocated(
     nowMs: number,
-    isStanding: boolean
+    isStanding: boolean,
+    fit: MountFit
   ): Observation | null {
     if (nowMs < nextUnlocatedMs) return null;
     nextUnlocatedMs = nowMs + UNLOCATED_INTERVAL_MS;
     const startMs = nowMs - UNLOCATED_INTERVAL_MS;
     const mean = history.getMean(startMs, nowMs);
-    return (
-      mean && createRestObservation(mean.accelerationG, startMs, isStanding)
+    if (mean === null) return null;
+    if (isStanding) {
+      // Stands in for the fixes that some phones withhold at a stop, so that
+      // the first one after it already measures the pull-away.
+      const timeMs = startMs + lagEstimator.getLagMs();
+      fixIntervals.addFix({
+        timeMs,
+        speedKmh: 0,
+        headingDeg: null,
+        isAccurate: true,
+      });
+    }
+    return interpretForce(
+      createRestObservation(mean.accelerationG, startMs, isStanding),
+      getGyroscopeVerdict() === 'useless' ? 0 : mean.yawRadPerSec,
+      fit
     );
   }
 
-  function toObservation(
+  /** Takes the lateral force from the heading, unless the gyroscope knows better. */
+  function observeMovement(
     interval: FixInterval,
     mean: MeanMotion,
-    startMs: number
+    startMs: number,
+    up: Vector3
   ): Observation {
-    if (interval.meanSpeedKmh < MAX_STANDING_SPEED_KMH) {
-      return createRestObservation(mean.accelerationG, startMs, true);
-    }
-    const isGyroscopeReliable = gyroscopeCheck.getVerdict() === 'reliable';
-    const yawRadPerSec =
-      interval.yawRadPerSec ?? (isGyroscopeReliable ? mean.yawRadPerSec : null);
-    return {
+    const observeWith = (yawRadPerSec: number | null): Observation => ({
       source: 'moving',
       startMs,
       accelerationG: mean.accelerationG,
@@ -64,7 +92,25 @@ export function createObservationSource() {
       isLateralKnown: yawRadPerSec !== null,
       endSpeedKmh: interval.endSpeedKmh,
       weight: interval.isAccurate ? 1 : WEAK_FIX_WEIGHT,
-    };
+    });
+    const byHeading = observeWith(interval.yawRadPerSec);
+    const byGyroscope = observeWith(mean.yawRadPerSec);
+    const headingErrorG = Math.abs(getExcessForceG(byHeading, up));
+    const gyroscopeErrorG = Math.abs(getExcessForceG(byGyroscope, up));
+
+    const isTurnFelt =
+      headingErrorG < Math.abs(byHeading.lateralG) * MAX_FELT_TURN_ERROR;
+    if (isTurnFelt && interval.yawRadPerSec !== null) {
+      gyroscopeCheck.compareYawRates(mean.yawRadPerSec, interval.yawRadPerSec);
+    }
+    const verdict = getGyroscopeVerdict();
+    const isDisputed =
+      Math.abs(mean.yawRadPerSec - (interval.yawRadPerSec ?? Infinity)) >
+      MAX_GYROSCOPE_BIAS_RAD_PER_SEC;
+    const isGyroscopeBetter =
+      verdict === 'reliable' ||
+      (verdict === 'unproven' && gyroscopeErrorG < headingErrorG);
+    return isDisputed && isGyroscopeBetter ? byGyroscope : byHeading;
   }
 
   function addFix(fix: GradedFix, up: Vector3): Observation | null {
@@ -76,16 +122,15 @@ export function createObservationSource() {
     const mean = history.getMean(startMs, interval.endMs - lagMs);
     if (mean === null) return null;
     nextUnlocatedMs = fix.timeMs + LOCATED_TIMEOUT_MS;
-    if (interval.isAccurate && interval.yawRadPerSec !== null) {
-      gyroscopeCheck.compareYawRates(mean.yawRadPerSec, interval.yawRadPerSec);
-    }
-    return toObservation(interval, mean, startMs);
+    return interval.meanSpeedKmh < MAX_STANDING_SPEED_KMH
+      ? createRestObservation(mean.accelerationG, startMs, true)
+      : observeMovement(interval, mean, startMs, up);
   }
 
   return {
     addSample,
     addFix,
     pollUnlocated,
-    getGyroscopeVerdict: gyroscopeCheck.getVerdict,
+    getGyroscopeVerdict,
   };
 }

@@ -28,7 +28,9 @@ export function createObservationWindow() {
   return {
     addObservation,
     getObservations: () => [...steady, ...manoeuvres],
-    getLatestManoeuvres: (count: number) => manoeuvres.slice(-count),
+    /** Leaves out those from weak fixes. */
+    getLatestManoeuvres: (count: number) =>
+      manoeuvres.slice(-count).filter(({ weight }) => weight === 1),
     keepLatest(count: number): void {
       manoeuvres = manoeuvres.slice(-count);
       steady = steady.slice(-count);

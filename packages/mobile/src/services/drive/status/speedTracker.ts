@@ -11,14 +11,14 @@ import {
 } from '../../../config/drive';
 import { SECOND_MS } from '../../../config/units';
 import type { GradedFix } from '../input/validation';
-import type { CarState } from '../motion/motionPipeline';
+import type { CarState } from '../motion/feltMotion';
 
 /** A receiver at rest reads up to this, however much the phone shakes. */
 const NOISE_FLOOR_KMH = 1.5;
 /** How long after fixes cease at a stop the car is surely still standing. */
 const SILENT_STANDING_MS = 8 * SECOND_MS;
 /** Fixes lag, so they go on reading zero for this long after a pull-away. */
-const PULL_AWAY_GRACE_MS = 2500;
+const PULL_AWAY_GRACE_MS = 3500;
 
 export function createSpeedTracker() {
   let speedKmh: number | null = null;
@@ -83,7 +83,10 @@ export function createSpeedTracker() {
     if (speedKmh === null) return null;
     if (speedKmh >= CONFIRM_SPEED_KMH) return 'cruising';
     const isStanding =
-      speedKmh === 0 && !isMoving && nowMs - reportedAtMs < SILENT_STANDING_MS;
+      speedKmh === 0 &&
+      !isMoving &&
+      (reportedKmh < DOZE_SPEED_KMH || !hasFreshSpeed(nowMs)) &&
+      !hasBeenSilentFor(SILENT_STANDING_MS, nowMs);
     return isStanding ? 'standing' : null;
   }
 

@@ -3,7 +3,7 @@
 import { AWAIT_FIX_TIMEOUT_MS, STILL_STOP_MS } from '../../../config/drive';
 import { SECOND_MS } from '../../../config/units';
 import type { GradedFix } from '../input/validation';
-import type { CarState, FeltMotion } from '../motion/motionPipeline';
+import type { CarState, FeltMotion } from '../motion/feltMotion';
 import type { DriveStatus } from '../types';
 import { createFixBadge } from './fixBadge';
 import { createMovementLock } from './movementLock';

@@ -3,7 +3,8 @@
 
 import { SECOND_MS } from '../../../config/units';
 import { createConditionTimer } from '../conditionTimer';
-import { MAX_SAMPLE_STEP_MS, type FeltMotion } from '../motion/motionPipeline';
+import type { FeltMotion } from '../motion/feltMotion';
+import { MAX_SAMPLE_STEP_MS } from '../motion/motionPipeline';
 
 /** Longer than a finger shakes the phone while it holds "Stopped?". */
 const DRIVING_START_MS = 5 * SECOND_MS;
