@@ -22,8 +22,8 @@ export const PLATFORMS = ['ios', 'android'] as const;
 const PLATFORM_FILES = [
   'react-native/Libraries/Utilities/Platform',
   'react-native/Libraries/Utilities/BackHandler',
-  '../../../../node_modules/react-native-permissions/src/methods',
-  '../../../../node_modules/react-native-permissions/src/permissions',
+  '../../../../node_modules/react-native-permissions/dist/commonjs/methods',
+  '../../../../node_modules/react-native-permissions/dist/commonjs/permissions',
 ];
 
 // These hold no platform state and are slow to load, so they survive a reset.
@@ -38,7 +38,7 @@ export function installPhone(platform) {
   jest.resetModules();
   jest.dontMock('react-native/Libraries/AppState/AppState');
   for (const path of PLATFORM_FILES) {
-    jest.doMock(`${path}.ios`, () => jest.requireActual(`${path}.${platform}`));
+    jest.doMock(path, () => jest.requireActual(`${path}.${platform}`));
   }
 
   const ReactNative = jest.requireActual('react-native');

@@ -51,8 +51,6 @@ export function createFakeSound({ isIos, emit }) {
         }),
     getPlaying: () =>
       [...players.values()].filter(({ startMs }) => startMs !== null),
-    /** What iOS does to every player when an interruption begins. */
-    interruptPlayers: () => players.forEach(player => (player.startMs = null)),
     emitSessionEvent: event => emit('onSessionChange', event),
   };
 }

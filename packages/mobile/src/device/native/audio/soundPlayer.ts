@@ -25,35 +25,19 @@ function loadSound(fileName: string): Promise<Sound> {
   });
 }
 
-/** The player is a member of `loopingSounds` for as long as it should loop. */
-export async function loadSoundPlayer(
-  soundName: string,
-  loopingSounds: Set<Sound>
-): Promise<AudioPlayer> {
+export async function loadSoundPlayer(soundName: string): Promise<AudioPlayer> {
   const sound = await loadSound(`${soundName}.wav`);
-
-  function stop() {
-    loopingSounds.delete(sound);
-    sound.stop();
-  }
-
   return {
     durationMs: sound.getDuration() * SECOND_MS,
     play({ volume, loop }) {
       // Neither platform rewinds a sound that is still playing.
-      stop();
-      if (loop) loopingSounds.add(sound);
+      sound.stop();
       sound.setNumberOfLoops(loop ? ENDLESS_LOOP_COUNT : 0);
       sound.setVolume(volume);
       sound.play();
     },
-    setVolume(volume) {
-      sound.setVolume(volume);
-    },
-    stop,
-    release() {
-      loopingSounds.delete(sound);
-      sound.release();
-    },
+    setVolume: volume => sound.setVolume(volume),
+    stop: () => sound.stop(),
+    release: () => sound.release(),
   };
 }
