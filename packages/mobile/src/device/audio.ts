@@ -13,6 +13,7 @@ export interface AudioPlayer {
   release(): void;
 }
 
+/** On iOS, Siri and alarms count as calls. */
 export type AudioSessionEvent =
   'callStarted' | 'callEnded' | 'headphonesDisconnected';
 
@@ -21,5 +22,6 @@ export interface AudioOutput {
   loadSound(soundName: string): Promise<AudioPlayer>;
   /** Keeps playback alive under the locked screen. Null ends that. */
   setBackgroundPlayback(title: string | null): Promise<void>;
+  /** A listener that subscribes during a call gets `callStarted` at once. */
   subscribe(listener: (event: AudioSessionEvent) => void): Unsubscribe;
 }
