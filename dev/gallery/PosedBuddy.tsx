@@ -8,7 +8,7 @@ import { useRig } from '@nodkin/mobile/src/components/pet/rig/useRig';
 import { useEffect, useMemo } from 'react';
 
 import type { CatalogEntry } from './catalog';
-import { FRAME_MS, recordFrames } from './recordFrames';
+import { getFrameAt, recordFrames } from './recordFrames';
 
 interface Props {
   buddy: Buddy;
@@ -27,9 +27,7 @@ export function PosedBuddy({ buddy, entry, timeMs, size }: Props) {
     hasEffects: true,
   };
   const rig = useRig(parts, frames[0]);
-  const signals =
-    frames[Math.min(Math.round(timeMs / FRAME_MS), frames.length - 1)] ??
-    frames[0];
+  const signals = getFrameAt(frames, timeMs);
   useEffect(() => {
     for (const node of Object.values(rig.nodes))
       updateMotionNodes(node.motionNodes, signals);

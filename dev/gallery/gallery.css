@@ -67,3 +67,25 @@
   flex: 1;
   accent-color: #ffb23e;
 }
+#root:has(.sheet) {
+  display: block;
+  overflow: visible;
+}
+.sheet {
+  display: grid;
+  width: max-content;
+}
+.sheet-contact {
+  grid-template-columns: auto auto;
+}
+.sheet figure {
+  position: relative;
+  display: flex;
+  margin: 0;
+}
+.sheet figcaption {
+  position: absolute;
+  padding: 4px;
+  color: #a0a5b8;
+  font-size: 13px;
+}

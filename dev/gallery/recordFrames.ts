@@ -18,7 +18,7 @@ import type { Buddy } from '@nodkin/mobile/src/buddies/types';
 
 import type { CatalogEntry } from './catalog';
 
-export const FRAME_MS = 1000 / 60;
+const FRAME_MS = 1000 / 60;
 const CRUISE_SPEED_MPS = 13;
 
 export function recordFrames(
@@ -64,4 +64,12 @@ export function recordFrames(
   recordPart(clip, 'end');
   recordPart(restClip, 'sustained');
   return frames;
+}
+
+export function getFrameAt(
+  frames: [Signals, ...Signals[]],
+  timeMs: number
+): Signals {
+  const index = Math.min(Math.round(timeMs / FRAME_MS), frames.length - 1);
+  return frames[index] ?? frames[0];
 }

@@ -7,8 +7,7 @@ import { Argument, program } from 'commander';
 import { startAppServer } from '../automation/appServer';
 import { launchChromium } from '../automation/chromium';
 import { GROUP_NAMES } from '../gallery/catalog';
-import { openGalleryCamera } from './galleryCamera';
-import { writeContactSheet, writeFrameStrips } from './gallerySheets';
+import { writeGallerySheets } from './gallerySheets';
 
 const OUTPUT_DIRECTORY = 'build/pictures';
 
@@ -26,11 +25,8 @@ await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 const server = await startAppServer();
 const browser = await launchChromium();
 try {
-  const camera = await openGalleryCamera(browser, server.url);
   for (const group of GROUP_NAMES.filter(isRequested)) {
-    await writeContactSheet(camera, group, OUTPUT_DIRECTORY);
-    if (group !== 'expressions')
-      await writeFrameStrips(camera, group, OUTPUT_DIRECTORY);
+    await writeGallerySheets(browser, server.url, group, OUTPUT_DIRECTORY);
     console.log(`${OUTPUT_DIRECTORY}/${group}*.png`);
   }
 } finally {

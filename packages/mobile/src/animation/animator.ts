@@ -8,7 +8,7 @@ import {
   type AmbientState,
 } from './ambientMotion';
 import { CHANNEL_NAMES, CHANNELS } from './channels';
-import { clamp, lerp } from './math';
+import { clamp, lerp, smoothstep } from './math';
 import { applyRoadMotion } from './roadMotion';
 import {
   advanceTrack,
@@ -144,8 +144,14 @@ function stepAnimator(animator: Animator, input: AnimatorInput): void {
   applyVoice(animator, input.mouthEnvelope);
   applyInertia(channels);
 
+  // The face leads the body, and spends less time between two expressions.
+  const faceEase = smoothstep(0, 0.5, ease);
   for (const channel of channelList) {
-    channel.keyed = lerp(channel.keyedFrom, channel.keyedTo, ease);
+    channel.keyed = lerp(
+      channel.keyedFrom,
+      channel.keyedTo,
+      channel.group === 'face' ? faceEase : ease
+    );
     let target = clamp(
       channel.keyed + channel.offset,
       channel.min,

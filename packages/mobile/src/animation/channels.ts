@@ -54,6 +54,7 @@ const FACE_CHANNELS = {
   mouthSlant: defineChannel('face', [-1, 0, 1], 7),
   tongueOut: defineChannel('face', [0, 0, 1], 14),
   blush: defineChannel('fade', [0, 0.6, 1], 12),
+  sweat: defineChannel('fade', [0, 0, 1], 30),
   gazeX: defineChannel('gaze', [-1, 0, 1], 24),
   gazeY: defineChannel('gaze', [-1, 0, 1], 17),
 };
@@ -106,7 +107,7 @@ const EFFECT_CHANNELS = {
   swooshLeft: EFFECT,
   swooshRight: EFFECT,
   shock: EFFECT,
-  sweat: EFFECT,
+
   rush: EFFECT,
   sparkles: EFFECT,
   dust: EFFECT,

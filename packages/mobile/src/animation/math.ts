@@ -5,6 +5,13 @@ export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
+/** Unchanged up to `knee`. Above it, approaches `max` without reaching it. */
+export function limitSoftly(value: number, knee: number, max: number): number {
+  'worklet';
+  if (value <= knee) return value;
+  return knee + (max - knee) * Math.tanh((value - knee) / (max - knee));
+}
+
 export function lerp(from: number, to: number, fraction: number): number {
   'worklet';
   return from + (to - from) * fraction;

@@ -2,13 +2,16 @@
 
 import { RADIANS_PER_DEGREE } from '../config/units';
 import type { Pose } from './channels';
-import { clamp, lerp } from './math';
-import { WHEEL_CENTER, type Point } from './stage';
+import { clamp, lerp, limitSoftly } from './math';
+import { CENTER_X, STAGE, WHEEL_CENTER, type Point } from './stage';
 import type { Physique } from './types';
 
 /** The right hand's position on the unturned wheel, from the wheel's centre. */
 const GRIP_X = 43;
 const GRIP_Y = -19;
+const SHOULDER_Y = 280;
+/** From the centre line. Keeps a hand on the stage. */
+const MAX_HAND_REACH = 200;
 
 const DERIVED_SIGNALS = {
   bodyRotation: 0,
@@ -20,15 +23,22 @@ const DERIVED_SIGNALS = {
   leftHandStageX: 0,
   leftHandStageY: 0,
   leftHandRotation: 0,
+  leftArmRotation: 0,
   rightHandStageX: 0,
   rightHandStageY: 0,
   rightHandRotation: 0,
+  rightArmRotation: 0,
   timeMs: 0,
   loopTimeMs: 0,
 };
 
 export type Signals = Pose & typeof DERIVED_SIGNALS;
 export type Signal = keyof Signals;
+
+function limitMagnitude(value: number, max: number): number {
+  'worklet';
+  return Math.sign(value) * limitSoftly(Math.abs(value), 0.75 * max, max);
+}
 
 function rotatePoint(x: number, y: number, degrees: number): Point {
   'worklet';
@@ -59,7 +69,7 @@ function getHandPlacement(
   const freeRotation = side * outward * clamp(hand.y - 140, 20, 140);
   return {
     x: lerp(
-      pivot[0] + signals.x + onBody[0],
+      pivot[0] + limitMagnitude(signals.x + onBody[0], MAX_HAND_REACH),
       WHEEL_CENTER[0] + signals.wheelOffsetX + onWheel[0],
       grip
     ),
@@ -76,18 +86,42 @@ function getHandPlacement(
   };
 }
 
+/** The direction from a hand to the point where the arms meet, in degrees. */
+function getArmRotation(hand: { x: number; y: number }): number {
+  'worklet';
+  return (
+    Math.atan2(SHOULDER_Y - hand.y, CENTER_X - hand.x) / RADIANS_PER_DEGREE
+  );
+}
+
 export function updateDerivedSignals(
   signals: Signals,
-  { pivot, softness }: Physique
+  { pivot, height, softness, elasticity, maxLeanDeg }: Physique
 ): void {
   'worklet';
+  signals.lean = limitMagnitude(signals.lean, maxLeanDeg);
   signals.bodyRotation = signals.lean * (1 - softness);
   signals.bodyShear = signals.lean * softness * RADIANS_PER_DEGREE;
-  signals.bodyScaleY = signals.zoom * signals.stretch;
-  signals.bodyScaleX = signals.zoom / Math.sqrt(signals.stretch);
+  const stretch = lerp(1, signals.stretch, elasticity);
+  // Each channel is limited, but their sum could still leave the stage.
+  const maxScaleY = (pivot[1] - signals.lift - STAGE.y) / height;
+  signals.bodyScaleY = limitSoftly(
+    signals.zoom * stretch,
+    maxScaleY - 0.08,
+    maxScaleY
+  );
+  signals.bodyScaleX = limitSoftly(
+    signals.zoom / Math.sqrt(stretch),
+    1.1,
+    1.16
+  );
   // The wheel follows most of the body's travel, so the hands stay attached.
   signals.wheelOffsetX = 0.7 * signals.x + 0.3 * signals.lean;
-  signals.wheelOffsetY = -0.8 * signals.lift;
+  signals.wheelOffsetY = limitSoftly(
+    45 * (1 - signals.bodyScaleY) - 0.8 * signals.lift,
+    3,
+    7
+  );
 
   const left = getHandPlacement(signals, pivot, -1, {
     x: signals.leftHandX,
@@ -97,6 +131,7 @@ export function updateDerivedSignals(
   signals.leftHandStageX = left.x;
   signals.leftHandStageY = left.y;
   signals.leftHandRotation = left.rotation;
+  signals.leftArmRotation = getArmRotation(left);
   const right = getHandPlacement(signals, pivot, 1, {
     x: signals.rightHandX,
     y: signals.rightHandY,
@@ -105,6 +140,7 @@ export function updateDerivedSignals(
   signals.rightHandStageX = right.x;
   signals.rightHandStageY = right.y;
   signals.rightHandRotation = right.rotation;
+  signals.rightArmRotation = getArmRotation(right);
 }
 
 export function createSignals(pose: Pose, physique: Physique): Signals {

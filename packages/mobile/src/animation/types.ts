@@ -15,8 +15,13 @@ export interface Physique {
   looseSpring: SpringConstants;
   /** The point that the body leans and squashes about. */
   pivot: Point;
+  /** From the pivot to the highest point that any part can reach. */
+  height: number;
+  maxLeanDeg: number;
   /** The share of a lean that is shear: 0 is rigid, 0.5 keeps the base flat. */
   softness: number;
+  /** The share of squash and stretch that the body shows. */
+  elasticity: number;
   /** The largest responses to the car's forces. */
   forceResponse: {
     leanDeg: number;

@@ -9,14 +9,14 @@ const RESTING_EYES = { eyeOpen: 0, eyeArc: -0.8 };
 const SQUEEZED_EYES = { eyeOpen: 0, eyeArc: 0.5, eyeSqueeze: 1 };
 const WORRIED_BROWS = { browWeight: 1, browTilt: -1 };
 const ROUND_MOUTH = { mouthCurve: 0, mouthWidth: 0.6 };
-const WAVY_MOUTH = { mouthCurve: -0.2, mouthWave: 1, mouthWidth: 1.1 };
+const WAVY_MOUTH = { mouthCurve: -0.1, mouthWave: 1, mouthWidth: 1.25 };
 
 export const EXPRESSIONS = {
   neutral: {},
   happy: { mouthOpen: 0.7, mouthWidth: 1.3, mouthCurve: 1, blush: 0.75 },
   pleased: {
-    eyeSmile: 0.5,
-    eyeSize: 1.04,
+    eyeSmile: 0.28,
+    eyeSize: 1.1,
     mouthWidth: 1.25,
     mouthCurve: 1.2,
     blush: 0.8,
@@ -61,14 +61,13 @@ export const EXPRESSIONS = {
   // The road
   watchful: { mouthWidth: 0.95, gazeY: -0.1 },
   serene: {
-    eyeOpen: 0.55,
-    eyeSmile: 0.3,
-    lidTilt: -0.25,
+    eyeOpen: 0.7,
+    lidTilt: -0.45,
     mouthWidth: 1.2,
     mouthCurve: 1.15,
     blush: 0.85,
   },
-  focused: { eyeOpen: 0.65, lidTilt: 0.3, mouthWidth: 0.55, mouthCurve: 0.25 },
+  focused: { eyeOpen: 0.78, lidTilt: 0.25, mouthWidth: 0.6, mouthCurve: 0.35 },
   determined: {
     eyeOpen: 0.72,
     lidTilt: 0.7,
@@ -139,12 +138,12 @@ export const EXPRESSIONS = {
   },
   bracing: { ...SQUEEZED_EYES, ...WAVY_MOUTH, blush: 0.85 },
   tense: {
-    eyeOpen: 0.7,
-    eyeSmile: 0.35,
-    lidTilt: 0.5,
+    eyeOpen: 0.85,
+    eyeSmile: 0.2,
+    lidTilt: 0.3,
     browWeight: 1,
-    browTilt: 0.6,
-    browLift: -1,
+    browTilt: 0.45,
+    browLift: -0.6,
     ...WAVY_MOUTH,
   },
   jolted: { ...SQUEEZED_EYES, ...ROUND_MOUTH, mouthOpen: 0.85 },
@@ -160,9 +159,8 @@ export const EXPRESSIONS = {
 
   // Touch
   shy: {
-    eyeOpen: 0.8,
+    eyeOpen: 0.85,
     lidTilt: -0.5,
-    eyeSmile: 0.25,
     mouthWidth: 0.7,
     blush: 1,
     gazeX: -0.7,
@@ -204,7 +202,13 @@ export const EXPRESSIONS = {
     gazeX: 0.6,
     gazeY: -0.75,
   },
-  reading: { eyeOpen: 0.55, mouthWidth: 0.6, mouthCurve: 0.5, gazeY: 0.6 },
+  reading: {
+    eyeOpen: 0.72,
+    lidTilt: -0.2,
+    mouthWidth: 0.7,
+    mouthCurve: 0.6,
+    gazeY: 0.6,
+  },
   worried: { ...WORRIED_BROWS, eyeOpen: 0.9, lidTilt: -0.6, ...WAVY_MOUTH },
   pleading: {
     ...WORRIED_BROWS,
@@ -246,10 +250,12 @@ export const EXPRESSIONS = {
 
   // Sleep
   drowsy: {
-    eyeOpen: 0.22,
-    lidTilt: -0.35,
-    mouthWidth: 0.5,
-    mouthCurve: 0.15,
+    eyeOpen: 0.2,
+    eyeArc: -0.6,
+    lidTilt: -0.7,
+    ...ROUND_MOUTH,
+    mouthWidth: 0.35,
+    mouthOpen: 0.2,
     gazeY: 0.3,
   },
   yawning: {

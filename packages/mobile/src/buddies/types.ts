@@ -20,6 +20,7 @@ export interface BuddyArt {
   body: readonly Layer[];
   /** SVG within 24 units of the origin, pointing up. */
   handSvg: string;
+  armColor: string;
   /** SVG within 14 units of the origin. */
   particleSvg: string;
   /** For the hand on the screen's left. */

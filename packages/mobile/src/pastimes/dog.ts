@@ -49,7 +49,7 @@ export const dog: Pastime = {
       { ms: 200, holdMs: 400, hands: 'cheek' },
     ],
     loop: [
-      { ms: 400, face: 'pleased', rightHand: [352, 206], lean: 5 },
+      { ms: 400, face: 'pleased', rightHand: [356, 212], lean: 5 },
       { ms: 260, rightHand: [358, 226], lean: 6, propMove: -0.7 },
       {
         ms: 260,

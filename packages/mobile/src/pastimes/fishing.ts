@@ -44,7 +44,7 @@ export const fishing: Pastime = {
     ],
     pose: { ...AT_POND, rightHand: [306, 308] },
     start: [
-      { ms: 500, holdMs: 200, face: 'determined', rightHand: [316, 262] },
+      { ms: 500, holdMs: 200, face: 'determined', rightHand: [296, 262] },
       { ms: 350, holdMs: 300 },
     ],
     loop: [

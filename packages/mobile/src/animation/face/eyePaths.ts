@@ -55,19 +55,31 @@ function getEye({ eyes }: FaceSet, pose: Pose, side: number): Eye {
   };
 }
 
-/** Limits `y` to the gap between the lids at `x`, both from the eye's centre. */
-function clampToLids(eye: Eye, pose: Pose, x: number, y: number): number {
+/**
+ * Limits `y` to the gap between the lids at `x`, both from the eye's centre,
+ * staying `margin` inside each lid.
+ */
+function clampToLids(
+  eye: Eye,
+  pose: Pose,
+  x: number,
+  y: number,
+  margin: number
+): number {
   'worklet';
   const across = x / eye.radiusX;
   const bulge = 1 - across * across;
   const closedY = 3 - pose.eyeArc * 12 * (bulge - 0.4);
   const tilt = pose.lidTilt * eye.side * across * 9;
+  // A flat lid on a round eye looks bored, so the lid arches while it is high.
+  const arch = 9 * (1 - 2 * eye.squareness) * (1 - bulge);
   const upperY =
-    lerp(closedY, -eye.radiusY - 1, eye.openness) -
+    lerp(closedY, -eye.radiusY - 1, eye.openness) +
+    arch * smoothstep(0.3, 0.7, eye.openness) -
     tilt * smoothstep(0, 0.4, eye.openness);
   const smileY = eye.radiusY * (1 - pose.eyeSmile * (0.55 + 0.5 * bulge));
   const lowerY = lerp(closedY, smileY, smoothstep(0, 0.3, eye.openness));
-  return clamp(y, Math.min(upperY, lowerY), lowerY);
+  return Math.min(Math.max(y, upperY + margin), lowerY - margin);
 }
 
 /** An oval within the eye. Its centre and radii are fractions of the eye's. */
@@ -78,6 +90,7 @@ function buildOval(
 ): string {
   'worklet';
   const exponent = 1 - eye.squareness;
+  const margin = oval.radiusX < 1 ? 2.5 : 0;
   return buildClosedCurve(oval.radiusX > 0.7 ? 28 : 12, angle => {
     const cosine = Math.cos(angle);
     const sine = Math.sin(angle);
@@ -85,7 +98,7 @@ function buildOval(
     const unitY = Math.sign(sine) * Math.abs(sine) ** exponent;
     const x = (oval.x + oval.radiusX * unitX) * eye.radiusX;
     const y = (oval.y + oval.radiusY * unitY) * eye.radiusY;
-    return { x: eye.x + x, y: eye.y + clampToLids(eye, pose, x, y) };
+    return { x: eye.x + x, y: eye.y + clampToLids(eye, pose, x, y, margin) };
   });
 }
 
@@ -146,7 +159,7 @@ function buildLashes(eye: Eye, pose: Pose): string {
   if (length < 0.3) return '';
   const buildLash = (across: number, up: number, rise: number) => {
     const x = eye.side * across * eye.radiusX;
-    const y = clampToLids(eye, pose, x, -up * eye.radiusY);
+    const y = clampToLids(eye, pose, x, -up * eye.radiusY, 0);
     const tipRise = lerp(pose.eyeArc * (rise + 3), rise, eye.openness);
     const tipX = x + eye.side * length * lerp(7, 11, eye.openness);
     const tip = formatVertex(eye.x + tipX, eye.y + y - tipRise * length);

@@ -40,7 +40,7 @@ function buildLips({ mouth }: FaceSet, pose: Pose): MouthPaths {
     return (
       mouth.y +
       pose.mouthCurve * lerp(3.5, 9, closure) * curve +
-      pose.mouthWave * 3.4 * Math.cos(across * 2 * Math.PI) -
+      pose.mouthWave * 2.8 * Math.cos(across * 2 * Math.PI) -
       pose.mouthSlant * 4 * across +
       open * 25 * Math.sqrt(Math.max(0, bow)) * (down - upperShare)
     );
@@ -73,7 +73,9 @@ function buildBeak({ mouth }: FaceSet, pose: Pose): MouthPaths {
   'worklet';
   const gap = 21 * Math.max(0, pose.mouthOpen, 0.45 * pose.tongueOut);
   const halfWidth = 11 + 7 * pose.mouthWidth;
-  const cornerY = 2 - 4.5 * pose.mouthCurve + 2 * pose.mouthWave;
+  // Without a smile the corners drop as the beak opens, into a diamond.
+  const cornerDrop = 0.4 * gap * (1 - clamp(pose.mouthCurve, 0, 1));
+  const cornerY = 2 - 4.5 * pose.mouthCurve + 2 * pose.mouthWave + cornerDrop;
   const formatPoint = (across: number, y: number) =>
     formatVertex(
       CENTER_X + 3 * pose.mouthSlant + across * halfWidth,

@@ -139,18 +139,6 @@ export function createEffectLayers(
         motion: { scale: { base: 0.7, shock: 0.3 } },
       },
     ],
-    sweat: [
-      {
-        ...createSprite(
-          [312, 140],
-          22,
-          `<path d="M0-20C6-8 12 0 12 8A12 12 0 0 1-12 8C-12 0-6-8 0-20Z" fill="#8FD8FF"/>
-          ${drawStroke('M-6 7Q-6 13-1 14', '#FFFFFF', 2.5)}`
-        ),
-        motion: { x: { x: 1, lean: 3 }, y: { base: -14, sweat: 14 } },
-        cycle: { periodMs: 1600, y: [0, 6, 0] },
-      },
-    ],
     rush: SIDES.flatMap(side => createRushLines(side, accent)),
     sparkles: [
       createTwinkle([48, 100], 21, 0),

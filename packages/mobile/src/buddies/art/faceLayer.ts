@@ -68,6 +68,19 @@ function createEyeSymbols(faceSet: FaceSet, side: number): Layer[] {
   ];
 }
 
+function createSweatDrop({ eyes }: FaceSet): Layer {
+  const svg = `<path d="M0-18C5-7 11 0 11 7A11 11 0 0 1-11 7C-11 0-5-7 0-18Z" fill="#6EC8FA"/>
+    ${drawStroke('M-5 6Q-5 12-1 13', '#FFFFFF', 2.5)}`;
+  return {
+    ...createSprite([CENTER_X - eyes.offsetX - 46, eyes.y - 44], 20, svg),
+    motion: {
+      opacity: { sweat: 1 },
+      y: { base: -14, sweat: 14 },
+      x: { gazeX: -10 },
+    },
+  };
+}
+
 export function createFaceLayer(
   faceSet: FaceSet,
   backdrop: Layer[] = []
@@ -80,7 +93,8 @@ export function createFaceLayer(
     children: [
       ...backdrop,
       ...createCheeks(faceSet),
-      { facePart: 'mouth', bounds: [CENTER_X - 33, mouth.y - 22, 66, 61] },
+      createSweatDrop(faceSet),
+      { facePart: 'mouth', bounds: [CENTER_X - 33, mouth.y - 19, 66, 61] },
       {
         motion: { x: { gazeX: 5 }, y: { gazeY: 4 } },
         children: [

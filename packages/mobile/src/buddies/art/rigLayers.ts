@@ -3,11 +3,28 @@
 import type { Layer } from '../../animation/layer';
 import { WHEEL_CENTER } from '../../animation/stage';
 import type { Buddy } from '../types';
+import { attachToHand } from './heldProp';
 import { createSprite, defineGlow } from './svgParts';
+
+const HAND_SIDES = ['left', 'right'] as const;
 
 export function createGlowLayer({ accent }: Buddy): Layer {
   const svg = `${defineGlow(accent, 0.2)}<circle r="196" fill="url(#glow)"/>`;
   return createSprite([200, 218], 196, svg);
+}
+
+/** Drawn behind the body, so an arm shows only when its hand reaches out. */
+function createArmLayers(color: string): Layer[] {
+  return HAND_SIDES.map(side =>
+    attachToHand(side, {
+      bounds: [-2, -21, 74, 42],
+      svg: `<path d="M0-11L70-19V19L0 11Z" fill="${color}"/>`,
+      motion: {
+        rotation: { [`${side}ArmRotation`]: 1 },
+        opacity: { base: 3.6, wheel: -2, [`${side}Grip`]: -2 },
+      },
+    })
+  );
 }
 
 export function createBodyLayers({ art, physique }: Buddy): Layer[] {
@@ -27,6 +44,7 @@ export function createBodyLayers({ art, physique }: Buddy): Layer[] {
   };
   return [
     ...art.ground,
+    ...createArmLayers(art.armColor),
     {
       pivot,
       motion: {
@@ -53,7 +71,7 @@ export function createWheelLayer({ accent }: Buddy): Layer {
     testID: 'steering-wheel',
     motion: {
       x: { wheelOffsetX: 1 },
-      y: { base: 34, wheel: -34, wheelOffsetY: 1 },
+      y: { base: 26, wheel: -26, wheelOffsetY: 1 },
       rotation: { base: -50, wheel: 50, steer: 1 },
       scale: { base: 0.5, wheel: 0.5 },
       opacity: { wheel: 2.5 },
@@ -66,12 +84,10 @@ export function createPropsLayer(props: readonly Layer[]): Layer {
 }
 
 export function createHandLayers({ art }: Buddy): Layer[] {
-  return (['left', 'right'] as const).map(side => ({
-    ...createSprite([0, 0], 25, art.handSvg),
-    motion: {
-      x: { [`${side}HandStageX`]: 1 },
-      y: { [`${side}HandStageY`]: 1 },
-      rotation: { [`${side}HandRotation`]: 1 },
-    },
-  }));
+  return HAND_SIDES.map(side =>
+    attachToHand(side, {
+      ...createSprite([0, 0], 25, art.handSvg),
+      motion: { rotation: { [`${side}HandRotation`]: 1 } },
+    })
+  );
 }

@@ -46,7 +46,7 @@ const tuft: Layer = {
 const chick: Layer = {
   pivot: [200, 330],
   motion: {
-    y: { sink: 62, max: 8 },
+    y: { sink: 56, min: -66, max: 8 },
     scaleX: { base: 1, sink: -0.05, max: 1 },
     scaleY: { base: 1, sink: -0.4, max: 1 },
   },
@@ -83,6 +83,7 @@ export const art: BuddyArt = {
   faceSet,
   ground: [FLOOR_SHADOW],
   body: [chick, shell],
+  armColor: '#F9C640',
   handSvg:
     '<path d="M0 20C-16 20-20 2-16-12Q-12-17-8-12Q-5-23 0-23Q5-23 8-12Q12-17 16-12C20 2 16 20 0 20Z" fill="#FFE066" stroke="#F2AE2B" stroke-width="2.2" stroke-linejoin="round"/>',
   particleSvg: `<path d="M0 10C-9 2-6-9 2-12C8-5 7 4 0 10Z" fill="#FFE066"/>${drawStroke('M-1 12L1-4', '#F2AE2B', 1.5)}`,

@@ -42,7 +42,7 @@ const bulb: Layer = {
     <circle cx="202" cy="58" r="15" fill="#FFB23E"/>
     <circle cx="197" cy="53" r="4.5" fill="#FFF0C9"/>`,
   pivot: [199, 91],
-  motion: { rotation: { sway: 24, spread: -32 } },
+  motion: { rotation: { sway: 17, spread: -20 } },
   children: [
     {
       ...createSprite(
@@ -60,7 +60,7 @@ const antenna: Layer = {
   bounds: [192, 85, 16, 42],
   svg: drawStroke('M200 121Q198 104 199 91', '#D9BC9A', 7),
   pivot: [200, 114],
-  motion: { rotation: { sway: 18, spread: -22 } },
+  motion: { rotation: { sway: 24, spread: -28 } },
   children: [bulb],
 };
 
@@ -79,6 +79,7 @@ export const art: BuddyArt = {
     },
     createFaceLayer(faceSet),
   ],
+  armColor: '#E9D3B6',
   handSvg:
     '<ellipse rx="17" ry="20" fill="#FFF6E6" stroke="#D9BC9A" stroke-width="2.2"/>',
   particleSvg:

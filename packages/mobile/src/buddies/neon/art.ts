@@ -46,8 +46,15 @@ function createFin(side: number): Layer {
     ...mirrorToSide(side, [45, 84, 34, 118], svg),
     pivot: [200 + side * 134, 198],
     motion: {
-      rotation: { sway: 11, spread: side * 30 },
-      scaleY: { base: 1, spread: -0.22, max: 1.08 },
+      rotation: {
+        sway: 13,
+        spread: side * 28,
+        lean: -0.7,
+        x: -0.2,
+        min: -30,
+        max: 30,
+      },
+      scaleY: { base: 1, spread: -0.3, max: 1.08 },
     },
   };
 }
@@ -56,7 +63,11 @@ const hoverRing: Layer = {
   bounds: [114, 328, 172, 40],
   svg: `${defineGlow(LED_COLOR, 0.55)}<ellipse cx="200" cy="348" rx="84" ry="18" fill="url(#glow)"/>
     <ellipse cx="200" cy="347" rx="48" ry="6" fill="none" stroke="${LED_COLOR}" stroke-width="3" opacity="0.8"/>`,
-  motion: { x: { sway: 18 }, scale: { base: 1, lift: 0.012, spread: 0.2 } },
+  motion: {
+    opacity: { base: 1, wheel: -0.6 },
+    x: { sway: 18 },
+    scale: { base: 1, lift: 0.012, spread: 0.2 },
+  },
 };
 
 const head: Layer = {
@@ -95,6 +106,7 @@ export const art: BuddyArt = {
     createFaceLayer(faceSet, [eyeGlow]),
     glitchBars,
   ],
+  armColor: '#2A2C58',
   handSvg: `<ellipse rx="17" ry="19" fill="#7478C4" stroke="#1D1E42" stroke-width="2.2"/>
     ${drawStroke('M-6-9H6', '#A9ADF0', 3)}`,
   particleSvg: `<rect x="-6" y="-6" width="12" height="12" rx="2" fill="${LED_COLOR}"/>`,

@@ -52,10 +52,10 @@ function createEar(side: number): Layer {
         sway: 17,
         spread: side * 46,
         special: -side * 8,
-        min: side < 0 ? -66 : -6,
-        max: side < 0 ? 6 : 66,
+        min: side < 0 ? -62 : -6,
+        max: side < 0 ? 6 : 62,
       },
-      scaleY: { base: 1, special: -1.3, min: 0.34, max: 1 },
+      scaleY: { base: 1, special: -1.3, spread: -0.08, min: 0.34, max: 1 },
     },
   };
 }
@@ -77,7 +77,7 @@ function createFoldedEar(side: number): Layer {
 
 const blossom: Layer = {
   ...createSprite(
-    [276, 174],
+    [280, 166],
     32,
     [14, 86, 158, 230, 302]
       .map(
@@ -105,6 +105,7 @@ export const art: BuddyArt = {
     createFaceLayer(faceSet),
     ...SIDES.map(createFoldedEar),
   ],
+  armColor: '#F7B2CA',
   handSvg: `<ellipse rx="16.5" ry="19" fill="#FFE3EC" stroke="#EE96B6" stroke-width="2.2"/>
     ${drawStroke('M-5-17v6M5-17v6', '#EE96B6', 2)}`,
   particleSvg: `<path transform="translate(0 11) scale(0.75)" d="${PETAL_PATH}" fill="#FFC2D8"/>`,

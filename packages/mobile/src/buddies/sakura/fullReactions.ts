@@ -16,8 +16,8 @@ export const fullReactions: ReactionClips = {
         { ms: 480, holdMs: 250, face: 'pleased' },
       ],
     },
-    saveTheBlossom: {
-      pose: { swooshLeft: 1, sway: 0.5, rightHand: [292, 200], particles: 1 },
+    holdAnEar: {
+      pose: { swooshLeft: 1, sway: 0.5, rightHand: [290, 188], particles: 1 },
       start: [{ ms: 130, holdMs: 500, face: 'worried', lean: 5 }],
       end: [
         {
@@ -26,7 +26,7 @@ export const fullReactions: ReactionClips = {
           face: 'curious',
           gazeX: 0.8,
           gazeY: -0.8,
-          rightHand: [300, 208],
+          rightHand: [304, 200],
         },
         { ms: 450, holdMs: 350, face: 'content' },
       ],

@@ -1,0 +1,137 @@
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { BUDDIES } from '..';
+import { PASTIMES } from '../../pastimes';
+import { compileClip, getClipDurationMs, resolvePose } from '../compileClip';
+import { EXPRESSIONS } from '../expressions';
+import { OUTCOME_CLIPS } from '../sharedClips/deskClips';
+import { VOICE_CUES } from '../voiceTypes';
+
+const buddies = Object.values(BUDDIES);
+const countDistinct = values =>
+  new Set(values.map(value => JSON.stringify(value))).size;
+
+function readVoiceFile({ soundName }) {
+  return readFileSync(
+    join(__dirname, '../../../assets/sounds', `${soundName}.wav`)
+  );
+}
+
+describe.each(buddies)('$name', buddy => {
+  it('shows at least 28 expressions, each differently', () => {
+    const poses = Object.keys(EXPRESSIONS).map(face =>
+      resolvePose(buddy, { face })
+    );
+    expect(poses.length).toBeGreaterThanOrEqual(28);
+    expect(countDistinct(poses)).toBe(poses.length);
+  });
+
+  it.each(['turn', 'brake', 'accel', 'bump'])(
+    'has 3 full and 2 gentle %s reactions',
+    kind => {
+      expect(
+        countDistinct(Object.values(buddy.reactions.full[kind]))
+      ).toBeGreaterThanOrEqual(3);
+      expect(
+        countDistinct(Object.values(buddy.reactions.gentle[kind]))
+      ).toBeGreaterThanOrEqual(2);
+    }
+  );
+
+  it.each(['turn', 'brake', 'accel'])(
+    'settles after every %s reaction',
+    kind => {
+      const { full, gentle } = buddy.reactions;
+      for (const clip of [
+        ...Object.values(full[kind]),
+        ...Object.values(gentle[kind]),
+      ]) {
+        expect(getClipDurationMs(clip, 'end')).toBeGreaterThan(0);
+      }
+    }
+  );
+
+  it('has at least 5 fidgets and 2 answers to a tap', () => {
+    expect(
+      countDistinct(Object.values(buddy.mannerisms.fidgets))
+    ).toBeGreaterThanOrEqual(5);
+    expect(
+      countDistinct(Object.values(buddy.mannerisms.taps))
+    ).toBeGreaterThanOrEqual(2);
+  });
+
+  it('has a greeting, and a petting clip with an end', () => {
+    expect(
+      getClipDurationMs(buddy.mannerisms.greeting, 'whole')
+    ).toBeGreaterThan(0);
+    expect(getClipDurationMs(buddy.mannerisms.petted, 'end')).toBeGreaterThan(
+      0
+    );
+  });
+
+  it.each(VOICE_CUES)('has its %s voice files', cue => {
+    const minCount = cue in buddy.reactions.full ? 2 : 1;
+    expect(
+      buddy.voicePack[cue].map(readVoiceFile).length
+    ).toBeGreaterThanOrEqual(minCount);
+  });
+
+  it('keeps every caption to three words', () => {
+    expect(
+      Object.values(buddy.captions).filter(
+        caption => caption.split(' ').length > 3
+      )
+    ).toEqual([]);
+  });
+});
+
+it('shares no voice file between buddies', () => {
+  const hashes = buddies
+    .flatMap(buddy => Object.values(buddy.voicePack).flat())
+    .map(line =>
+      createHash('sha256').update(readVoiceFile(line)).digest('hex')
+    );
+  expect(countDistinct(hashes)).toBe(hashes.length);
+});
+
+it('shares no reaction between buddies', () => {
+  const clips = buddies
+    .flatMap(buddy => Object.values(buddy.reactions))
+    .flatMap(Object.values)
+    .flatMap(Object.values);
+  expect(countDistinct(clips)).toBe(clips.length);
+});
+
+it('mirrors a left turn into a right turn', () => {
+  const clip = {
+    start: [{ ms: 100, lean: 5, swooshLeft: 1, leftHand: [100, 150] }],
+  };
+  const [{ pose }] = compileClip(BUDDIES.classic, clip, 'whole', {
+    isMirrored: true,
+  }).steps;
+  expect(pose).toMatchObject({
+    lean: -5,
+    swooshLeft: 0,
+    swooshRight: 1,
+    rightHandX: 300,
+    rightGrip: 0,
+    leftGrip: 1,
+  });
+});
+
+it.each(Object.entries(OUTCOME_CLIPS))(
+  'acts %s for 4 to 5 s',
+  (_name, clip) => {
+    expect(
+      Math.abs(getClipDurationMs(clip, 'whole') - 4500)
+    ).toBeLessThanOrEqual(500);
+  }
+);
+
+it('has 15 pastimes, each with its own props and loop', () => {
+  expect(countDistinct(PASTIMES.map(({ id }) => id))).toBe(15);
+  expect(countDistinct(PASTIMES.map(({ clip }) => clip.props))).toBe(15);
+  expect(countDistinct(PASTIMES.map(({ clip }) => clip.loop))).toBe(15);
+});
