@@ -19,7 +19,7 @@ export const MAX_LINE_MEGABYTES = 16;
 /** Writes within this interval are read together. */
 export const READ_INTERVAL_MS = 20;
 export const POLL_INTERVAL_MS = 125;
-export const MAX_POLLED_TRANSCRIPTS = 32;
+export const MAX_POLLED_TRANSCRIPTS = 20;
 export const RESCAN_INTERVAL_MS = 15_000;
 export const MAX_FOLLOWED_TRANSCRIPTS = 64;
 export const MAX_REMEMBERED_LINE_IDS = 10_000;
@@ -27,6 +27,7 @@ export const MAX_OPEN_TOOL_CALLS = 256;
 export const MAX_TOOL_SUMMARY_LENGTH = 500;
 
 // Phones
+export const NETWORK_CHECK_INTERVAL_MS = 5_000;
 export const NEW_PHONE_HISTORY_MS = 24 * HOUR_MS;
 /** How far a line's timestamp may lag behind its write without being missed. */
 export const CURSOR_LAG_MS = HOUR_MS;

@@ -70,7 +70,7 @@ export async function startPhoneServer(
     address: server.address() as AddressInfo,
     stop: async () => {
       sockets.forEach(socket => socket.destroy());
-      await once(server.close(), 'close');
+      await new Promise(resolve => server.close(resolve));
     },
   };
 }

@@ -1,7 +1,7 @@
 // Runs the bridge, and tells the user how to pair and what it watches.
 
 import { existsSync } from 'node:fs';
-import type { AddressInfo } from 'node:net';
+import { isIPv6, type AddressInfo } from 'node:net';
 import { createInterface } from 'node:readline';
 
 import { AGENT_ADAPTERS } from '../agents';
@@ -12,7 +12,7 @@ import {
   getHookStatus,
   type HookStatus,
 } from '../services/hookSetup/hookInstaller';
-import { listReachableAddresses } from '../services/network/addresses';
+import { listListeningAddresses } from '../services/network/addresses';
 import {
   commandPrefix,
   environment,
@@ -41,8 +41,13 @@ function describeAgent(adapter: AgentAdapter): string {
   return `${adapter.displayName}: watching ${directory}; ${status}`;
 }
 
-function formatBanner(address: AddressInfo, pairingCode: string): string {
-  const addresses = listReachableAddresses(address);
+function formatBanner(
+  { address, port }: AddressInfo,
+  pairingCode: string
+): string {
+  const addresses = listListeningAddresses(address).map(host =>
+    isIPv6(host) ? `[${host}]:${port}` : `${host}:${port}`
+  );
   return [
     'Nodkin bridge is running.',
     '',

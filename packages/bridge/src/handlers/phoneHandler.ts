@@ -55,11 +55,7 @@ export function handlePhoneSocket(
 
   function sendEvents(events: BridgeEvent[]) {
     channel.sendEvents(events);
-    if (getQueuedFrameCount() > MAX_QUEUE_FRAMES) socket.terminate();
-  }
-
-  function getQueuedFrameCount() {
-    return channel.getQueuedFrameCount();
+    if (channel.getQueuedFrameCount() > MAX_QUEUE_FRAMES) socket.terminate();
   }
 
   function establishLink({ phoneId, cursor }: AuthenticatedPhone) {

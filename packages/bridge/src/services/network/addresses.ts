@@ -1,6 +1,6 @@
 // Which addresses the bridge shows to the user, and which peers it accepts.
 
-import { BlockList, isIPv6, type AddressInfo } from 'node:net';
+import { BlockList, isIPv6 } from 'node:net';
 import { networkInterfaces, type NetworkInterfaceInfo } from 'node:os';
 
 const WILDCARD_ADDRESSES = ['::', '0.0.0.0'];
@@ -31,10 +31,6 @@ function isInSubnets(address: string, subnets: string[]): boolean {
   return list.check(addressWithoutZone, getFamily(address));
 }
 
-export function isWildcardAddress(address: string): boolean {
-  return WILDCARD_ADDRESSES.includes(address);
-}
-
 export function isLoopbackAddress(address: string): boolean {
   return isInSubnets(address, LOOPBACK_SUBNETS);
 }
@@ -47,12 +43,10 @@ export function isLocalNetworkAddress(
   return isInSubnets(address, [...PRIVATE_SUBNETS, ...ownSubnets]);
 }
 
-/** The `host:port` texts that a phone can use to reach a listening socket. */
-export function listReachableAddresses({ address, port }: AddressInfo) {
-  if (!isWildcardAddress(address)) {
-    return [isIPv6(address) ? `[${address}]:${port}` : `${address}:${port}`];
-  }
+/** The addresses at which a phone can reach a socket bound to boundAddress. */
+export function listListeningAddresses(boundAddress: string): string[] {
+  if (!WILDCARD_ADDRESSES.includes(boundAddress)) return [boundAddress];
   return listInterfaceAddresses()
     .filter(entry => entry.family === 'IPv4' && !entry.internal)
-    .map(entry => `${entry.address}:${port}`);
+    .map(entry => entry.address);
 }

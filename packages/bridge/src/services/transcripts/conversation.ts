@@ -57,10 +57,15 @@ export function createConversation(adapter: AgentAdapter, sessionId: string) {
     return revision;
   }
 
+  function recordActivity() {
+    if (activity === null) return;
+    changes.push({ type: 'activity', revision, activity, tokPerSec });
+  }
+
   function setState(state: AgentState, mayEndTurn = false) {
     activity = { state, mayEndTurn, atMs: Math.max(atMs, activity?.atMs ?? 0) };
     advanceRevision();
-    changes.push({ type: 'activity', revision, activity, tokPerSec });
+    recordActivity();
   }
 
   /** A test run or a question stays visible while other calls come and go. */
@@ -130,6 +135,7 @@ export function createConversation(adapter: AgentAdapter, sessionId: string) {
     if (outputTokens < MIN_RATE_SAMPLE_TOKENS) return;
     if (durationMs < MIN_RATE_SAMPLE_MS) return;
     tokPerSec = Number((outputTokens / (durationMs / 1000)).toFixed(1));
+    recordActivity();
   }
 
   function applyEvent(event: TranscriptEvent): void {

@@ -26,6 +26,12 @@ import {
 /** Bounds open files when many change at once, as when a backup is restored. */
 const MAX_CONCURRENT_READS = 32;
 
+interface ActiveRead {
+  read: Promise<void>;
+  /** Resolves when the file's next read may start. */
+  cooldown: Promise<void>;
+}
+
 export type TranscriptMonitor = ReturnType<typeof createTranscriptMonitor>;
 
 export function createTranscriptMonitor(
@@ -38,7 +44,7 @@ export function createTranscriptMonitor(
   );
   const readers = createBoundedMap<TranscriptReader>(MAX_FOLLOWED_TRANSCRIPTS);
   const changedFiles = new Map<string, TranscriptFile>();
-  const activeReads = new Map<string, Promise<void>>();
+  const activeReads = new Map<string, ActiveRead>();
   let isStopped = false;
 
   const listFiles = () => watchers.flatMap(watcher => watcher.listFiles());
@@ -69,12 +75,13 @@ export function createTranscriptMonitor(
       if (isStopped || activeReads.size >= MAX_CONCURRENT_READS) return;
       if (activeReads.has(path)) continue;
       changedFiles.delete(path);
-      const read = readNewLines(file).then(async () => {
+      const read = readNewLines(file);
+      const cooldown = read.then(async () => {
         await sleep(READ_INTERVAL_MS);
         activeReads.delete(path);
         startReads();
       });
-      activeReads.set(path, read);
+      activeReads.set(path, { read, cooldown });
     }
   }
 
@@ -101,8 +108,8 @@ export function createTranscriptMonitor(
     async readMetadata(sessionId: string, path: string) {
       watchers.forEach(watcher => watcher.refreshFile(path));
       // A read in progress may predate the latest lines; the next one cannot.
-      if (changedFiles.has(path)) await activeReads.get(path);
-      await activeReads.get(path);
+      if (changedFiles.has(path)) await activeReads.get(path)?.cooldown;
+      await activeReads.get(path)?.read;
       return [...readers.values()]
         .map(reader => reader.transcript.getMetadata())
         .find(metadata => metadata?.sessionId === sessionId);

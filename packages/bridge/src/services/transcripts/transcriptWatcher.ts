@@ -7,7 +7,6 @@ import { basename, join } from 'node:path';
 import type { AgentAdapter } from '../../agents/types';
 import {
   MAX_POLLED_TRANSCRIPTS,
-  NEW_PHONE_HISTORY_MS,
   POLL_INTERVAL_MS,
   RESCAN_INTERVAL_MS,
 } from '../../config';
@@ -58,9 +57,7 @@ export function createTranscriptWatcher(
     if (knownFile?.size === size && knownFile.inode === inode) return;
     const file = { adapter, path, inode, size, modifiedAtMs };
     files.set(path, file);
-    if (Date.now() - modifiedAtMs < NEW_PHONE_HISTORY_MS) {
-      polledPaths.set(path, true);
-    }
+    polledPaths.set(path, true);
     onChange(file);
   }
 
@@ -119,6 +116,10 @@ export function createTranscriptWatcher(
     /** Builds the index. listener is called only for later changes. */
     async start(listener: typeof onChange = () => {}) {
       await checkEntry(rootPath, 0);
+      [...files.values()]
+        .sort((first, second) => first.modifiedAtMs - second.modifiedAtMs)
+        .slice(-MAX_POLLED_TRANSCRIPTS)
+        .forEach(file => polledPaths.set(file.path, true));
       onChange = listener;
       timers = [
         setInterval(pollRecentFiles, POLL_INTERVAL_MS),
