@@ -18,6 +18,8 @@ const SERVICES_URL = new URL(
 const SQL_LITERAL_PATTERN =
   /(['`])((?:SELECT|INSERT|UPDATE|DELETE|CREATE|ALTER|DROP|PRAGMA|WITH) [^]*?)\1/g;
 const VARIABLE_PART_PATTERN = /\?(?!['.?])|\$\{[^}]*\}/;
+const SCHEMA_STATEMENT_PATTERN = /^(CREATE|ALTER|DROP) /;
+const ARCHIVE_SCAN_PATTERN = /^SCAN (TABLE )?(sessions|items|requests)\b/;
 /** In `.mode ascii`, sqlite3 ends each field and row with one of these. */
 const FIELD_SEPARATOR = '\x1f';
 const ROW_SEPARATOR = '\x1e';
@@ -54,23 +56,35 @@ assert.deepEqual(
   'recordStatements must run every statement in the source'
 );
 
-const script = statements.map(sql => `${sql};\n`).join('');
+function runProgram(sqlStatements: string[]): string[] {
+  const input = `.mode ascii\n${sqlStatements.join(';\n')};\n`;
+  return execFileSync(binaryPath, ['-bail'], { input, encoding: 'utf8' })
+    .split(ROW_SEPARATOR)
+    .slice(0, -1)
+    .flatMap(row => row.split(FIELD_SEPARATOR));
+}
+
 const { Database } = await initSqlJs();
 const expectedFields = new Database()
-  .exec(script)
+  .exec(statements.join(';'))
   .flatMap(result => result.values.flat());
-const [version, ...actualFields] = execFileSync(binaryPath, ['-bail'], {
-  input: `.mode ascii\nSELECT sqlite_version();\n${script}`,
-  encoding: 'utf8',
-})
-  .split(ROW_SEPARATOR)
-  .slice(0, -1)
-  .flatMap(row => row.split(FIELD_SEPARATOR));
 assert.deepEqual(
-  actualFields.map(normalizeField),
+  runProgram(statements).map(normalizeField),
   expectedFields.map(normalizeField)
 );
 
+const planSteps = runProgram(
+  statements.map(sql =>
+    SCHEMA_STATEMENT_PATTERN.test(sql) ? sql : `EXPLAIN QUERY PLAN ${sql}`
+  )
+);
+assert.deepEqual(
+  planSteps.filter(step => ARCHIVE_SCAN_PATTERN.test(step)),
+  [],
+  'No statement may scan a table that holds the archive'
+);
+
+const [version] = runProgram(['SELECT sqlite_version()']);
 console.log(
   `SQLite ${version} ran all ${sourceStatements.length} statements of the source, and returned the same ${expectedFields.length} values as sql.js.`
 );

@@ -1,7 +1,6 @@
 // Fills a history with made-up sessions, through the app's own write path.
 
-import type { NodeHistory } from './nodeHistory';
-import { NOW_MS } from './nodeHistory';
+import { NOW_MS, type NodeHistory } from './nodeHistory';
 import { createSampleBatch } from './sampleSessions';
 
 export const ITEMS_PER_SESSION = 100;
@@ -15,10 +14,11 @@ export async function fillArchive(
   const projectCount = Math.round(Math.sqrt(sessionCount));
   for (let index = 0; index < sessionCount; index += 1) {
     const ageDays = (1 - index / sessionCount) * ARCHIVE_PERIOD_DAYS;
-    const batch = createSampleBatch(index, ageDays, NOW_MS, ITEMS_PER_SESSION);
-    const project = `project-${index % projectCount}`;
-    const sessions = batch.sessions?.map(session => ({ ...session, project }));
-    if (!(await storage.saveBatch({ ...batch, sessions }))) {
+    const batch = createSampleBatch(index, ageDays, NOW_MS, {
+      itemCount: ITEMS_PER_SESSION,
+      project: `project-${index % projectCount}`,
+    });
+    if (!(await storage.saveBatch(batch))) {
       throw new Error(`Session ${index} was not saved`);
     }
   }

@@ -2,16 +2,19 @@
 
 import type { Clock } from '@nodkin/mobile/src/device/clock';
 import type { CloudStore } from '@nodkin/mobile/src/device/cloud';
+import { UNAVAILABLE_ADAPTERS } from '@nodkin/mobile/src/device/native/unavailableAdapters';
 import type { SqlDatabase } from '@nodkin/mobile/src/device/sqlite';
+import { createWebSocketConnector } from '@nodkin/mobile/src/device/webSocketConnector';
 import { createHistoryServices } from '@nodkin/mobile/src/services/history/historyServices';
 import type { SyncStatus } from '@nodkin/mobile/src/services/sync/types';
 import initSqlJs from 'sql.js';
 
+import { createStandIns } from '../standIns';
 import { wrapSqlJsDatabase, type SqlJsHooks } from '../standIns/sqlJsDatabase';
 
 export const NOW_MS = Date.UTC(2027, 0, 8, 12);
 
-export const STOPPED_CLOCK: Clock = {
+const STOPPED_CLOCK: Clock = {
   getMonotonicMs: () => 0,
   getEpochMs: () => NOW_MS,
   setTimeout: () => () => {},
@@ -23,16 +26,22 @@ export async function openConnection(hooks?: SqlJsHooks) {
   return wrapSqlJsDatabase(new Database(), hooks);
 }
 
+export function createNodeDevice(connection: SqlDatabase) {
+  return {
+    ...UNAVAILABLE_ADAPTERS,
+    ...createStandIns(1),
+    clock: STOPPED_CLOCK,
+    sockets: createWebSocketConnector(),
+    sqlite: { openDatabase: () => Promise.resolve(connection) },
+  };
+}
+
 export function createNodeHistory(
   connection: SqlDatabase,
   cloud: CloudStore | null = null
 ) {
-  const sqlite = { openDatabase: () => Promise.resolve(connection) };
-  const services = createHistoryServices({
-    clock: STOPPED_CLOCK,
-    cloud,
-    sqlite,
-  });
+  const device = { ...createNodeDevice(connection), cloud };
+  const services = createHistoryServices(device);
   let status: SyncStatus = { phase: 'off' };
   services.sync?.subscribe(nextStatus => (status = nextStatus));
 

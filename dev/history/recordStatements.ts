@@ -34,11 +34,11 @@ export async function recordStatements(): Promise<string[]> {
   await tablet.storage.saveBatch(createSampleBatch(4, 2, NOW_MS));
   await tablet.syncOrThrow();
 
-  const batch = createSampleBatch(0, 1, NOW_MS, LONG_SESSION_ITEM_COUNT);
-  const sessions = batch.sessions?.map(
-    session => ({ ...session, state: 'idle' }) as const
-  );
-  await storage.saveBatch({ ...batch, sessions, cursor: '007' });
+  const batch = createSampleBatch(0, 1, NOW_MS, {
+    itemCount: LONG_SESSION_ITEM_COUNT,
+    state: 'idle',
+  });
+  await storage.saveBatch({ ...batch, cursor: '007' });
   await storage.saveBatch(createSampleBatch(1, 2, NOW_MS));
   await storage.saveBatch(createSampleBatch(2, 40, NOW_MS));
   await storage.saveBatch(createSampleBatch(3, 3, NOW_MS));

@@ -2,6 +2,7 @@
 
 import { DAY_MS, MINUTE_MS } from '@nodkin/mobile/src/config/units';
 import type { EventBatch } from '@nodkin/mobile/src/services/history/sessionStorage';
+import type { SessionUpdate } from '@nodkin/mobile/src/services/history/types';
 
 const TASKS = [
   {
@@ -32,11 +33,13 @@ const TASKS = [
   },
 ] as const;
 
+type SampleOptions = Partial<SessionUpdate> & { itemCount?: number };
+
 export function createSampleBatch(
   index: number,
   ageDays: number,
   nowMs: number,
-  itemCount = 3
+  { itemCount = 3, ...sessionFields }: SampleOptions = {}
 ): EventBatch {
   const task = TASKS[index % TASKS.length] ?? TASKS[0];
   const sessionId = `sample-${index}`;
@@ -60,6 +63,7 @@ export function createSampleBatch(
         startedAt,
         updatedAt: endedAt,
         ageMs,
+        ...sessionFields,
       },
     ],
     items: Array.from({ length: itemCount }, (_value, seq) => ({

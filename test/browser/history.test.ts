@@ -1,18 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
+import { getButton, swipeLeft } from './support/openPairedApp';
 import { openScene } from './support/openScene';
 
-const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: true });
 const countRows = page => page.getByTestId('history-session').count();
-
-async function swipeLeft(page, row) {
-  const { x, y, width, height } = await row.boundingBox();
-  await page.mouse.move(x + width - 20, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + width - 200, y + height / 2, { steps: 8 });
-  await page.mouse.up();
-}
 
 describe('History', () => {
   it('opens a session as a conversation', async () => {

@@ -37,6 +37,10 @@ export function HistoryPlaceholder({ state, onRetry }: Props) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', padding: SPACE.lg },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.lg,
+  },
   button: { marginTop: SPACE.sm },
 });

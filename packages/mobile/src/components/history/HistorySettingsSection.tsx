@@ -1,5 +1,7 @@
 // The History section of Settings: retention, sync, and their problems.
 
+import Cloud from 'lucide-react-native/icons/cloud';
+
 import { useRuntime } from '../../context/RuntimeContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { SyncProblem, SyncStatus } from '../../services/sync/types';
@@ -9,6 +11,7 @@ import {
 } from '../../store/history/historySlice';
 import { STORAGE_MESSAGES } from '../../store/history/storageMessages';
 import { updateSettings } from '../../store/settings/settingsSlice';
+import { IconTile } from '../common/IconTile';
 import { Section } from '../common/Section';
 import { SwitchRow } from '../common/SwitchRow';
 import { formatDateTime } from './historyText';
@@ -16,9 +19,9 @@ import { ProblemText } from './ProblemText';
 import { RetentionRow } from './RetentionRow';
 
 const SYNC_DESCRIPTION =
-  'Copies finished sessions to your private iCloud, for your other devices: project names, prompts, replies and tool runs. Never location, motion or pairings.';
+  'Sync copies finished sessions to your private iCloud, for your other devices: project names, prompts, replies and tool runs. Never location, motion or pairings.';
 const UNSUPPORTED_DESCRIPTION =
-  'Not available on this phone, which has no private cloud that works without an account. History stays here.';
+  'This phone has no private cloud that works without an extra account, so history stays here.';
 
 const SYNC_MESSAGES = {
   signedOut:
@@ -56,10 +59,11 @@ export function HistorySettingsSection() {
   const syncStatus = useAppSelector(selectSyncStatus);
   const storageProblem = useAppSelector(selectStorageProblem);
   const hasCloud = services.history.sync !== null;
+  const progress = describeSyncProgress(syncStatus, device.clock.getEpochMs());
   return (
     <Section
       title="History"
-      footer={describeSyncProgress(syncStatus, device.clock.getEpochMs())}
+      footer={hasCloud ? SYNC_DESCRIPTION : UNSUPPORTED_DESCRIPTION}
     >
       {storageProblem && (
         <ProblemText>{STORAGE_MESSAGES[storageProblem]}</ProblemText>
@@ -67,7 +71,8 @@ export function HistorySettingsSection() {
       <RetentionRow />
       <SwitchRow
         title="Cloud sync"
-        subtitle={hasCloud ? SYNC_DESCRIPTION : UNSUPPORTED_DESCRIPTION}
+        subtitle={hasCloud ? progress : 'Not available on this phone'}
+        leading={<IconTile icon={Cloud} />}
         value={hasCloud && isSyncEnabled}
         disabled={!hasCloud}
         onChange={syncEnabled => dispatch(updateSettings({ syncEnabled }))}

@@ -1,5 +1,6 @@
 // Chooses how long history is kept. A shorter period says what it deletes, and asks.
 
+import Archive from 'lucide-react-native/icons/archive';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,8 +10,9 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { showError } from '../../store/notices/noticesSlice';
 import { updateSettings } from '../../store/settings/settingsSlice';
 import { SPACE } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
 import { ConfirmSheet } from '../common/ConfirmSheet';
+import { IconTile } from '../common/IconTile';
+import { Row } from '../common/Row';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { formatSessionCount } from './historyText';
 
@@ -73,15 +75,18 @@ export function RetentionRow() {
   }
 
   return (
-    <View style={styles.row}>
-      <AppText>{TITLE}</AppText>
-      <SegmentedControl
-        label={TITLE}
-        size="compact"
-        options={OPTIONS}
-        value={currentDays}
-        onChange={retentionDays => void chooseRetention(retentionDays)}
-      />
+    <View>
+      <Row title={TITLE} leading={<IconTile icon={Archive} />} />
+      <View style={styles.control}>
+        <SegmentedControl
+          label={TITLE}
+          size="compact"
+          trackColor="fill"
+          options={OPTIONS}
+          value={currentDays}
+          onChange={retentionDays => void chooseRetention(retentionDays)}
+        />
+      </View>
       {proposal && (
         <ConfirmSheet
           {...describeProposal(proposal)}
@@ -95,9 +100,5 @@ export function RetentionRow() {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
-  },
+  control: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
 });

@@ -2,6 +2,7 @@
 
 import {
   ARCHIVE_CHECK_INTERVAL_MS,
+  FIRST_SYNC_TIMEOUT_MS,
   PURGE_INTERVAL_MS,
 } from '../../config/history';
 import type { Unsubscribe } from '../../device/subscription';
@@ -19,8 +20,13 @@ export function startMaintenanceListener({
   store,
 }: ListenerContext): Unsubscribe {
   const { archive, deletes, storage } = services.history;
+  // A session that looks expired may have continued on another device, and a
+  // purge is final. So the purge at launch lets the first sync finish.
+  const firstPurgeDelayMs = store.getState().settings.syncEnabled
+    ? FIRST_SYNC_TIMEOUT_MS
+    : 0;
   // A deadline and not a timer, since a suspended app runs no timers.
-  let purgeDueMs = -Infinity;
+  let purgeDueMs = clock.getMonotonicMs() + firstPurgeDelayMs;
 
   async function maintainHistory(): Promise<void> {
     await deletes.completePendingDeletes();
@@ -42,12 +48,14 @@ export function startMaintenanceListener({
   }
 
   void storage.expirePendingRequests();
+  runMaintenance();
   return combineSubscriptions([
-    // Its first call is the one at launch.
-    observeStore(store, selectRetentionDays, purgeNow),
-    // Another device may have sent sessions that are too old for this one.
-    observeStore(store, selectSyncStatus, status => {
-      if (status.phase === 'synced') purgeNow();
+    observeStore(store, selectRetentionDays, (_retentionDays, previous) => {
+      if (previous !== undefined) purgeNow();
+    }),
+    // Another device may also have sent sessions that are too old for this one.
+    observeStore(store, selectSyncStatus, ({ phase }) => {
+      if (phase === 'synced' || phase === 'failed') purgeNow();
     }),
     clock.setInterval(runMaintenance, ARCHIVE_CHECK_INTERVAL_MS),
     lifecycle.subscribe(state => {

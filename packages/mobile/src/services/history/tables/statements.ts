@@ -9,6 +9,8 @@ export const MAX_PARAMETER_COUNT = 999;
 
 /** Returns `(?, ?, ?)` for three values. */
 export function formatPlaceholders(values: readonly unknown[]): string {
+  // For `IN ()`, old versions of SQLite plan a scan of the whole table.
+  if (values.length === 0) return '(NULL)';
   return `(${values.map(() => '?').join(', ')})`;
 }
 

@@ -1,13 +1,19 @@
 import { createMemoryCloud } from '../../../../../../dev/standIns/memoryCloud';
 import {
   createFinishedBatch,
+  createLaterTurn,
   createTestHistory,
   listArchivedIds,
+  loadItemIds,
   START_MS,
   syncOnce,
 } from '../../../../../../test/support/historyFixtures';
 import { launchHistory } from '../../../../../../test/support/launchHistory';
-import { SYNC_DELAY_MS, SYNC_INTERVAL_MS } from '../../../config/history';
+import {
+  FIRST_SYNC_TIMEOUT_MS,
+  SYNC_DELAY_MS,
+  SYNC_INTERVAL_MS,
+} from '../../../config/history';
 import { DAY_MS } from '../../../config/units';
 import { updateSettings } from '../../settings/settingsSlice';
 import { selectSyncStatus } from '../historySlice';
@@ -99,6 +105,33 @@ describe('with sync on', () => {
     await app.clock.advanceTimeAsync(SYNC_INTERVAL_MS);
 
     expect(await listArchivedIds(app)).toEqual(['recent']);
+  });
+
+  it('does not purge at launch a session that another device has continued', async () => {
+    await app.storage.saveBatch(createFinishedBatch('session-1'));
+    await pushFromOtherDevice(
+      app,
+      createLaterTurn('session-1', 3, START_MS + 6 * DAY_MS)
+    );
+
+    const relaunched = await app.relaunchAfter(8 * DAY_MS);
+
+    expect(await loadItemIds(relaunched)).toEqual([
+      'item-1',
+      'item-2',
+      'item-3',
+    ]);
+  });
+
+  it('still purges after launch when a download never finishes', async () => {
+    await app.storage.saveBatch(createFinishedBatch('session-1'));
+    await pushFromOtherDevice(app, createFinishedBatch('remote'));
+    jest.spyOn(app.cloud, 'pullChange').mockResolvedValue(null);
+
+    const relaunched = await app.relaunchAfter(8 * DAY_MS);
+    await app.clock.advanceTimeAsync(FIRST_SYNC_TIMEOUT_MS);
+
+    expect(await listArchivedIds(relaunched)).toEqual([]);
   });
 
   it.each(['signedOut', 'full'])(
