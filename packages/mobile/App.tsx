@@ -27,7 +27,10 @@ export function App({ runtime, initialNavigationState }: Props) {
           <ThemeProvider>
             <ErrorBoundary>
               <MovementLock>
-                <RootNavigator initialState={initialNavigationState} />
+                {/* This inner boundary keeps the lock working if a screen fails. */}
+                <ErrorBoundary>
+                  <RootNavigator initialState={initialNavigationState} />
+                </ErrorBoundary>
                 <NoticeHost />
               </MovementLock>
             </ErrorBoundary>

@@ -9,7 +9,6 @@ import { PairingScreen } from '../screens/agents/PairingScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { AboutScreen } from '../screens/main/AboutScreen';
 import { HomeScreen } from '../screens/main/HomeScreen';
-import { LicensesScreen } from '../screens/main/LicensesScreen';
 import { SettingsScreen } from '../screens/main/SettingsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { selectIsLocked } from '../store/drive/driveSlice';
@@ -40,7 +39,6 @@ export function RootStack() {
           />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
-          <Stack.Screen name="Licenses" component={LicensesScreen} />
           <Stack.Screen name="Agents" component={AgentsScreen} />
           <Stack.Screen name="Pairing" component={PairingScreen} />
           <Stack.Screen name="Conversation" component={ConversationScreen} />

@@ -7,7 +7,6 @@ export type StackParams = {
   Home: undefined;
   Settings: undefined;
   About: undefined;
-  Licenses: undefined;
   Agents: undefined;
   Pairing: undefined;
   Conversation: { sessionId: string; isReadOnly?: boolean };

@@ -11,8 +11,9 @@ interface SafeArea {
 export interface HomeLayout {
   /** The header and the panel form a column beside the pet. */
   isLandscape: boolean;
-  /** Width of the header and of the panel. */
   columnWidth: number;
+  /** Wider than the column only on a small phone in landscape. */
+  headerWidth: number;
   /** From the column to the right edge of the safe area. */
   columnMargin: number;
   iconGap: number;
@@ -32,7 +33,7 @@ const LANDSCAPE_COLUMN_FRACTION = 0.5;
 /** Four segments at a font scale of 1. */
 const MIN_SWITCHER_WIDTH = 203;
 const ICON_COUNT = 3;
-const PORTRAIT_HEIGHT_FRACTION = { dashboard: 0.35, panel: 0.46 };
+const PORTRAIT_HEIGHT_FRACTION = { dashboard: 0.33, panel: 0.46 };
 
 export function getHomeLayout({
   width,
@@ -47,15 +48,21 @@ export function getHomeLayout({
 
   const switcherWidth =
     MIN_SWITCHER_WIDTH * Math.min(Math.max(fontScale, 1), MAX_BAR_FONT_SCALE);
-  const spareWidth =
-    columnWidth - switcherWidth - ICON_COUNT * MIN_TOUCH_TARGET;
-  const isHeaderSingleRow = spareWidth >= ICON_COUNT * SPACE.xs;
-  const isHeaderTight = isHeaderSingleRow && spareWidth < ICON_COUNT * SPACE.lg;
+  const getRowWidth = (iconGap: number) =>
+    switcherWidth + ICON_COUNT * (MIN_TOUCH_TARGET + iconGap);
+  // Landscape has no height for a second row.
+  const headerWidth = isLandscape
+    ? Math.max(columnWidth, getRowWidth(SPACE.xs))
+    : columnWidth;
+  const isHeaderSingleRow = headerWidth >= getRowWidth(SPACE.xs);
+  const isHeaderTight =
+    isHeaderSingleRow && headerWidth < getRowWidth(SPACE.lg);
 
   const columnHeight = height - HOME_HEADER_BOTTOM - 2 * SPACE.md;
   return {
     isLandscape,
     columnWidth,
+    headerWidth,
     columnMargin: isLandscape ? margin : (width - columnWidth) / 2,
     iconGap: isHeaderTight ? SPACE.xs : SPACE.sm,
     isHeaderSingleRow,

@@ -11,6 +11,7 @@ import { Touchable } from './Touchable';
 
 interface Props {
   title: string;
+  maxTitleLines?: number;
   subtitle?: string;
   value?: string;
   leading?: ReactNode;
@@ -22,6 +23,7 @@ interface Props {
 
 export function Row({
   title,
+  maxTitleLines,
   subtitle,
   value,
   leading,
@@ -35,7 +37,9 @@ export function Row({
       {leading}
       <View style={styles.labels}>
         <View style={styles.titleLine}>
-          <AppText style={styles.text}>{title}</AppText>
+          <AppText numberOfLines={maxTitleLines} style={styles.text}>
+            {title}
+          </AppText>
           {value !== undefined && (
             <AppText color="textMuted" style={styles.text}>
               {value}
@@ -61,7 +65,7 @@ export function Row({
   }
   return (
     <Touchable
-      label={[title, subtitle, value].filter(Boolean).join(', ')}
+      label={[title, value, subtitle].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.row}
       testID={testID}

@@ -65,11 +65,13 @@ export function SegmentedControl<Value>({
               isUnavailable ? `${option.label}, unavailable` : option.label
             }
             onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              isSelected && { backgroundColor: selectedColor },
-            ]}
+            style={styles.segment}
           >
+            {isSelected && (
+              <View
+                style={[styles.thumb, { backgroundColor: selectedColor }]}
+              />
+            )}
             <AppText
               {...TEXT_PROPS[size]}
               color={getTextColor(isSelected, isUnavailable)}
@@ -84,12 +86,24 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.xl },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.xl,
+  },
   segment: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACE.xs,
-    borderRadius: RADIUS.xl,
+  },
+  thumb: {
+    position: 'absolute',
+    top: SPACE.xs,
+    bottom: SPACE.xs,
+    left: 0,
+    right: 0,
+    borderRadius: RADIUS.full,
   },
 });

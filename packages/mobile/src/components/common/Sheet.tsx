@@ -4,12 +4,13 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useContext, useEffect, useRef, type ReactNode } from 'react';
+import { useContext, useEffect, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ThemeProvider, useTheme } from '../../context/ThemeContext';
 import { useBackHandler } from '../../hooks/useBackHandler';
+import { useSheetModal } from '../../hooks/useSheetModal';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsLocked } from '../../store/drive/driveSlice';
 import { selectMustShowHome } from '../../store/modes/modeSelectors';
@@ -37,15 +38,12 @@ export function Sheet({ title, isOpen, onClose, children }: Props) {
   const mustShowHome = useAppSelector(selectMustShowHome);
   const isScreenFocused = useIsFocused();
   const registerOpenSheet = useContext(OpenSheetContext);
-  const modalRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
+  const modalProps = useSheetModal(isOpen, onClose);
 
-  useEffect(() => {
-    if (isOpen) modalRef.current?.present();
-    else if (isPresentedRef.current) modalRef.current?.dismiss();
-    isPresentedRef.current = isOpen;
-    return isOpen ? registerOpenSheet?.() : undefined;
-  }, [isOpen, registerOpenSheet]);
+  useEffect(
+    () => (isOpen ? registerOpenSheet?.() : undefined),
+    [isOpen, registerOpenSheet]
+  );
 
   // A sheet is above the whole stack, so it would cover the next screen too.
   const mustClose = isOpen && (mustShowHome || !isScreenFocused);
@@ -55,13 +53,6 @@ export function Sheet({ title, isOpen, onClose, children }: Props) {
 
   useBackHandler(isOpen, onClose);
 
-  // Reports only a dismissal by gesture: the parent knows of one that it asked for.
-  function handleDismiss() {
-    if (!isPresentedRef.current) return;
-    isPresentedRef.current = false;
-    onClose();
-  }
-
   const marginHorizontal = Math.max(
     (width - MAX_CONTENT_WIDTH) / 2,
     insets.left,
@@ -69,8 +60,7 @@ export function Sheet({ title, isOpen, onClose, children }: Props) {
   );
   return (
     <BottomSheetModal
-      ref={modalRef}
-      onDismiss={handleDismiss}
+      {...modalProps}
       stackBehavior="push"
       accessible={false}
       accessibilityRole={null}

@@ -1,12 +1,16 @@
-// A row that reveals a delete button when swiped. Screen readers get the button
-// and a custom action; a keyboard reveals the button by focusing it.
+// A row that reveals a delete button when swiped. Screen readers get a custom
+// action, and a keyboard reveals the button by focusing it.
 
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
 
 import { AccessibilityActionContext } from '../../context/AccessibilityActionContext';
 import { useTheme } from '../../context/ThemeContext';
@@ -27,6 +31,19 @@ interface Props {
   testID?: string;
 }
 
+interface RevealedActionProps {
+  progress: SharedValue<number>;
+  children: ReactNode;
+}
+
+/** Is transparent under a closed row, where it would show at a card's rounded corners. */
+function RevealedAction({ progress, children }: RevealedActionProps) {
+  const opacityStyle = useAnimatedStyle(() => ({
+    opacity: progress.get() > 0 ? 1 : 0,
+  }));
+  return <Animated.View style={opacityStyle}>{children}</Animated.View>;
+}
+
 export function SwipeToDelete({
   itemId,
   label,
@@ -38,6 +55,8 @@ export function SwipeToDelete({
   const { colors } = useTheme();
   const isLocked = useAppSelector(selectIsLocked);
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [swipedItemId, setSwipedItemId] = useState<string | null>(null);
+  if (swipedItemId !== null && swipedItemId !== itemId) setSwipedItemId(null);
 
   useEffect(() => swipeableRef.current?.reset(), [itemId]);
 
@@ -46,20 +65,22 @@ export function SwipeToDelete({
     onDelete();
   }
 
-  function renderDeleteButton() {
+  function renderDeleteButton(progress: SharedValue<number>) {
     return (
-      <Touchable
-        label={label}
-        onPress={handleDelete}
-        onFocus={() => swipeableRef.current?.openRight()}
-        onBlur={() => swipeableRef.current?.close()}
-        style={[styles.button, { backgroundColor: colors.dangerFill }]}
-      >
-        <Trash size={18} color={colors.onDanger} />
-        <AppText variant="label" color="onDanger">
-          {buttonText}
-        </AppText>
-      </Touchable>
+      <RevealedAction progress={progress}>
+        <Touchable
+          label={label}
+          onPress={handleDelete}
+          onFocus={() => swipeableRef.current?.openRight()}
+          onBlur={() => swipeableRef.current?.close()}
+          style={[styles.button, { backgroundColor: colors.dangerFill }]}
+        >
+          <Trash size={18} color={colors.onDanger} />
+          <AppText variant="label" color="onDanger">
+            {buttonText}
+          </AppText>
+        </Touchable>
+      </RevealedAction>
     );
   }
 
@@ -68,19 +89,26 @@ export function SwipeToDelete({
       ref={swipeableRef}
       enabled={!isLocked}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setSwipedItemId(itemId)}
+      onSwipeableClose={() => setSwipedItemId(null)}
       renderRightActions={renderDeleteButton}
       childrenContainerStyle={{ backgroundColor: colors.card }}
       testID={testID}
     >
       <AccessibilityActionContext value={{ label, onActivate: onDelete }}>
-        {children}
+        <View style={swipedItemId !== null && styles.swipedRow}>
+          {children}
+        </View>
       </AccessibilityActionContext>
     </ReanimatedSwipeable>
   );
 }
 
 const styles = StyleSheet.create({
+  // Releasing a swipe must not press the row.
+  swipedRow: { pointerEvents: 'none' },
   button: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,

@@ -1,7 +1,7 @@
 // A Row with a switch.
 
 import type { ReactNode } from 'react';
-import { Pressable, Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
 import { useAppSelector } from '../../hooks/useStore';
@@ -30,19 +30,21 @@ export function SwitchRow({
     thumbColor: colors.thumb,
     activeThumbColor: colors.thumb,
   };
-  // A switch is under 44 points high, so the whole row takes the touch. Screen
-  // readers and keyboards use the switch itself.
   return (
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      onPress={isDisabled ? undefined : () => onChange(!value)}
-    >
-      <Row
-        {...rowProps}
-        trailing={
+    <Row
+      {...rowProps}
+      trailing={
+        <>
+          {/* A switch is under 44 points high, so the whole row takes the touch. */}
+          <Pressable
+            accessible={false}
+            importantForAccessibility="no"
+            tabIndex={-1}
+            onPress={isDisabled ? undefined : () => onChange(!value)}
+            style={StyleSheet.absoluteFill}
+          />
           <Switch
-            aria-label={rowProps.title}
+            accessibilityLabel={rowProps.title}
             value={value}
             onValueChange={onChange}
             disabled={isDisabled}
@@ -50,8 +52,8 @@ export function SwitchRow({
             ios_backgroundColor={colors.track}
             {...thumbProps}
           />
-        }
-      />
-    </Pressable>
+        </>
+      }
+    />
   );
 }

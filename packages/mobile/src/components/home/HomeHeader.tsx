@@ -30,7 +30,7 @@ export function HomeHeader({
   onOpenAgents,
   onOpenSettings,
 }: Props) {
-  const { columnWidth, columnMargin, iconGap, isHeaderSingleRow } =
+  const { headerWidth, columnMargin, iconGap, isHeaderSingleRow } =
     useHomeLayout();
   const isLocked = useAppSelector(selectIsLocked);
   const isDozing = useAppSelector(selectIsPetDozing);
@@ -40,7 +40,7 @@ export function HomeHeader({
   );
   return (
     <View
-      style={[styles.header, { width: columnWidth, marginRight: columnMargin }]}
+      style={[styles.header, { width: headerWidth, marginRight: columnMargin }]}
     >
       <View style={[styles.row, { gap: iconGap }]}>
         {isHeaderSingleRow && switcher ? (

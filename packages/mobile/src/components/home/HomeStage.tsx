@@ -2,7 +2,7 @@
 // landscape, so rotating the phone does not restart the pet.
 
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -46,13 +46,13 @@ export function HomeStage({ isVisible, header, pet, panel }: Props) {
               { width: columnWidth, marginRight: columnMargin },
             ]}
           >
-            <ScrollView
-              alwaysBounceVertical={false}
-              onContentSizeChange={(_width, height) => setHasPanel(height > 0)}
-              style={[styles.panel, { maxHeight: panelMaxHeight }]}
+            <View
+              onLayout={event =>
+                setHasPanel(event.nativeEvent.layout.height > 0)
+              }
             >
               {panel}
-            </ScrollView>
+            </View>
           </View>
         </Animated.View>
       </SafeAreaView>
@@ -74,5 +74,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginBottom: SPACE.md,
   },
-  panel: { flexGrow: 0 },
 });

@@ -30,6 +30,7 @@ export function MovementLock({ children }: Props) {
         collapsable={false}
         onStartShouldSetResponderCapture={handleTouchCapture}
         style={styles.content}
+        testID="app-content"
       >
         {children}
       </View>

@@ -2,19 +2,15 @@
 
 import Cloud from 'lucide-react-native/icons/cloud';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Wifi from 'lucide-react-native/icons/wifi';
 
 import { version } from '../../../package.json';
 import { EmptyState } from '../../components/common/EmptyState';
-import { IconTile } from '../../components/common/IconTile';
-import { Row } from '../../components/common/Row';
 import { Screen } from '../../components/common/Screen';
-import { Section } from '../../components/common/Section';
 import { FactList } from '../../components/settings/FactList';
+import { LicensesSection } from '../../components/settings/LicensesSection';
 import { SafetyNotice } from '../../components/settings/SafetyNotice';
-import type { ScreenProps } from '../../navigation/routes';
 
 const PRIVACY_FACTS = [
   {
@@ -42,7 +38,7 @@ const PRIVACY_FACTS = [
   },
 ];
 
-export function AboutScreen({ navigation }: ScreenProps<'About'>) {
+export function AboutScreen() {
   return (
     <Screen title="About">
       <EmptyState
@@ -52,14 +48,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
       />
       <SafetyNotice title="Safety" />
       <FactList title="Privacy" facts={PRIVACY_FACTS} />
-      <Section>
-        <Row
-          title="Licences"
-          subtitle="Fonts and open-source software"
-          leading={<IconTile icon={ScrollText} />}
-          onPress={() => navigation.navigate('Licenses')}
-        />
-      </Section>
+      <LicensesSection />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 // Home: the pet on a dark stage, with the dashboard or the agents beside it.
 
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { DriveUnavailableSheet } from '../../components/home/DriveUnavailableSheet';
 import { HomeHeader } from '../../components/home/HomeHeader';
@@ -36,6 +36,10 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const closeSheet = () => setOpenSheet(null);
   const explainDrive = () => setOpenSheet('driveUnavailable');
   const openAgents = () => navigation.navigate('Agents');
+  const openConversation = useCallback(
+    (sessionId: string) => navigation.navigate('Conversation', { sessionId }),
+    [navigation]
+  );
 
   return (
     <>
@@ -64,9 +68,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
               isVisible={isVisible}
               onExplainDrive={explainDrive}
               onOpenAgents={openAgents}
-              onOpenConversation={sessionId =>
-                navigation.navigate('Conversation', { sessionId })
-              }
+              onOpenConversation={openConversation}
             />
           }
         />

@@ -1,6 +1,8 @@
 // Reads and writes the user's settings. Each has its own key, so damage to one
 // costs no other, and saving one never overwrites another that was unreadable.
 
+import { attempt } from 'es-toolkit/util';
+
 import { createSettingsSchema, type Settings } from '../../config/settings';
 import type { KeyValueStore } from '../../device/storage';
 
@@ -10,11 +12,8 @@ export function getSettingKey(name: string): string {
 
 /** Returns undefined, which selects the default, if `json` is absent or invalid. */
 function parseStoredValue(json: string | null): unknown {
-  try {
-    return json === null ? undefined : JSON.parse(json);
-  } catch {
-    return undefined;
-  }
+  const [error, value] = attempt((): unknown => JSON.parse(json ?? ''));
+  return error === null ? value : undefined;
 }
 
 export async function loadSettings(

@@ -4,6 +4,7 @@
 import { KEEP_AWAKE_DOZE_TIMEOUT_MS } from '../../config/display';
 import type { Unsubscribe } from '../../device/subscription';
 import { combineSubscriptions } from '../../helpers/combineSubscriptions';
+import { createRestartableTimer } from '../../helpers/restartableTimer';
 import {
   selectHasConnectedHost,
   selectPendingRequestCount,
@@ -29,8 +30,8 @@ export function startKeepAwakeListener({
   store,
   device,
 }: ListenerContext): Unsubscribe {
+  const dozeTimer = createRestartableTimer(device.clock);
   let hasTimedOut = false;
-  let cancelTimeout: Unsubscribe | undefined;
 
   function setKeepAwake(isEnabled: boolean) {
     runWithErrorNotice(store, 'Nodkin cannot keep the screen on.', () =>
@@ -43,20 +44,20 @@ export function startKeepAwakeListener({
   }
 
   function handleDormantChange(isDormant: boolean) {
-    cancelTimeout?.();
+    dozeTimer.cancel();
     hasTimedOut = false;
     updateKeepAwake();
     if (!isDormant) return;
-    cancelTimeout = device.clock.setTimeout(() => {
+    dozeTimer.start(KEEP_AWAKE_DOZE_TIMEOUT_MS, () => {
       hasTimedOut = true;
       updateKeepAwake();
-    }, KEEP_AWAKE_DOZE_TIMEOUT_MS);
+    });
   }
 
   return combineSubscriptions([
     observeStore(store, selectNeedsScreen, updateKeepAwake),
     observeStore(store, selectIsDormant, handleDormantChange),
-    () => cancelTimeout?.(),
+    dozeTimer.cancel,
     () => setKeepAwake(false),
   ]);
 }
