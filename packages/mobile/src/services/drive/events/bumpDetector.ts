@@ -7,12 +7,16 @@ import {
   MAX_BUMP_DURATION_MS,
 } from '../../../config/drive';
 import { SECOND_MS } from '../../../config/units';
+import type { FeltMotion } from '../motion/feltMotion';
 import { getFilterGain } from '../scalar';
 import type { DriveEvent, DriveEventLevel } from '../types';
 
+const GENTLE_THRESHOLD_G = EVENT_THRESHOLDS_G.bump * GENTLE_FRACTION;
 const SHAKE_TIME_CONSTANT_MS = 3 * SECOND_MS;
+/** No spike stands out until the shake has been measured for this long. */
+const MIN_MEASURED_MS = 300;
 /** How many times the road's RMS shake a spike must reach to stand out. */
-const FULL_SHAKE_FACTOR = 3.5;
+const FULL_SHAKE_FACTOR = 3.2;
 const GENTLE_SHAKE_FACTOR = 4.5;
 
 function createSpikeDetector(thresholdG: number, shakeFactor: number) {
@@ -40,17 +44,34 @@ function createSpikeDetector(thresholdG: number, shakeFactor: number) {
 }
 
 export function createBumpDetector() {
-  const thresholdG = EVENT_THRESHOLDS_G.bump;
-  const detectFull = createSpikeDetector(thresholdG, FULL_SHAKE_FACTOR);
+  const detectFull = createSpikeDetector(
+    EVENT_THRESHOLDS_G.bump,
+    FULL_SHAKE_FACTOR
+  );
   const detectGentle = createSpikeDetector(
-    thresholdG * GENTLE_FRACTION,
+    GENTLE_THRESHOLD_G,
     GENTLE_SHAKE_FACTOR
   );
   const cooldownEndMs = { full: -Infinity, gentle: -Infinity };
-  let meanSquareG = 0;
-  let ageMs = 0;
+  let meanSquare = 0;
+  let measuredMs = 0;
 
-  function createEvent(
+  function getShakeG(): number {
+    return measuredMs < MIN_MEASURED_MS ? Infinity : Math.sqrt(meanSquare);
+  }
+
+  function measureShake(magnitudeG: number, stepMs: number): void {
+    const gain = getFilterGain(
+      stepMs,
+      Math.min(measuredMs, SHAKE_TIME_CONSTANT_MS)
+    );
+    // Clipped, so that one deep pothole does not mask the next.
+    meanSquare +=
+      (Math.min(magnitudeG, EVENT_THRESHOLDS_G.bump) ** 2 - meanSquare) * gain;
+    measuredMs += stepMs;
+  }
+
+  function fireBump(
     level: DriveEventLevel,
     peakG: number | null,
     timeMs: number
@@ -61,23 +82,29 @@ export function createBumpDetector() {
     return { kind: 'bump', level, forceG: peakG, timeMs };
   }
 
-  return function detectBump(
-    verticalG: number,
-    timeMs: number,
-    stepMs: number,
+  function detectBump(
+    { timeMs, stepMs, rawForce, isMounted }: FeltMotion,
     isEnabled: boolean
   ): DriveEvent | null {
-    const magnitudeG = Math.abs(verticalG);
-    const shakeG = Math.sqrt(meanSquareG);
-    const fullPeakG = detectFull(magnitudeG, timeMs, shakeG);
-    const gentlePeakG = detectGentle(magnitudeG, timeMs, shakeG);
-    const gain = getFilterGain(stepMs, Math.min(ageMs, SHAKE_TIME_CONSTANT_MS));
-    meanSquareG += (Math.min(magnitudeG, thresholdG) ** 2 - meanSquareG) * gain;
-    ageMs += stepMs;
+    const magnitudeG = Math.abs(rawForce.verticalG);
+    const fullPeakG = detectFull(magnitudeG, timeMs, getShakeG());
+    const gentlePeakG = detectGentle(magnitudeG, timeMs, getShakeG());
+    if (isMounted) measureShake(magnitudeG, stepMs);
     if (!isEnabled) return null;
     return (
-      createEvent('full', fullPeakG, timeMs) ??
-      createEvent('gentle', gentlePeakG, timeMs)
+      fireBump('full', fullPeakG, timeMs) ??
+      fireBump('gentle', gentlePeakG, timeMs)
     );
-  };
+  }
+
+  /** True during a spike, before it is known to be short enough for a bump. */
+  function isJolting({ rawForce }: FeltMotion): boolean {
+    const limitG = Math.max(
+      GENTLE_THRESHOLD_G,
+      getShakeG() * FULL_SHAKE_FACTOR
+    );
+    return Math.abs(rawForce.verticalG) > limitG;
+  }
+
+  return { detectBump, isJolting };
 }

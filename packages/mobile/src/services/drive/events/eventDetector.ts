@@ -6,17 +6,23 @@ import {
   TURN_HOLD_MS,
 } from '../../../config/drive';
 import { SECOND_MS } from '../../../config/units';
+import { createConditionTimer } from '../conditionTimer';
 import type { CarState, FeltMotion } from '../motion/feltMotion';
-import type { DriveEvent } from '../types';
+import { isTiltSignature } from '../mount/mountChange';
+import type { CarForce, DriveEvent, DriveEventKind } from '../types';
 import { createBumpDetector } from './bumpDetector';
 import { createManoeuvreDetector } from './manoeuvreDetector';
 
-/** A pothole jolts the car lengthwise too, but for less time than this. */
+/** Longer than a knock on the mount, and still too short to see as a delay. */
 const LONGITUDINAL_HOLD_MS = 180;
-const JOLT_DEFERRAL_MS = 150;
-/** Outside a drive, a pull-away must begin this soon after stillness. */
+const JOLT_DECAY_MS = 200;
+/** A swinging hand is still for a moment too, at each end of its swing. */
+const MIN_REST_MS = 800;
+/** Outside a drive, a pull-away must begin this soon after a rest. */
 const MAX_PULL_AWAY_DELAY_MS = 3 * SECOND_MS;
 const MAX_SLAM_DURATION_MS = 500;
+/** A smaller tilt takes too little off the vertical to pass for a bump. */
+const MIN_TIPPING_G = 0.5;
 
 const MANOEUVRES = [
   { kind: 'left', axis: 'lateralG', sign: 1, holdMs: TURN_HOLD_MS },
@@ -35,55 +41,67 @@ const MANOEUVRES = [
   },
 ] as const;
 
+function isTipping({ longitudinalG, lateralG, verticalG }: CarForce): boolean {
+  const horizontalG = Math.hypot(longitudinalG, lateralG);
+  return horizontalG > MIN_TIPPING_G && isTiltSignature(horizontalG, verticalG);
+}
+
 export function createEventDetector() {
   const manoeuvres = MANOEUVRES.map(manoeuvre => ({
     ...manoeuvre,
-    detect: createManoeuvreDetector(
+    detectLevel: createManoeuvreDetector(
       EVENT_THRESHOLDS_G[manoeuvre.kind],
       manoeuvre.holdMs
     ),
   }));
-  const detectBump = createBumpDetector();
-  let lastStillMs = -Infinity;
+  const { detectBump, isJolting } = createBumpDetector();
+  const restTimer = createConditionTimer();
+  let lastRestMs = -Infinity;
   let lastJoltMs = -Infinity;
 
-  return function detectEvents(felt: FeltMotion, car: CarState): DriveEvent[] {
-    const { timeMs, stepMs, force, rawForce } = felt;
-    if (felt.isStill) lastStillMs = timeMs;
-    if (Math.abs(rawForce.verticalG) > EVENT_THRESHOLDS_G.bump)
-      lastJoltMs = timeMs;
-
+  function getPossibleKinds(
+    felt: FeltMotion,
+    car: CarState
+  ): Record<DriveEventKind, boolean> {
+    const sinceRestMs = felt.timeMs - lastRestMs;
     const canReact = felt.isMounted && !car.isDozing;
-    const isRolling = canReact && car.isMoving;
-    const canPullAway =
-      canReact &&
-      (car.isDriveUnderWay || timeMs - lastStillMs < MAX_PULL_AWAY_DELAY_MS);
-    // In a mount that is not as assumed, pulling away feels like a brake or a turn.
+    const canPullAway = car.isInCar || sinceRestMs < MAX_PULL_AWAY_DELAY_MS;
+    // In an unusual mount, the first pull-away feels like a brake or a turn.
     const isDirectionKnown =
       felt.isForwardLearned || (car.speedKmh ?? Infinity) >= CONFIRM_SPEED_KMH;
-    const isDeferred =
-      felt.isForceDoubtful || timeMs - lastJoltMs < JOLT_DEFERRAL_MS;
+    const canManoeuvre = canReact && car.isMoving && isDirectionKnown;
+    // A pothole jolts the car lengthwise too.
+    const isPothole = felt.timeMs - lastJoltMs < JOLT_DECAY_MS;
+    // In a garage the speed is unknown, and a jolt out of rest is a door.
+    const isSlam = car.speedKmh === null && sinceRestMs < MAX_SLAM_DURATION_MS;
+    return {
+      left: canManoeuvre,
+      right: canManoeuvre,
+      brake: canManoeuvre && !isPothole,
+      accel: canReact && (car.isMoving || canPullAway) && !isPothole,
+      bump: canReact && car.isMoving && !isSlam && !isTipping(felt.rawForce),
+    };
+  }
+
+  return function detectEvents(felt: FeltMotion, car: CarState): DriveEvent[] {
+    const { timeMs, force, isForceDoubtful } = felt;
+    restTimer.update(felt.isStill, timeMs);
+    if (restTimer.hasHeldFor(MIN_REST_MS, timeMs)) lastRestMs = timeMs;
+    if (isJolting(felt)) lastJoltMs = timeMs;
+    const isPossible = getPossibleKinds(felt, car);
 
     const events: DriveEvent[] = [];
-    for (const { kind, axis, sign, detect } of manoeuvres) {
-      const isEnabled =
-        kind === 'accel'
-          ? isRolling || canPullAway
-          : isRolling && isDirectionKnown;
+    for (const { kind, axis, sign, detectLevel } of manoeuvres) {
       const forceG = sign * force[axis];
-      const level = detect(forceG, timeMs, isEnabled, isDeferred);
+      const level = detectLevel(
+        forceG,
+        timeMs,
+        isPossible[kind],
+        isForceDoubtful
+      );
       if (level !== null) events.push({ kind, level, forceG, timeMs });
     }
-
-    // In a garage the speed is unknown, and a jolt out of stillness is a door.
-    const isSlam =
-      car.speedKmh === null && timeMs - lastStillMs < MAX_SLAM_DURATION_MS;
-    const bump = detectBump(
-      rawForce.verticalG,
-      timeMs,
-      stepMs,
-      isRolling && !isSlam
-    );
+    const bump = detectBump(felt, isPossible.bump);
     if (bump !== null) events.push(bump);
     return events;
   };

@@ -10,25 +10,40 @@ const REARM_DROP_G = 0.1;
 const REARM_HOLD_MS = 300;
 /** A dip this small is vibration, and does not restart the hold. */
 const HOLD_DIP_G = 0.01;
+/** The filter rounds a step's edge, so a rise this quick counts toward the hold. */
+const MAX_RISE_FRACTION = 0.25;
 
 function createLevel(thresholdG: number, holdMs: number) {
-  const holdTimer = createConditionTimer();
   const rearmTimer = createConditionTimer();
   let isArmed = true;
-  let isHolding = false;
+  let riseStartMs: number | null = null;
+  let holdStartMs: number | null = null;
   let cooldownEndMs = -Infinity;
 
+  function addForce(forceG: number, timeMs: number, isEnabled: boolean): void {
+    const isLow = forceG < thresholdG - REARM_DROP_G;
+    rearmTimer.update(isLow, timeMs);
+    if (rearmTimer.hasHeldFor(REARM_HOLD_MS, timeMs)) isArmed = true;
+
+    if (isLow || !isEnabled || !isArmed || timeMs < cooldownEndMs) {
+      riseStartMs = null;
+      holdStartMs = null;
+      return;
+    }
+    riseStartMs ??= timeMs;
+    if (forceG >= thresholdG) {
+      const isStep = timeMs - riseStartMs <= holdMs * MAX_RISE_FRACTION;
+      holdStartMs ??= isStep ? riseStartMs : timeMs;
+    } else if (forceG < thresholdG - HOLD_DIP_G) {
+      holdStartMs = null;
+    }
+  }
+
   return {
-    update(forceG: number, timeMs: number, isEnabled: boolean): void {
-      rearmTimer.update(forceG < thresholdG - REARM_DROP_G, timeMs);
-      if (rearmTimer.hasHeldFor(REARM_HOLD_MS, timeMs)) isArmed = true;
-      const minForceG = isHolding ? thresholdG - HOLD_DIP_G : thresholdG;
-      isHolding =
-        isEnabled && isArmed && timeMs >= cooldownEndMs && forceG >= minForceG;
-      holdTimer.update(isHolding, timeMs);
-    },
-    isHolding: () => isHolding,
-    isDue: (timeMs: number) => holdTimer.hasHeldFor(holdMs, timeMs),
+    addForce,
+    isHolding: () => holdStartMs !== null,
+    isDue: (timeMs: number) =>
+      holdStartMs !== null && timeMs - holdStartMs >= holdMs,
     startCooldown(timeMs: number): void {
       isArmed = false;
       cooldownEndMs = timeMs + EVENT_COOLDOWN_MS;
@@ -40,15 +55,15 @@ export function createManoeuvreDetector(thresholdG: number, holdMs: number) {
   const full = createLevel(thresholdG, holdMs);
   const gentle = createLevel(thresholdG * GENTLE_FRACTION, holdMs);
 
-  /** `forceG` is positive in this kind's direction. */
+  /** `forceG` is positive in this kind's direction. A deferred event keeps its hold. */
   return function detectManoeuvre(
     forceG: number,
     timeMs: number,
     isEnabled: boolean,
     isDeferred: boolean
   ): DriveEventLevel | null {
-    full.update(forceG, timeMs, isEnabled);
-    gentle.update(forceG, timeMs, isEnabled);
+    full.addForce(forceG, timeMs, isEnabled);
+    gentle.addForce(forceG, timeMs, isEnabled);
     if (isDeferred) return null;
     if (full.isDue(timeMs)) {
       full.startCooldown(timeMs);

@@ -5,10 +5,11 @@ import type { CarForce } from '../types';
 
 export interface CarState {
   speedKmh: number | null;
+  hasFreshSpeed: boolean;
   isMoving: boolean;
   isDozing: boolean;
-  /** True from driving speed on, before the drive is confirmed. */
-  isDriveUnderWay: boolean;
+  /** True from driving speed on, until the phone leaves the parked car. */
+  isInCar: boolean;
   /** What location is sure of, if anything. */
   locatedState: 'standing' | 'cruising' | null;
 }
@@ -24,6 +25,7 @@ export interface FeltMotion {
   /** The force may be a tilt, or an error in a first measure of gravity. */
   isForceDoubtful: boolean;
   isStill: boolean;
+  resemblesDriving: boolean;
   isPullingAway: boolean;
   isCarriedOnFoot: boolean;
 }

@@ -9,14 +9,16 @@ import type { MotionFeatures } from './motionFeatures';
 const MAX_TIME_CONSTANT_MS = 160;
 /** Time constants for each g of shake: for a steady force, and at an edge. */
 const STEADY_MS_PER_G = 3000;
-const EDGE_MS_PER_G = 250;
+const EDGE_MS_PER_G = 350;
+/** Slow enough that a step does not pass for vibration while it lasts. */
+const SHAKE_ATTACK_MS = SECOND_MS;
 /** The road's shake is remembered through a short stop. */
 const SHAKE_RELEASE_MS = 15 * SECOND_MS;
 const MIN_SHAKE_G = 0.001;
 const FAST_TIME_CONSTANT_MS = 50;
 const EDGE_RELEASE_MS = 200;
 /** A change of this many times the shake halves the time constant. */
-const EDGE_SHAKE_FACTOR = 2;
+const EDGE_SHAKE_FACTOR = 1.5;
 
 export const ZERO_FORCE: CarForce = {
   longitudinalG: 0,
@@ -45,8 +47,9 @@ export function createForceFilter() {
     force: CarForce,
     { stepMs, shakeG }: MotionFeatures
   ): number {
-    heldShakeG -= heldShakeG * getFilterGain(stepMs, SHAKE_RELEASE_MS);
-    heldShakeG = Math.max(heldShakeG, shakeG, MIN_SHAKE_G);
+    const responseMs = shakeG > heldShakeG ? SHAKE_ATTACK_MS : SHAKE_RELEASE_MS;
+    const targetG = Math.max(shakeG, MIN_SHAKE_G);
+    heldShakeG += (targetG - heldShakeG) * getFilterGain(stepMs, responseMs);
 
     fastForce = lerpForce(
       fastForce,

@@ -21,7 +21,7 @@ import {
 import type { MotionFeatures } from './motionFeatures';
 
 /** The limit rises with the gyroscope's usual noise. */
-const MIN_TILT_LIMIT_RAD = 5 * RADIANS_PER_DEGREE;
+const MIN_TILT_LIMIT_RAD = 4 * RADIANS_PER_DEGREE;
 const MAX_TILT_LIMIT_RAD = 7 * RADIANS_PER_DEGREE;
 const MAX_UNPROVEN_TILT_LIMIT_RAD = 11 * RADIANS_PER_DEGREE;
 const USUAL_TILT_FACTOR = 9;

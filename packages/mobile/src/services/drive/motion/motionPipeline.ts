@@ -1,6 +1,6 @@
 // Runs each sample through the motion stages, and reports what the phone feels.
 
-import { SAMPLE_INTERVAL_MS, WAKE_SPEED_KMH } from '../../../config/drive';
+import { SAMPLE_INTERVAL_MS } from '../../../config/drive';
 import type { MotionSample } from '../../../device/motion';
 import { isTiltSignature } from '../mount/mountChange';
 import { createMountTracker } from '../mount/mountTracker';
@@ -30,20 +30,9 @@ export function createMotionPipeline() {
   let previous: MotionFeatures | null = null;
   let isStill = false;
 
-  function hasGainedSpeed(
-    force: CarForce,
-    stepMs: number,
-    isStopped: boolean
-  ): boolean {
-    detectPullAway = isStopped
-      ? (detectPullAway ?? createPullAwayDetector())
-      : null;
-    return detectPullAway?.(force, stepMs, isStill) ?? false;
-  }
-
   function feelMotion(features: MotionFeatures, car: CarState): FeltMotion {
     const { timeMs, stepMs, accelerationG, shakeG } = features;
-    const { speedKmh, isMoving, isDriveUnderWay } = car;
+    const { speedKmh, isMoving, isInCar } = car;
     const gyroscope = mountTracker.getGyroscopeVerdict();
     const up = mountTracker.getUp(features);
     const isHandled = detectHandling(features, { up, speedKmh, gyroscope });
@@ -60,21 +49,26 @@ export function createMotionPipeline() {
       (!isOnRoad || horizontalG > MIN_ROAD_TILT_G) &&
       isTiltSignature(horizontalG, force.verticalG);
 
-    const { isSteady, isShaking } = detectStillness(features, {
+    const stillness = detectStillness(features, {
+      isHandled,
       horizontalG,
       gravityG: mount.getFit().gravityG,
       yawRadPerSec:
         gyroscope === 'reliable' ? dot(features.meanRotationRadPerSec, up) : 0,
       locatedState: isMounted ? car.locatedState : null,
-      isDriveUnderWay,
+      isInCar,
     });
-    isStill = isSteady && !isShaking && !isHandled;
+    isStill = stillness.isStill;
     const drivingForce =
       resemblesTilt && horizontalG > MIN_ROAD_TILT_G ? ZERO_FORCE : force;
+    const isStopped = isMounted && !isMoving;
+    detectPullAway = isStopped
+      ? (detectPullAway ?? createPullAwayDetector())
+      : null;
     const isPullingAway =
-      hasGainedSpeed(drivingForce, stepMs, isMounted && !isMoving) &&
-      // A phone that was nudged on a desk shows a force too, but no shake.
-      (isDriveUnderWay || isShaking);
+      detectPullAway?.(features, drivingForce, stillness, car) ?? false;
+
+    const isCarriedOnFoot = detectWalk(features, speedKmh, isHandled);
 
     return {
       timeMs,
@@ -85,11 +79,12 @@ export function createMotionPipeline() {
       isForwardLearned: mount.getFit().isForwardLearned,
       isForceDoubtful: resemblesTilt || (isOnRoad && mount.isUnchecked(timeMs)),
       isStill,
+      resemblesDriving:
+        isMounted &&
+        !isCarriedOnFoot &&
+        (!stillness.isSteady || stillness.shake === 'road'),
       isPullingAway,
-      isCarriedOnFoot: detectWalk(
-        features,
-        (speedKmh ?? Infinity) <= WAKE_SPEED_KMH
-      ),
+      isCarriedOnFoot,
     };
   }
 

@@ -1,15 +1,20 @@
-// Feels a stopped car gain speed, by integrating its force since it stood still.
+// Feels a stopped car drive off: by the speed that its force adds up to, or, in
+// a very soft start with no fix, by the return of the road's shake.
 
 import { clamp } from '../../../animation/math';
 import { LOCK_SPEED_KMH } from '../../../config/drive';
 import { SECOND_MS } from '../../../config/units';
+import { createConditionTimer } from '../conditionTimer';
 import { getFilterGain, KMH_PER_G_SEC } from '../scalar';
 import type { CarForce } from '../types';
+import type { CarState } from './feltMotion';
+import type { MotionFeatures } from './motionFeatures';
+import type { Stillness } from './stillnessDetector';
 
 const REST_TIME_CONSTANT_MS = 2 * SECOND_MS;
 /** The integral leaks, so that a sensor's offset never adds up to a speed. */
 const LEAK_TIME_CONSTANT_MS = 10 * SECOND_MS;
-const KMH_PER_G_MS = KMH_PER_G_SEC / SECOND_MS;
+const MIN_ROAD_SHAKE_MS = 5 * SECOND_MS;
 
 function createAxisIntegrator() {
   let restG = 0;
@@ -20,14 +25,15 @@ function createAxisIntegrator() {
     stepMs: number,
     isStill: boolean
   ): number {
-    if (isStill)
+    if (isStill) {
       restG += (forceG - restG) * getFilterGain(stepMs, REST_TIME_CONSTANT_MS);
+    }
     // `restG` is a slope, or else the tail of the braking that ended in this
     // stop. So any force between it and zero may be standing.
     const standingG = clamp(forceG, Math.min(restG, 0), Math.max(restG, 0));
     const leakMs = isStill ? REST_TIME_CONSTANT_MS : LEAK_TIME_CONSTANT_MS;
     speedKmh -= speedKmh * getFilterGain(stepMs, leakMs);
-    speedKmh += (forceG - standingG) * KMH_PER_G_MS * stepMs;
+    speedKmh += (forceG - standingG) * KMH_PER_G_SEC * (stepMs / SECOND_MS);
     return speedKmh;
   };
 }
@@ -36,12 +42,14 @@ function createAxisIntegrator() {
 export function createPullAwayDetector() {
   const integrateForward = createAxisIntegrator();
   const integrateLeft = createAxisIntegrator();
+  const roadShakeTimer = createConditionTimer();
   let hasStood = false;
 
   return function detectPullAway(
+    { timeMs, stepMs }: MotionFeatures,
     { longitudinalG, lateralG }: CarForce,
-    stepMs: number,
-    isStill: boolean
+    { isStill, shake }: Stillness,
+    { isInCar, hasFreshSpeed }: CarState
   ): boolean {
     hasStood ||= isStill;
     // Until then the car may be braking into the stop, so only forward counts.
@@ -51,6 +59,13 @@ export function createPullAwayDetector() {
       integrateForward(forwardG, stepMs, isStill),
       integrateLeft(leftG, stepMs, isStill)
     );
-    return speedKmh > LOCK_SPEED_KMH;
+    const hasGainedSpeed = speedKmh > LOCK_SPEED_KMH;
+    roadShakeTimer.update(shake === 'road' && !hasFreshSpeed, timeMs);
+
+    // A phone that is nudged on a desk shows a force too, but no shake.
+    if (!isInCar) return hasGainedSpeed && hasStood && shake !== 'standing';
+    return (
+      hasGainedSpeed || roadShakeTimer.hasHeldFor(MIN_ROAD_SHAKE_MS, timeMs)
+    );
   };
 }

@@ -18,22 +18,24 @@ const STANDING_SHAKE_FACTOR = 1.5;
 const SHAKE_MARGIN_G = 0.002;
 /** The limit's share of the cruising shake, while the car has not yet stood. */
 const CRUISING_SHAKE_FACTOR = 0.35;
+/** This share of the cruising shake feels like the road. */
+const ROAD_SHAKE_FACTOR = 0.5;
 /** Outside a drive, this much is always allowed: typing shakes a desk. */
 const DESK_SHAKE_G = 0.02;
 
-interface StillnessContext extends Pick<
-  CarState,
-  'locatedState' | 'isDriveUnderWay'
-> {
+interface StillnessContext extends Pick<CarState, 'locatedState' | 'isInCar'> {
+  isHandled: boolean;
   horizontalG: number;
   gravityG: number;
   yawRadPerSec: number;
 }
 
-interface Stillness {
+export interface Stillness {
+  isStill: boolean;
   /** No sustained force and no turning. */
   isSteady: boolean;
-  isShaking: boolean;
+  /** `raised` lies between the two, like a rougher idle than at the last stop. */
+  shake: 'standing' | 'raised' | 'road';
 }
 
 export function createStillnessDetector() {
@@ -41,12 +43,16 @@ export function createStillnessDetector() {
   let standingShakeG: number | null = null;
   let cruisingShakeG: number | null = null;
 
-  function getShakeLimitG(isDriveUnderWay: boolean): number {
-    const limitG =
+  function gradeShake(shakeG: number, isInCar: boolean): Stillness['shake'] {
+    const standingLimitG =
       standingShakeG === null
         ? (cruisingShakeG ?? 0) * CRUISING_SHAKE_FACTOR
         : standingShakeG * STANDING_SHAKE_FACTOR + SHAKE_MARGIN_G;
-    return isDriveUnderWay ? limitG : Math.max(limitG, DESK_SHAKE_G);
+    const isDeskShake = !isInCar && shakeG < DESK_SHAKE_G;
+    if (shakeG < standingLimitG || isDeskShake) return 'standing';
+    const roadShakeG =
+      (cruisingShakeG ?? 0) * ROAD_SHAKE_FACTOR + SHAKE_MARGIN_G;
+    return shakeG > roadShakeG ? 'road' : 'raised';
   }
 
   return function detectStillness(
@@ -74,9 +80,11 @@ export function createStillnessDetector() {
     } else if (context.locatedState === 'cruising') {
       cruisingShakeG = averageShake(cruisingShakeG, CRUISING_TIME_CONSTANT_MS);
     }
+    const shake = gradeShake(shakeG, context.isInCar);
     return {
+      isStill: isSteady && shake === 'standing' && !context.isHandled,
       isSteady,
-      isShaking: shakeG >= getShakeLimitG(context.isDriveUnderWay),
+      shake,
     };
   };
 }

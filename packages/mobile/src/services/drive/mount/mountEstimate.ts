@@ -12,6 +12,7 @@ import {
 import { fitMount, getVerticalG } from './mountFit';
 import {
   createRestObservation,
+  getExcessForceG,
   getLocatedForceG,
   type Observation,
 } from './observation';
@@ -21,6 +22,7 @@ import { createReverseFilter } from './reverseFilter';
 const FIRST_CHECK_TIMEOUT_MS = 4500;
 /** More than this is a jump in the fixes. */
 const MAX_CAR_FORCE_G = 1.4;
+const MAX_UNLOCATED_FORCE_G = 0.07;
 const TILTED_OBSERVATION_COUNT = 3;
 const TURNED_OBSERVATION_COUNT = 6;
 /** Until then, a disagreement is more likely the fit's fault than the data's. */
@@ -54,9 +56,15 @@ export function createMountEstimate(
   function learnFrom(observation: Observation): void {
     const isLocated = observation.source !== 'unlocated';
     if (isLocated) locatedCount += 1;
-    const isFitTrusted = !isLocated || locatedCount > MIN_LOCATED_COUNT;
-    // This keeps a long bend in a tunnel from being absorbed into gravity.
+    const isFitTrusted = isLocated && locatedCount > MIN_LOCATED_COUNT;
+    // These two keep a long bend or brake from being absorbed into gravity.
     if (isFitTrusted && hasUnexplainedForce(observation, fit)) return;
+    if (
+      !isLocated &&
+      getExcessForceG(observation, fit.axes.up) > MAX_UNLOCATED_FORCE_G
+    ) {
+      return;
+    }
     observations.addObservation(observation);
     const latest = observations.getLatestManoeuvres(TURNED_OBSERVATION_COUNT);
     if (isTurnedAboutVertical(latest, fit.axes)) {
@@ -64,7 +72,7 @@ export function createMountEstimate(
       gravityLeak = createGravityLeak();
     }
     fit = fitMount(observations.getObservations(), knownAxes);
-    if (isLocated && isFitTrusted) {
+    if (isFitTrusted) {
       gravityLeak.addObservation(
         projectOnAxes(observation.accelerationG),
         observation

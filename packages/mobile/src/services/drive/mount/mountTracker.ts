@@ -16,7 +16,7 @@ import { createObservationSource } from './observationSource';
 const LEVELLING_MS = 600;
 /** After longer, the gyroscope's drift and the car's own turns add up. */
 const MAX_TRACKED_HANDLING_MS = 8 * SECOND_MS;
-const UNMOVED_COSINE = Math.cos(6 * RADIANS_PER_DEGREE);
+const UNMOVED_COSINE = Math.cos(4 * RADIANS_PER_DEGREE);
 const FACE_UP = { x: 0, y: 0, z: 1 };
 
 interface LevellingPhase {

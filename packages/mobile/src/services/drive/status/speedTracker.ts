@@ -50,13 +50,14 @@ export function createSpeedTracker() {
 
   function addFix(fix: GradedFix, isStill: boolean): void {
     if (fix.speedKmh === null) return;
+    const wasStanding = speedKmh !== null && speedKmh < DOZE_SPEED_KMH;
     speedKmh = removeJitter(fix, fix.speedKmh, isStill);
     reportedKmh = fix.speedKmh;
     reportedAtMs = fix.timeMs;
     if (speedKmh === null) return;
     if (speedKmh > WAKE_SPEED_KMH) isMoving = true;
     if (speedKmh >= DOZE_SPEED_KMH) headingDeg = fix.headingDeg ?? headingDeg;
-    else if (!isPullingAway(fix.timeMs)) isMoving = false;
+    else if (wasStanding && !isPullingAway(fix.timeMs)) isMoving = false;
   }
 
   function markStopped(): void {
@@ -67,6 +68,10 @@ export function createSpeedTracker() {
   function markPullAway(nowMs: number): void {
     pullAwayAtMs = nowMs;
     isMoving = true;
+  }
+
+  function cancelPullAway(): void {
+    if (reportedAtMs < pullAwayAtMs) isMoving = false;
   }
 
   /** Applies the rules for fixes that have ceased. */
@@ -95,6 +100,7 @@ export function createSpeedTracker() {
     advanceTo,
     markStopped,
     markPullAway,
+    cancelPullAway,
     markUnknown(): void {
       speedKmh = null;
       reportedAtMs = -Infinity;

@@ -24,12 +24,10 @@ export function createStatusTracker(
   let stillness = createStillnessHistory(startMs);
   let awaitFixUntilMs = startMs + AWAIT_FIX_TIMEOUT_MS;
 
-  const isDriveUnderWay = () => trip.getPhase() !== 'none';
-
   function addFix(fix: GradedFix): void {
     const isStill = stillness.isStill(fix.timeMs);
     badge.addFix(fix);
-    lock.addFix(fix, isStill && !isDriveUnderWay());
+    lock.addFix(fix, isStill && !trip.isUnderWay());
     speed.addFix(fix, isStill);
     trip.addFix(fix);
     if (fix.speedKmh !== null) awaitFixUntilMs = -Infinity;
@@ -37,13 +35,15 @@ export function createStatusTracker(
 
   function addMotion(felt: FeltMotion): void {
     stillness.addMotion(felt);
+    trip.addMotion(felt);
     if (felt.isPullingAway) speed.markPullAway(felt.timeMs);
-    if (felt.isCarriedOnFoot) trip.endDrive();
+    // Outside a drive, what felt like a pull-away was the phone being lifted.
+    if (!felt.isMounted && !trip.isUnderWay()) speed.cancelPullAway();
   }
 
   function advanceTo(nowMs: number): void {
     speed.advanceTo(nowMs);
-    if (speed.isPullingAway(nowMs) && isDriveUnderWay()) lock.engage();
+    if (speed.isPullingAway(nowMs) && trip.isUnderWay()) lock.engage();
     lock.advanceTo(nowMs);
     if (!speed.hasFreshSpeed(nowMs)) {
       if (
@@ -83,7 +83,7 @@ export function createStatusTracker(
     },
     getStatus: (nowMs: number): DriveStatus => ({
       fix: badge.getQuality(nowMs),
-      drivingConfirmed: trip.getPhase() === 'confirmed',
+      drivingConfirmed: trip.isConfirmed(),
       moving: speed.isMoving(),
       dozing: trip.isDozing(),
       locked: lock.isLocked(),
@@ -92,15 +92,16 @@ export function createStatusTracker(
     }),
     getCarState: (nowMs: number): CarState => ({
       speedKmh: speed.getSpeedKmh(),
+      hasFreshSpeed: speed.hasFreshSpeed(nowMs),
       isMoving: speed.isMoving(),
       isDozing: trip.isDozing(),
-      isDriveUnderWay: isDriveUnderWay(),
+      isInCar: trip.isInCar(),
       locatedState: speed.getLocatedState(nowMs),
     }),
     getSpeedKmh: speed.getSpeedKmh,
     getHeadingDeg: speed.getHeadingDeg,
     isAtRest: (nowMs: number) =>
-      !isDriveUnderWay() &&
+      !trip.isUnderWay() &&
       !speed.isMoving() &&
       stillness.isStill(nowMs) &&
       stillness.hasBeenStillFor(REST_DELAY_MS, nowMs),

@@ -22,13 +22,12 @@ export function createStillnessHistory(startMs: number) {
     nowMs - lastSampleMs <= MAX_SAMPLE_STEP_MS;
 
   function addMotion(felt: FeltMotion): void {
-    const { timeMs } = felt;
+    const { timeMs, resemblesDriving } = felt;
     if (!hasSamples(timeMs)) stillTimer.reset();
     lastSampleMs = timeMs;
     isStill = felt.isStill;
     stillTimer.update(isStill, timeMs);
 
-    const resemblesDriving = felt.isMounted && !isStill;
     changeTimer.update(resemblesDriving !== isDrivingFelt, timeMs);
     const delayMs = isDrivingFelt ? DRIVING_END_MS : DRIVING_START_MS;
     if (felt.isPullingAway || changeTimer.hasHeldFor(delayMs, timeMs)) {

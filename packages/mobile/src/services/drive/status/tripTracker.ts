@@ -8,16 +8,29 @@ import {
   WAKE_SPEED_KMH,
 } from '../../../config/drive';
 import { createConditionTimer } from '../conditionTimer';
+import type { FeltMotion } from '../motion/feltMotion';
 import { createDriveConfirmation } from './driveConfirmation';
 
-/** `unconfirmed` has reached driving speed, but not for 10 s on good fixes. */
-type TripPhase = 'none' | 'unconfirmed' | 'confirmed';
+/**
+ * `unconfirmed` has reached driving speed, but not for 10 s on good fixes.
+ * `parked` is after a drive, with the phone still in its mount: it may be a jam.
+ */
+type TripPhase = 'none' | 'unconfirmed' | 'confirmed' | 'parked';
 
 export function createTripTracker() {
   const confirmation = createDriveConfirmation();
   const stopTimer = createConditionTimer();
   let phase: TripPhase = 'none';
   let isDozing = false;
+
+  const isUnderWay = () => phase === 'unconfirmed' || phase === 'confirmed';
+
+  function addMotion(felt: FeltMotion): void {
+    if (felt.isCarriedOnFoot) phase = 'none';
+    if (phase !== 'parked') return;
+    if (!felt.isMounted) phase = 'none';
+    if (felt.isPullingAway) phase = 'unconfirmed';
+  }
 
   function advanceTo(
     nowMs: number,
@@ -26,25 +39,27 @@ export function createTripTracker() {
   ): void {
     stopTimer.update(speedKmh !== null && speedKmh < DOZE_SPEED_KMH, nowMs);
     if (stopTimer.hasHeldFor(DOZE_DELAY_MS, nowMs)) isDozing = true;
-    if (speedKmh === null ? isMoving : speedKmh > WAKE_SPEED_KMH)
-      isDozing = false;
+    const isWaking = speedKmh === null ? isMoving : speedKmh > WAKE_SPEED_KMH;
+    if (isWaking) isDozing = false;
 
-    if (confirmation.isComplete(nowMs)) phase = 'confirmed';
-    else if (stopTimer.hasHeldFor(DRIVE_END_STOP_MS, nowMs)) phase = 'none';
-    else if (phase === 'none' && (speedKmh ?? 0) >= CONFIRM_SPEED_KMH) {
+    if (confirmation.isComplete(nowMs)) {
+      phase = 'confirmed';
+    } else if (isUnderWay()) {
+      if (stopTimer.hasHeldFor(DRIVE_END_STOP_MS, nowMs)) phase = 'parked';
+    } else if ((speedKmh ?? 0) >= CONFIRM_SPEED_KMH) {
       phase = 'unconfirmed';
     }
   }
 
   return {
     addFix: confirmation.addFix,
+    addMotion,
     advanceTo,
     /** For a stop that is recognised only some time after it began. */
     markStoppedSince: (timeMs: number) => stopTimer.update(true, timeMs),
-    endDrive(): void {
-      phase = 'none';
-    },
-    getPhase: () => phase,
+    isUnderWay,
+    isConfirmed: () => phase === 'confirmed',
+    isInCar: () => phase !== 'none',
     isDozing: () => isDozing,
   };
 }
