@@ -16,7 +16,8 @@ const PRIMARY_FIELDS = [
   'path',
 ];
 const DESCRIPTIVE_FIELDS = ['description', 'skill', 'subject', 'message'];
-const SHELL_TOOLS = ['Bash', 'PowerShell'];
+/** As Claude Code names them, and Codex too in its hooks. */
+export const SHELL_TOOLS = ['Bash', 'PowerShell'];
 /** These do not change what a shell command does. */
 const SHELL_ANNOTATION_FIELDS = ['description', 'timeout'];
 const PATCH_FILE_HEADER = /^\*\*\* (?:Add|Update|Delete) File: (.+)$/gm;

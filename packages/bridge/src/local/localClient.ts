@@ -14,7 +14,7 @@ import {
 
 /** A suspended bridge accepts connections, but never reads or answers. */
 const WRITE_TIMEOUT_MS = 250;
-const FIRST_BYTE_TIMEOUT_MS = 2_000;
+const RESPONSE_TIMEOUT_MS = 2_000;
 const KEEPALIVE_TIMEOUT_MS = 5_000;
 
 function openConnection(stateDirectory: string, command: LocalCommand) {
@@ -24,15 +24,16 @@ function openConnection(stateDirectory: string, command: LocalCommand) {
   const line = `${JSON.stringify({ token: endpoint.clientToken, command })}\n`;
   const socket = connect(endpoint.socketPath);
   socket.on('error', () => socket.destroy());
-  socket.on('timeout', () => socket.destroy());
+  socket.setTimeout(RESPONSE_TIMEOUT_MS).on('timeout', () => socket.destroy());
   return { socket, line, serverToken: endpoint.serverToken };
 }
 
 /** Does not wait for the bridge. Throws if there is no endpoint file. */
 export function notifyBridge(stateDirectory: string, command: LocalCommand) {
   const { socket, line } = openConnection(stateDirectory, command);
-  socket.setTimeout(WRITE_TIMEOUT_MS);
-  socket.write(line, () => socket.destroy());
+  socket.on('connect', () => {
+    socket.setTimeout(WRITE_TIMEOUT_MS).write(line, () => socket.destroy());
+  });
 }
 
 /** Resolves to null if the bridge is not running or stops responding. */
@@ -44,7 +45,7 @@ export async function queryBridge(
     const connection = openConnection(stateDirectory, command);
     const { socket } = connection;
     let text = '';
-    socket.setTimeout(FIRST_BYTE_TIMEOUT_MS).setEncoding('utf8');
+    socket.setEncoding('utf8');
     socket.on('data', (chunk: string) => {
       text += chunk;
       socket.setTimeout(KEEPALIVE_TIMEOUT_MS);

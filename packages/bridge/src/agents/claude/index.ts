@@ -6,11 +6,10 @@ import type { AgentState } from '@nodkin/shared';
 
 import { HIDDEN_PROMPT_HOLD_MS } from '../../config';
 import { classifyCommand } from '../classifyCommand';
-import { getPrimaryText } from '../toolInput';
+import { getPrimaryText, SHELL_TOOLS } from '../toolInput';
 import type { AgentAdapter } from '../types';
 import { createClaudeParser } from './parser';
 
-const SHELL_TOOLS = ['Bash', 'PowerShell'];
 const EDIT_TOOLS = ['Edit', 'MultiEdit', 'Write', 'NotebookEdit'];
 const READ_TOOLS = [
   'Read',
