@@ -16,7 +16,10 @@ export async function writeGallerySheets(
     await page.goto(`${appUrl}?scene=gallery&sheet=${group}${query}`);
     await page
       .locator('.sheet')
-      .screenshot({ path: `${outputDirectory}/${fileName}.png`, timeout: 0 });
+      .screenshot({
+        path: `${outputDirectory}/${fileName}.png`,
+        timeout: 120_000,
+      });
   }
 
   await saveSheet('', group);

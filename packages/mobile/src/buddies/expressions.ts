@@ -89,7 +89,9 @@ export const EXPRESSIONS = {
   curious: {
     eyeSize: 1.08,
     browWeight: 1,
-    browSkew: 0.9,
+    browSkew: 0.6,
+    browLift: 0.4,
+    browTilt: -0.3,
     ...ROUND_MOUTH,
     mouthWidth: 0.35,
     mouthOpen: 0.3,
@@ -147,7 +149,7 @@ export const EXPRESSIONS = {
     ...WAVY_MOUTH,
   },
   jolted: { ...SQUEEZED_EYES, ...ROUND_MOUTH, mouthOpen: 0.85 },
-  dizzy: { spiralEyes: 1, ...WAVY_MOUTH, mouthWidth: 1.3, mouthOpen: 0.25 },
+  dizzy: { spiralEyes: 1, ...WAVY_MOUTH, mouthWidth: 1.4, mouthSlant: 0.5 },
   peeking: {
     wink: 1,
     eyeSqueeze: 1,

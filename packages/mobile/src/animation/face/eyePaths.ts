@@ -123,12 +123,13 @@ function addEyeInterior(paths: EyePaths, eye: Eye, pose: Pose): void {
     paths.pupil += buildPupilOval(0, 0, 1, 1);
   }
   const aspect = eye.radiusX / eye.radiusY;
-  const shine = (1 - pose.starEyes) * smoothstep(0.05, 0.3, eye.openness);
+  const shine = (1 - pose.starEyes) * smoothstep(0.12, 0.42, eye.openness);
   // The main highlight slides down with the lid, so half-shut eyes keep it.
   const mainY = lerp(0.2, -0.36, eye.openness);
   const main = lerp(0.26, 0.41, eye.openness) * shine;
-  const minor = 0.17 * shine;
-  paths.iris += buildPupilOval(0, 0.55, 0.62, 0.3);
+  const glow = smoothstep(0.25, 0.6, eye.openness);
+  const minor = 0.17 * shine * glow;
+  paths.iris += buildPupilOval(0, 0.55, 0.62 * glow, 0.3 * glow);
   paths.highlight += buildPupilOval(-0.3, mainY, main, main * aspect);
   paths.highlight += buildPupilOval(0.38, 0.24, minor, minor * aspect);
 }

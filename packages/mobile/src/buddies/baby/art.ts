@@ -85,12 +85,12 @@ export const art: BuddyArt = {
   body: [chick, shell],
   armColor: '#F9C640',
   handSvg:
-    '<path d="M0 20C-16 20-20 2-16-12Q-12-17-8-12Q-5-23 0-23Q5-23 8-12Q12-17 16-12C20 2 16 20 0 20Z" fill="#FFE066" stroke="#F2AE2B" stroke-width="2.2" stroke-linejoin="round"/>',
+    '<path d="M0 20C-16 20-20 2-16-12Q-12-17-8-12Q-5-23 0-23Q5-23 8-12Q12-17 16-12C20 2 16 20 0 20Z" fill="#FFE066" stroke="#E59A1C" stroke-width="2.6" stroke-linejoin="round"/>',
   particleSvg: `<path d="M0 10C-9 2-6-9 2-12C8-5 7 4 0 10Z" fill="#FFE066"/>${drawStroke('M-1 12L1-4', '#F2AE2B', 1.5)}`,
   handAnchors: {
     rest: [92, 252],
     out: [82, 222],
-    raised: [104, 164],
+    raised: [96, 158],
     waving: [86, 192],
     chest: [168, 286],
     mouth: [180, 266],

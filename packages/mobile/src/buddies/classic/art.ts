@@ -81,14 +81,14 @@ export const art: BuddyArt = {
   ],
   armColor: '#E9D3B6',
   handSvg:
-    '<ellipse rx="17" ry="20" fill="#FFF6E6" stroke="#D9BC9A" stroke-width="2.2"/>',
+    '<ellipse rx="17" ry="20" fill="#FFF6E6" stroke="#CDAA80" stroke-width="2.6"/>',
   particleSvg:
     '<rect x="-8" y="-5" width="16" height="10" rx="5" fill="#FFB23E"/>',
   handAnchors: {
     rest: [78, 284],
-    out: [62, 240],
-    raised: [84, 168],
-    waving: [64, 196],
+    out: [52, 244],
+    raised: [64, 152],
+    waving: [46, 188],
     chest: [176, 304],
     mouth: [182, 276],
     cheek: [112, 268],

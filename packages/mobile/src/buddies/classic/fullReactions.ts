@@ -63,9 +63,9 @@ export const fullReactions: ReactionClips = {
         { ms: 160, holdMs: 450, face: 'giggling', stretch: 1.04 },
       ],
     },
-    handsToCheeks: {
+    wipeBrow: {
       pose: { shock: 1, zoom: 1.05, sweat: 1 },
-      start: [{ ms: 120, holdMs: 500, face: 'startled', hands: 'cheek' }],
+      start: [{ ms: 120, holdMs: 500, face: 'startled', rightHand: 'cheek' }],
       end: [
         { ms: 260, face: 'relieved', rightHand: [226, 160], sweat: 1 },
         { ms: 320, holdMs: 150, rightHand: [308, 178], stretch: 0.95 },

@@ -108,13 +108,13 @@ export const art: BuddyArt = {
   ],
   armColor: '#2A2C58',
   handSvg: `<ellipse rx="17" ry="19" fill="#7478C4" stroke="#1D1E42" stroke-width="2.2"/>
-    ${drawStroke('M-6-9H6', '#A9ADF0', 3)}`,
+    <circle cy="-3" r="4.5" fill="${LED_COLOR}"/>`,
   particleSvg: `<rect x="-6" y="-6" width="12" height="12" rx="2" fill="${LED_COLOR}"/>`,
   handAnchors: {
     rest: [72, 298],
-    out: [54, 276],
-    raised: [92, 140],
-    waving: [70, 162],
+    out: [44, 280],
+    raised: [36, 172],
+    waving: [30, 216],
     chest: [174, 316],
     mouth: [180, 282],
     cheek: [104, 278],

@@ -111,9 +111,9 @@ export const art: BuddyArt = {
   particleSvg: `<path transform="translate(0 11) scale(0.75)" d="${PETAL_PATH}" fill="#FFC2D8"/>`,
   handAnchors: {
     rest: [180, 308],
-    out: [78, 268],
-    raised: [94, 204],
-    waving: [76, 228],
+    out: [66, 268],
+    raised: [76, 192],
+    waving: [60, 224],
     chest: [184, 298],
     mouth: [185, 282],
     cheek: [118, 284],

@@ -31,6 +31,8 @@ export const sakura: Buddy = {
     laughing: { mouthOpen: 0.85, mouthWidth: 1.25 },
     thrilled: { mouthOpen: 0.75, mouthWidth: 1.1 },
     startled: { mouthOpen: 0.85, mouthWidth: 0.6 },
+    curious: { browSkew: 0.3, browTilt: -0.6 },
+    thinking: { eyeOpen: 1, browSkew: 0.3, browLift: 0, browTilt: -0.6 },
     pleased: { mouthWidth: 1.05 },
     content: { mouthWidth: 1 },
   },

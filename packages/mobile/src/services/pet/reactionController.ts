@@ -90,11 +90,14 @@ export function createReactionController(
     };
   }
 
-  function isMajorClipPlaying(): boolean {
+  function canPlayGentle({ kind }: DriveEvent, isRough: boolean): boolean {
+    // On a rough road the braced pose stands in for the small bumps.
+    if (held?.event.level === 'full' || (kind === 'bump' && isRough))
+      return false;
     const oneShot = player.getOneShot();
-    return (
-      held?.event.level === 'full' || (oneShot !== null && !oneShot.isMinor)
-    );
+    if (oneShot === null || oneShot.isMinor) return true;
+    // A new bend cuts a settle short, so that no caption names the wrong side.
+    return oneShot.part === 'end' && EVENT_TRAITS[kind].reactionKind === 'turn';
   }
 
   return {
@@ -105,8 +108,7 @@ export function createReactionController(
       const isGentle = event.level === 'gentle';
       const isBump = event.kind === 'bump';
       const isRough = memory.getMood(event.timeMs) === 'rough';
-      // On a rough road the braced pose stands in for the small bumps.
-      if (isGentle && (isMajorClipPlaying() || (isBump && isRough))) return;
+      if (isGentle && !canPlayGentle(event, isRough)) return;
 
       const playback = createPlayback(event);
       if (isBump) {
