@@ -1,6 +1,8 @@
 // The simulated car: its routes, manual controls, mount and location signal.
 
+import { useAppSelector } from '@nodkin/mobile/src/hooks/useStore';
 import type { FixQuality } from '@nodkin/mobile/src/services/drive/types';
+import { selectServicePlan } from '@nodkin/mobile/src/store/modes/modeSelectors';
 import { mapValues } from 'es-toolkit';
 import { useState } from 'react';
 
@@ -15,6 +17,9 @@ const SIGNAL_LABELS = { good: 'Good', weak: 'Weak', none: 'None' };
 
 export function CarPanel() {
   const { car, stopRecording } = useSession().playback;
+  const isSensing = useAppSelector(
+    state => selectServicePlan(state).drive.location
+  );
   const [mountId, setMountId] = useState<MountId>('portrait');
   const [signal, setSignal] = useState<FixQuality>('good');
   return (
@@ -51,6 +56,12 @@ export function CarPanel() {
           car.setSignal(nextSignal);
         }}
       />
+      {!isSensing && (
+        <p className="hint">
+          The app’s sensors are off. They run after onboarding, in Auto or
+          Drive, with location allowed.
+        </p>
+      )}
     </Panel>
   );
 }

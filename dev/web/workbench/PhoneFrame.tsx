@@ -41,7 +41,9 @@ export function PhoneFrame({ onLaunch }: Props) {
   const [screenId, setScreenId] =
     useState<keyof typeof SCREEN_SIZES>('regular');
   const [isLandscape, setIsLandscape] = useState(false);
-  const [isDark, setIsDark] = useState(true);
+  const [isDark, setIsDark] = useState(
+    () => matchMedia('(prefers-color-scheme: dark)').matches
+  );
   const [isRunning, setIsRunning] = useState(true);
 
   const [shortSide, longSide] = SCREEN_SIZES[screenId];
@@ -79,7 +81,12 @@ export function PhoneFrame({ onLaunch }: Props) {
       <div className="phone-container" ref={containerRef}>
         <div
           className="phone"
-          style={{ width, height, scale, borderWidth: BEZEL_WIDTH }}
+          style={{
+            width,
+            height,
+            borderWidth: BEZEL_WIDTH,
+            transform: `translate(-50%, -50%) scale(${scale})`,
+          }}
         >
           {isRunning && (
             <iframe

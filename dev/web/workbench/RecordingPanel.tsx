@@ -1,5 +1,6 @@
 // Plays a recording from disk in place of the simulated car.
 
+import { updateSettings } from '@nodkin/mobile/src/store/settings/settingsSlice';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState } from 'react';
 
@@ -37,6 +38,13 @@ export function RecordingPanel() {
       : `${formatDuration(progress.elapsedMs)} of ${formatDuration(progress.durationMs)}`;
   });
 
+  function startRecording(selectedRecording: Recording) {
+    // StandBy ends the drive, so the engine forgets the previous mount.
+    session.runtime.store.dispatch(updateSettings({ mode: 'standby' }));
+    enterDriveMode(session);
+    playRecording(selectedRecording);
+  }
+
   async function loadRecording(files: File[]) {
     try {
       const loadedRecording = parseRecording(
@@ -45,8 +53,7 @@ export function RecordingPanel() {
       );
       setRecording(loadedRecording);
       setErrorMessage(null);
-      enterDriveMode(session);
-      playRecording(loadedRecording);
+      startRecording(loadedRecording);
     } catch (error) {
       setErrorMessage((error as Error).message);
     }
@@ -69,7 +76,7 @@ export function RecordingPanel() {
           />
         </label>
         {recording && (
-          <button onClick={() => playRecording(recording)}>Replay</button>
+          <button onClick={() => startRecording(recording)}>Replay</button>
         )}
         {progressText && <button onClick={stopRecording}>Stop</button>}
       </div>

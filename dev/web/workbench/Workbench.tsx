@@ -30,7 +30,9 @@ interface SidebarProps {
 function Sidebar({ session, label, children }: SidebarProps) {
   return (
     <aside className="sidebar" aria-label={label}>
-      {session && (
+      {session === null ? (
+        <p className="panel hint">Starting the app…</p>
+      ) : (
         <SessionContext key={session.launchId} value={session}>
           <Provider store={session.runtime.store}>{children}</Provider>
         </SessionContext>

@@ -65,11 +65,14 @@ function drawThresholds(plot: UPlot): void {
 
 /** A full event is a labelled dot, and a gentle one is a ring. */
 function drawEvent(plot: UPlot, event: DriveEvent, offsetSec: number): void {
-  const { ctx } = plot;
+  const { ctx, bbox } = plot;
   const { forceName, sign } = EVENT_AXES[event.kind];
   const x = plot.valToPos(offsetSec, 'x', true);
   const y = plot.valToPos(sign * event.forceG, 'y', true);
   ctx.save();
+  ctx.beginPath();
+  ctx.rect(bbox.left, 0, ctx.canvas.width, ctx.canvas.height);
+  ctx.clip();
   ctx.strokeStyle = FORCE_SERIES[forceName].color;
   ctx.fillStyle = event.level === 'full' ? ctx.strokeStyle : 'white';
   ctx.lineWidth = 1.5 * UPlot.pxRatio;
@@ -113,7 +116,7 @@ function createPlot(container: HTMLElement, drawEvents: () => void): UPlot {
         size: 18,
         values: (_plot, ticks) => ticks.map(sec => (sec ? `${sec} s` : 'now')),
       },
-      { ...AXIS_STYLE, size: 28, space: 24 },
+      { ...AXIS_STYLE, size: 32, space: 30 },
     ],
     series: [
       {},

@@ -86,7 +86,6 @@
   position: absolute;
   top: 50%;
   left: 50%;
-  translate: -50% -50%;
   overflow: hidden;
   border: solid #1c1e25;
   border-radius: 42px;
@@ -147,10 +146,9 @@
 
 @media (width < 1100px) {
   .workbench {
-    grid-template: auto minmax(
-        720px,
-        calc(100vh - 53px)
-      ) max-content / 340px minmax(0, 1fr);
+    grid-template:
+      auto minmax(720px, calc(100vh - 53px))
+      max-content / 340px minmax(0, 1fr);
     overflow-y: auto;
   }
 

@@ -17,7 +17,7 @@ export const STEERING_SCALE_G = 0.2;
 export const TILT_SCALE_G = 0.35;
 
 export const FORCE_TIME_CONSTANT_MS = 110;
-export const TRAIL_TIME_CONSTANT_MS = 380;
+export const TRAIL_TIME_CONSTANT_MS = 600;
 /** Slow enough that a rough road does not make the brake lights flash. */
 export const BRAKE_LIGHT_TIME_CONSTANT_MS = 300;
 export const SPEED_TIME_CONSTANT_MS = 280;

@@ -47,7 +47,7 @@ function getStackedLayout(width: number, height: number): DashboardLayout {
   const dialSize = Math.floor(
     Math.min(
       innerHeight - speedFontSize - SPACE.xs - captionHeight,
-      innerWidth / 2 - SPACE.sm
+      innerWidth / 2 - SPACE.lg
     )
   );
   return {

@@ -145,7 +145,7 @@ export function createDotArt(color: string): DialArt {
       <>
         <Defs>
           <RadialGradient id="dashboardDotGlow">
-            <Stop offset={0.35} stopColor={color} stopOpacity={0.45} />
+            <Stop offset={0.35} stopColor={color} stopOpacity={0.35} />
             <Stop offset={1} stopColor={color} stopOpacity={0} />
           </RadialGradient>
         </Defs>
