@@ -7,7 +7,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 import { program } from 'commander';
 import { escapeRegExp } from 'es-toolkit';
-import initSqlJs from 'sql.js';
+import initSqlJs, { type SqlValue } from 'sql.js';
 
 import { recordStatements } from './recordStatements';
 
@@ -39,8 +39,8 @@ function isRecorded(sourceSql: string, statements: string[]): boolean {
 }
 
 /** sqlite3 prints null as nothing, and a whole REAL with a trailing `.0`. */
-const normalizeField = (field: unknown) =>
-  (field === null ? '' : String(field as string | number)).replace(/\.0$/, '');
+const normalizeField = (field: SqlValue) =>
+  String(field ?? '').replace(/\.0$/, '');
 
 program
   .name('npm run check:sqlite --')

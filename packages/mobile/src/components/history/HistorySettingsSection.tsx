@@ -46,7 +46,7 @@ function describeSyncProgress(status: SyncStatus, nowMs: number) {
     case 'downloading':
       return 'Downloading history from iCloud…';
     case 'synced':
-      return `Last synced ${formatDateTime(status.syncedAt, nowMs)}`;
+      return `Synced ${formatDateTime(status.syncedAt, nowMs)}`;
     default:
       return undefined;
   }

@@ -164,6 +164,21 @@ describe('deleting', () => {
     expect(await loadItemIds(newDevice)).toEqual(['item-3']);
   });
 
+  it('still pushes its own delete after merging a different one of that session', async () => {
+    const laterTurn = createLaterTurn('session-1', 4, START_MS + 10);
+    await phone.storage.saveBatch({ ...laterTurn, items: [] });
+    await tablet.storage.saveBatch(
+      createLaterTurn('session-1', 3, START_MS + 5)
+    );
+    const thirdDevice = createDevice();
+    await thirdDevice.storage.saveBatch(laterTurn);
+    await deletePermanently(phone, 'session-1');
+    await deletePermanently(tablet, 'session-1');
+    await syncInTurn(tablet, phone, thirdDevice);
+
+    expect(await listArchivedIds(thirdDevice)).toEqual([]);
+  });
+
   it('makes room in a full cloud', async () => {
     phone.cloud.setCondition('full');
     await deletePermanently(phone, 'session-1');
