@@ -12,9 +12,19 @@ export interface PackageManifest {
   dependencies?: Record<string, string>;
 }
 
-/** React Native and Worklets declare these as dependencies, but only run them to build. */
-const BUILD_TOOL_PATTERN =
-  /^(@types\/.+|@babel\/(?!runtime$).+|babel-.+|metro-source-map|@react-native\/(codegen|community-cli-plugin|gradle-plugin)|argparse|commander|convert-source-map|hermes-compiler|loose-envify|react-devtools-core|react-refresh|tinyglobby|type-fest|ws|yargs)$/;
+/** Declared dependencies of shipped packages that are not in a release build. */
+const EXCLUDED_PATTERNS = [
+  // Type declarations
+  /^(@types\/.+|sf-symbols-typescript|type-fest)$/,
+  // Compilers and command-line tools
+  /^(@babel\/(?!runtime$).+|babel-.+|@jridgewell\/.+|convert-source-map|metro-source-map)$/,
+  /^@react-native\/(codegen|community-cli-plugin|gradle-plugin)$/,
+  /^(argparse|commander|hermes-compiler|loose-envify|semver|tinyglobby|yargs)$/,
+  // Debug builds only
+  /^(anser|ansi-regex|pretty-format|react-devtools-core|react-refresh|ws)$/,
+  // Browsers only
+  /^(@egjs\/hammerjs|idb)$/,
+];
 
 function resolvePackageDirectory(
   name: string,
@@ -45,7 +55,7 @@ export function findShippedPackages(
     ) as PackageManifest;
     manifests.set(directory, manifest);
     Object.keys(manifest.dependencies ?? {})
-      .filter(name => !BUILD_TOOL_PATTERN.test(name))
+      .filter(name => !EXCLUDED_PATTERNS.some(pattern => pattern.test(name)))
       .forEach(name => visitPackage(resolvePackageDirectory(name, directory)));
   }
 

@@ -1,5 +1,5 @@
 import axe from 'axe-core';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { feedSensors } from './support/feedSensors';
 import { getButton, openPairedApp } from './support/openPairedApp';
@@ -8,7 +8,6 @@ import { runUntilVisible } from './support/runUntilVisible';
 import { skipAhead } from './support/skipAhead';
 import {
   CONTROL_SELECTOR,
-  settlePage,
   visitOnboarding,
   visitPairedApp,
 } from './support/visitScreens';
@@ -52,32 +51,30 @@ async function auditScreens(page, screenNames) {
   }`);
   const problems = [];
   for await (const screenName of screenNames) {
-    for (const colorScheme of ['light', 'dark']) {
-      await page.emulateMedia({ colorScheme });
-      await settlePage(page);
-      const findings = [
-        ...(await findSeriousViolations(page)),
-        ...(await findSmallTargets(page)),
-      ];
-      problems.push(
-        ...findings.map(finding => `${screenName} (${colorScheme}): ${finding}`)
-      );
-    }
+    const findings = [
+      ...(await findSeriousViolations(page)),
+      ...(await findSmallTargets(page)),
+    ];
+    problems.push(...findings.map(finding => `${screenName}: ${finding}`));
   }
   return problems;
 }
 
-it('finds no serious problem in onboarding or the empty states', async () => {
-  const page = await openScene('scene=onboarding', SCENE_OPTIONS);
-  expect(await auditScreens(page, visitOnboarding(page))).toEqual([]);
+describe.each(['light', 'dark'])('in the %s theme', colorScheme => {
+  const options = { ...SCENE_OPTIONS, colorScheme };
+
+  it('axe finds no serious problem in onboarding or the empty states', async () => {
+    const page = await openScene('scene=onboarding', options);
+    expect(await auditScreens(page, visitOnboarding(page))).toEqual([]);
+  });
+
+  it('axe finds no serious problem on any screen, sheet or banner of a paired app', async () => {
+    const app = await openPairedApp({ mode: 'auto', ...options });
+    expect(await auditScreens(app.page, visitPairedApp(app))).toEqual([]);
+  });
 });
 
-it('finds no serious problem on any screen, sheet or banner of a paired app', async () => {
-  const app = await openPairedApp({ mode: 'auto', ...SCENE_OPTIONS });
-  expect(await auditScreens(app.page, visitPairedApp(app))).toEqual([]);
-});
-
-it('finds no serious problem under the movement lock', async () => {
+it('axe finds no serious problem under the movement lock', async () => {
   const page = await openScene('scene=home&mode=drive', SCENE_OPTIONS);
   await feedSensors(page, { speedKmh: 30 });
   await feedSensors(page, { speedKmh: null });

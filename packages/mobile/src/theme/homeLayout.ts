@@ -55,8 +55,7 @@ export function getHomeLayout({
     ? Math.max(columnWidth, getRowWidth(SPACE.xs))
     : columnWidth;
   const isHeaderSingleRow = headerWidth >= getRowWidth(SPACE.xs);
-  const isHeaderTight =
-    isHeaderSingleRow && headerWidth < getRowWidth(SPACE.lg);
+  const isHeaderTight = headerWidth < getRowWidth(SPACE.lg);
 
   const columnHeight = height - HOME_HEADER_BOTTOM - 2 * SPACE.md;
   return {

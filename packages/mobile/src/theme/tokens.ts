@@ -70,7 +70,7 @@ const light: Palette = {
   sheet: '#F2F2F7',
   card: '#FFFFFF',
   chip: '#E4E5EC',
-  fill: '#E9EAF0',
+  fill: '#E4E5EC',
   border: '#DADBE3',
   text: '#14161E',
   textMuted: '#5A5F70',

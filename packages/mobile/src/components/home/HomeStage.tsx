@@ -20,8 +20,7 @@ interface Props {
 }
 
 export function HomeStage({ isVisible, header, pet, panel }: Props) {
-  const { isLandscape, columnWidth, columnMargin, panelMaxHeight } =
-    useHomeLayout();
+  const { isLandscape, columnWidth, columnMargin } = useHomeLayout();
   const driftStyle = usePixelDrift(isVisible);
   const [hasPanel, setHasPanel] = useState(false);
   const isSideBySide = isLandscape && hasPanel;
@@ -68,7 +67,7 @@ const styles = StyleSheet.create({
     backgroundColor: PALETTES.dark.background,
   },
   fill: { flex: 1 },
-  petBeside: { position: 'absolute', top: 0, bottom: 0, left: 0 },
+  petBeside: { position: 'absolute', top: 0, bottom: SPACE.sm, left: 0 },
   column: {
     alignSelf: 'flex-end',
     justifyContent: 'center',

@@ -19,6 +19,7 @@ export function LockExplanation() {
   return (
     <View
       role="alert"
+      aria-live="polite"
       accessible
       style={[styles.card, { backgroundColor: colors.fill }]}
     >

@@ -1,5 +1,4 @@
-// One onboarding step. The buttons scroll with the text and come after it, so
-// the safety notice cannot be acknowledged before it has been on screen.
+// One onboarding step: the buddy, the explanation, and buttons that stay on screen.
 
 import type { ReactNode } from 'react';
 import {
@@ -10,6 +9,7 @@ import {
 } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { clamp } from '../../animation/math';
 import { AppText } from '../../components/common/AppText';
 import { BuddyPortrait } from '../../components/pet/BuddyPortrait';
 import { useTheme } from '../../context/ThemeContext';
@@ -23,64 +23,71 @@ interface Props {
   children: ReactNode;
 }
 
-const MIN_SIDE_BY_SIDE_WIDTH = 640;
-const MAX_PORTRAIT_SIZE = 280;
-const PORTRAIT_WINDOW_FRACTION = 0.27;
+const MIN_LANDSCAPE_WIDTH = 560;
+const MAX_WIDTH = { portrait: 460, landscape: 760 };
+const BUDDY_SIZE = { min: 88, max: 280 };
+/** The window height that the rest of a step needs. The buddy gets the remainder. */
+const RESERVED_HEIGHT = { portrait: 580, landscape: 270 };
 
 export function OnboardingLayout({ step, header, children }: Props) {
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
-  const isSideBySide = width > height && width >= MIN_SIDE_BY_SIDE_WIDTH;
-  const portraitSize = Math.min(
-    (isSideBySide ? width : height) * PORTRAIT_WINDOW_FRACTION,
-    MAX_PORTRAIT_SIZE
-  );
-  const portrait = step.portrait && (
-    <View style={styles.portrait}>
-      <BuddyPortrait size={portraitSize} {...step.portrait} />
-    </View>
+  const isLandscape = width > height && width >= MIN_LANDSCAPE_WIDTH;
+  const orientation = isLandscape ? 'landscape' : 'portrait';
+  const isSideBySide = isLandscape && step.buddy !== undefined;
+  const buddySize = clamp(
+    height - RESERVED_HEIGHT[orientation],
+    BUDDY_SIZE.min,
+    BUDDY_SIZE.max
   );
   return (
-    <SafeAreaView
-      style={[styles.screen, { backgroundColor: colors.background }]}
-    >
+    <SafeAreaView style={[styles.fill, { backgroundColor: colors.background }]}>
       {header}
-      <View style={styles.body}>
-        {isSideBySide && portrait}
-        <ScrollView
-          style={styles.column}
-          contentContainerStyle={styles.content}
+      <ScrollView contentContainerStyle={styles.scrollContent}>
+        <View
+          style={[
+            styles.column,
+            isSideBySide && styles.row,
+            { maxWidth: MAX_WIDTH[orientation] },
+          ]}
         >
-          <View style={styles.explanation}>
-            {!isSideBySide && portrait}
-            <AppText variant="largeTitle" role="heading" style={styles.title}>
+          <View style={[styles.introduction, isSideBySide && styles.fill]}>
+            {step.buddy && <BuddyPortrait size={buddySize} {...step.buddy} />}
+            <AppText variant="largeTitle" role="heading" style={styles.text}>
               {step.title}
             </AppText>
-            <AppText color="textMuted" style={styles.message}>
+            <AppText color="textMuted" style={styles.text}>
               {step.message}
             </AppText>
+          </View>
+          <View style={isSideBySide && styles.contentBeside}>
             {step.content}
           </View>
-          <View style={styles.buttons}>{children}</View>
-        </ScrollView>
-      </View>
+        </View>
+      </ScrollView>
+      <View style={[styles.column, styles.buttons]}>{children}</View>
     </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  body: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
-  column: { maxWidth: 460 },
-  content: {
-    flexGrow: 1,
+  fill: { flex: 1 },
+  scrollContent: { flexGrow: 1, justifyContent: 'center' },
+  column: {
+    width: '100%',
+    alignSelf: 'center',
     gap: SPACE.lg,
     paddingHorizontal: SPACE.lg,
-    paddingBottom: SPACE.lg,
   },
-  explanation: { flexGrow: 1, justifyContent: 'center' },
-  portrait: { alignSelf: 'center', marginHorizontal: SPACE.lg },
-  title: { textAlign: 'center', marginVertical: SPACE.xs },
-  message: { textAlign: 'center', marginBottom: SPACE.lg },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  introduction: { alignItems: 'center', gap: SPACE.xs },
+  text: { textAlign: 'center' },
+  contentBeside: { flex: 1.4 },
+  buttons: {
+    maxWidth: MAX_WIDTH.portrait,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACE.md,
+    paddingVertical: SPACE.md,
+  },
 });

@@ -19,7 +19,7 @@ export interface OnboardingStep {
   title: string;
   message: string;
   /** Absent where the content itself shows the buddy. */
-  portrait?: { expression: ExpressionName; hasWheel?: boolean };
+  buddy?: { expression: ExpressionName; hasWheel?: boolean };
   content: ReactNode;
   acceptLabel: string;
   /** If it returns a promise, the next step waits for it. */
@@ -69,7 +69,7 @@ export const ONBOARDING_STEPS: readonly [OnboardingStep, ...OnboardingStep[]] =
       title: 'Safety first',
       message:
         'Nodkin rides along and feels the drive. The driving is all yours.',
-      portrait: { expression: 'happy' },
+      buddy: { expression: 'happy' },
       content: <SafetyNotice />,
       acceptLabel: 'I understand',
       onAccept: dispatch => dispatch(updateSettings({ safetyAcked: true })),
@@ -84,7 +84,7 @@ export const ONBOARDING_STEPS: readonly [OnboardingStep, ...OnboardingStep[]] =
     {
       title: 'Take the wheel',
       message: 'Location tells your buddy when a real drive is under way.',
-      portrait: { expression: 'expectant', hasWheel: true },
+      buddy: { expression: 'expectant', hasWheel: true },
       content: <FactList facts={LOCATION_FACTS} />,
       acceptLabel: 'Allow location',
       onAccept: dispatch => dispatch(requestPermission('location')),
@@ -94,7 +94,7 @@ export const ONBOARDING_STEPS: readonly [OnboardingStep, ...OnboardingStep[]] =
       title: 'Feel the road',
       message:
         'Motion lets your buddy lean through bends and bounce over bumps.',
-      portrait: { expression: 'beaming', hasWheel: true },
+      buddy: { expression: 'beaming', hasWheel: true },
       content: <FactList facts={MOTION_FACTS} />,
       acceptLabel: 'Allow motion',
       onAccept: dispatch => dispatch(updateSettings({ motionConsent: true })),
