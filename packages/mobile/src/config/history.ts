@@ -22,8 +22,8 @@ export const HISTORY_RELOAD_INTERVAL_MS = 500;
 
 export const TOMBSTONE_LIFETIME_MS = 30 * DAY_MS;
 export const SYNC_INTERVAL_MS = 5 * MINUTE_MS;
-/** How long the purge at launch waits for the first sync. */
-export const FIRST_SYNC_TIMEOUT_MS = 5 * MINUTE_MS;
+/** How long a purge that is due waits for a sync to end. */
+export const PURGE_SYNC_TIMEOUT_MS = 5 * MINUTE_MS;
 /** From a local change to the sync that pushes it. */
 export const SYNC_DELAY_MS = 10 * SECOND_MS;
 

@@ -2,11 +2,12 @@
 
 import {
   ARCHIVE_CHECK_INTERVAL_MS,
-  FIRST_SYNC_TIMEOUT_MS,
   PURGE_INTERVAL_MS,
+  PURGE_SYNC_TIMEOUT_MS,
 } from '../../config/history';
 import type { Unsubscribe } from '../../device/subscription';
 import { combineSubscriptions } from '../../helpers/combineSubscriptions';
+import { createRestartableTimer } from '../../helpers/restartableTimer';
 import { withStorageFallback } from '../../services/history/storageError';
 import { observeStore } from '../observeStore';
 import type { ListenerContext, RootState } from '../types';
@@ -20,43 +21,51 @@ export function startMaintenanceListener({
   store,
 }: ListenerContext): Unsubscribe {
   const { archive, deletes, storage } = services.history;
-  // A session that looks expired may have continued on another device, and a
-  // purge is final. So the purge at launch lets the first sync finish.
-  const firstPurgeDelayMs = store.getState().settings.syncEnabled
-    ? FIRST_SYNC_TIMEOUT_MS
-    : 0;
+  const syncTimeout = createRestartableTimer(clock);
   // A deadline and not a timer, since a suspended app runs no timers.
-  let purgeDueMs = clock.getMonotonicMs() + firstPurgeDelayMs;
+  let purgeDueMs = -Infinity;
 
-  async function maintainHistory(): Promise<void> {
-    await deletes.completePendingDeletes();
-    // Before the purge, which applies to archived sessions only.
-    await archive.archiveSilentSessions();
+  const updateArchive = () =>
+    withStorageFallback(undefined, async () => {
+      await deletes.completePendingDeletes();
+      await archive.archiveSilentSessions();
+    });
+
+  function applyRetention(): void {
+    syncTimeout.cancel();
     const retentionDays = selectRetentionDays(store.getState());
-    if (retentionDays === null || clock.getMonotonicMs() < purgeDueMs) return;
-    purgeDueMs = clock.getMonotonicMs() + PURGE_INTERVAL_MS;
-    await archive.purgeExpiredSessions(retentionDays);
+    if (retentionDays === null) return;
+    void withStorageFallback(undefined, async () => {
+      // The purge applies to archived sessions only.
+      await updateArchive();
+      await archive.purgeExpiredSessions(retentionDays);
+    });
   }
 
   function runMaintenance(): void {
-    void withStorageFallback(undefined, maintainHistory);
-  }
-
-  function purgeNow(): void {
-    purgeDueMs = -Infinity;
-    runMaintenance();
+    void updateArchive();
+    if (clock.getMonotonicMs() < purgeDueMs) return;
+    purgeDueMs = clock.getMonotonicMs() + PURGE_INTERVAL_MS;
+    // A session that looks expired may have continued on another device, and a
+    // purge is final. So it waits for the next sync to end.
+    if (store.getState().settings.syncEnabled) {
+      syncTimeout.start(PURGE_SYNC_TIMEOUT_MS, applyRetention);
+    } else {
+      applyRetention();
+    }
   }
 
   void storage.expirePendingRequests();
   runMaintenance();
   return combineSubscriptions([
     observeStore(store, selectRetentionDays, (_retentionDays, previous) => {
-      if (previous !== undefined) purgeNow();
+      if (previous !== undefined) applyRetention();
     }),
     // Another device may also have sent sessions that are too old for this one.
     observeStore(store, selectSyncStatus, ({ phase }) => {
-      if (phase === 'synced' || phase === 'failed') purgeNow();
+      if (phase === 'synced' || phase === 'failed') applyRetention();
     }),
+    syncTimeout.cancel,
     clock.setInterval(runMaintenance, ARCHIVE_CHECK_INTERVAL_MS),
     lifecycle.subscribe(state => {
       if (state === 'active') runMaintenance();

@@ -10,7 +10,7 @@ import {
 } from '../../../../../../test/support/historyFixtures';
 import { launchHistory } from '../../../../../../test/support/launchHistory';
 import {
-  FIRST_SYNC_TIMEOUT_MS,
+  PURGE_SYNC_TIMEOUT_MS,
   SYNC_DELAY_MS,
   SYNC_INTERVAL_MS,
 } from '../../../config/history';
@@ -129,7 +129,7 @@ describe('with sync on', () => {
     jest.spyOn(app.cloud, 'pullChange').mockResolvedValue(null);
 
     const relaunched = await app.relaunchAfter(8 * DAY_MS);
-    await app.clock.advanceTimeAsync(FIRST_SYNC_TIMEOUT_MS);
+    await app.clock.advanceTimeAsync(PURGE_SYNC_TIMEOUT_MS);
 
     expect(await listArchivedIds(relaunched)).toEqual([]);
   });
