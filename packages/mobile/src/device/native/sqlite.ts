@@ -2,13 +2,19 @@
 // library's promise API resolves even when opening fails.
 
 import { Mutex } from 'async-mutex';
+import { noop } from 'es-toolkit/function';
 import SQLite, {
   type Database,
   type ErrorCallback,
   type ResultSet,
 } from 'react-native-sqlite-storage';
 
-import type { SqlDatabase, SqliteDriver } from '../sqlite';
+import type {
+  SqlDatabase,
+  SqliteDriver,
+  SqlStatement,
+  SqlValue,
+} from '../sqlite';
 
 /** The library fails with an Error, a plain object, a string or nothing. */
 function callLibrary<Result = void>(
@@ -25,22 +31,35 @@ function callLibrary<Result = void>(
 }
 
 function wrapDatabase(database: Database): SqlDatabase {
-  // The library refuses to close while it has statements in progress.
+  // Keeps queries and closing out of a transaction in progress.
   const mutex = new Mutex();
+
+  async function runStatement(sql: string, params: readonly SqlValue[] = []) {
+    const { rows } = await callLibrary<ResultSet>((onSuccess, onError) =>
+      database.executeSql(sql, params, onSuccess, onError)
+    );
+    return rows.raw();
+  }
+
+  // The library's sqlBatch continues after a failure. SQLITE_FULL has then
+  // already ended the transaction, so the remaining statements would commit.
+  async function runTransaction(statements: readonly SqlStatement[]) {
+    await runStatement('BEGIN');
+    try {
+      for (const [sql, params] of statements) await runStatement(sql, params);
+      await runStatement('COMMIT');
+    } catch (error) {
+      // ROLLBACK fails if SQLite has already rolled back.
+      await runStatement('ROLLBACK').catch(noop);
+      throw error;
+    }
+  }
+
   return {
-    queryRows: (sql, params = []) =>
-      mutex.runExclusive(async () => {
-        const { rows } = await callLibrary<ResultSet>((onSuccess, onError) =>
-          database.executeSql(sql, params, onSuccess, onError)
-        );
-        return rows.raw();
-      }),
+    queryRows: (sql, params) =>
+      mutex.runExclusive(() => runStatement(sql, params)),
     executeBatch: statements =>
-      mutex.runExclusive(() =>
-        callLibrary((onSuccess, onError) =>
-          database.sqlBatch(statements, onSuccess, onError)
-        )
-      ),
+      mutex.runExclusive(() => runTransaction(statements)),
     close: () =>
       mutex.runExclusive(() =>
         callLibrary((onSuccess, onError) => database.close(onSuccess, onError))
