@@ -14,6 +14,7 @@ const END_THRESHOLD = 24;
 export function useFollowLatest<Row>(onChange: (isFollowing: boolean) => void) {
   const listRef = useRef<FlashListRef<Row>>(null);
   const metricsRef = useRef({ offset: 0, contentHeight: 0, height: 0 });
+  const lastScrollRef = useRef({ offset: 0, contentHeight: 0 });
   const [isFollowing, setIsFollowing] = useState(true);
 
   const updateFollowing = useCallback(
@@ -44,16 +45,19 @@ export function useFollowLatest<Row>(onChange: (isFollowing: boolean) => void) {
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>) {
     const { contentOffset, contentSize, layoutMeasurement } = event.nativeEvent;
-    const previous = metricsRef.current;
+    const previous = lastScrollRef.current;
     metricsRef.current = {
       offset: contentOffset.y,
       contentHeight: contentSize.height,
       height: layoutMeasurement.height,
     };
-    // The offset also falls when rows above are dropped or measured shorter.
-    const shrinkage = Math.max(0, previous.contentHeight - contentSize.height);
+    lastScrollRef.current = { ...metricsRef.current };
+    // The offset also falls when rows are dropped or measured shorter.
+    const hasScrolledUp =
+      contentOffset.y < previous.offset &&
+      contentSize.height === previous.contentHeight;
     if (isAtEnd()) updateFollowing(true);
-    else if (contentOffset.y < previous.offset - shrinkage) stopFollowing();
+    else if (hasScrolledUp) stopFollowing();
   }
 
   return {

@@ -25,7 +25,7 @@ export const AgentBubble = memo(function AgentBubble({
   const { colors } = useTheme();
   return (
     <Touchable
-      label={describeSession(session)}
+      label={describeSession(session, `${formatTokenRate(session)} tok/s`)}
       onPress={() => onOpen(session.id)}
       style={[styles.bubble, { backgroundColor: colors.card }]}
       testID="agent-bubble"

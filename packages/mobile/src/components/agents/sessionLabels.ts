@@ -59,13 +59,15 @@ export function formatActivity(session: LiveSession): string {
   return `${formatAgentName(session.agentKind)} · ${label}${age}`;
 }
 
-/** For screen readers. */
-export function describeSession(session: LiveSession): string {
-  const { project, tokPerSec, isStale } = session;
-  const rate =
-    tokPerSec !== null && `${formatTokenRate(session)} tokens per second`;
-  const detail = isStale ? 'last known state' : rate;
-  return [formatProject(project), formatActivity(session), detail]
+/** The visible words in order, because voice control matches on them. */
+export function describeSession(session: LiveSession, detail?: string): string {
+  const staleness = session.isStale && 'last known state';
+  return [
+    formatProject(session.project),
+    formatActivity(session),
+    detail,
+    staleness,
+  ]
     .filter(Boolean)
     .join(', ');
 }

@@ -3,11 +3,10 @@
 import { HostSection } from '../../components/agents/hosts/HostSection';
 import { SetupSteps } from '../../components/agents/hosts/SetupSteps';
 import { LinkNotice } from '../../components/agents/LinkNotice';
+import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
-import { Row } from '../../components/common/Row';
 import { Screen } from '../../components/common/Screen';
-import { Section } from '../../components/common/Section';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectHosts } from '../../store/agents/agentSelectors';
@@ -21,7 +20,16 @@ export function AgentsScreen({ navigation }: ScreenProps<'Agents'>) {
   const hasHosts = hosts.length > 0;
   const isUnpaired = areHostsLoaded && !hasHosts;
   return (
-    <Screen title="Agents">
+    <Screen
+      title="Agents"
+      headerAction={
+        <Button
+          tone="secondary"
+          label="History"
+          onPress={() => navigation.navigate('History')}
+        />
+      }
+    >
       {hasHosts && <LinkNotice />}
       {hosts.map(host => (
         <HostSection
@@ -43,9 +51,11 @@ export function AgentsScreen({ navigation }: ScreenProps<'Agents'>) {
         onPress={() => navigation.navigate('Pairing')}
       />
       {isUnpaired && <SetupSteps />}
-      <Section footer={hasHosts ? LIST_HINT : undefined}>
-        <Row title="History" onPress={() => navigation.navigate('History')} />
-      </Section>
+      {hasHosts && (
+        <AppText variant="footnote" color="textMuted">
+          {LIST_HINT}
+        </AppText>
+      )}
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ import {
   REFETCH_DELAY_MS,
 } from '../../config/agents';
 import type { Device } from '../../device';
-import type { Unsubscribe } from '../../device/subscription';
+import { createRestartableTimer } from '../../helpers/restartableTimer';
 import {
   openBridgeConnection,
   type BridgeConnection,
@@ -33,10 +33,10 @@ export type HostLink = ReturnType<typeof startHostLink>;
 
 export function startHostLink(device: Device, options: HostLinkOptions) {
   const { id: bridgeId, address, port } = options.host;
+  const retryTimer = createRestartableTimer(device.clock);
   let verifiedEndpoint: BridgeEndpoint = { address, port };
   let discoveredEndpoint: BridgeEndpoint | null = null;
   let connection: BridgeConnection | null = null;
-  let cancelRetry: Unsubscribe | null = null;
   let isConnected = false;
   let attemptId = 0;
   let failureCount = 0;
@@ -44,9 +44,9 @@ export function startHostLink(device: Device, options: HostLinkOptions) {
 
   function abortAttempt() {
     attemptId += 1;
-    cancelRetry?.();
+    retryTimer.cancel();
     connection?.close();
-    connection = cancelRetry = null;
+    connection = null;
   }
 
   function scheduleRetry(failure: ConnectionFailure, failed: BridgeEndpoint) {
@@ -57,10 +57,7 @@ export function startHostLink(device: Device, options: HostLinkOptions) {
       failed === verifiedEndpoint
         ? (discoveredEndpoint ?? verifiedEndpoint)
         : verifiedEndpoint;
-    cancelRetry = device.clock.setTimeout(
-      () => void connect(endpoint),
-      retryDelayMs
-    );
+    retryTimer.start(retryDelayMs, () => void connect(endpoint));
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
     if (isConnected) {
       isConnected = false;

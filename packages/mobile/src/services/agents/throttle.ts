@@ -2,7 +2,7 @@
 // which stop in the background on Android.
 
 import type { Clock } from '../../device/clock';
-import type { Unsubscribe } from '../../device/subscription';
+import { createRestartableTimer } from '../../helpers/restartableTimer';
 
 export function createThrottle(
   clock: Clock,
@@ -10,15 +10,10 @@ export function createThrottle(
   callback: () => void
 ) {
   let lastCallMs = -Infinity;
-  let cancelTimer: Unsubscribe | null = null;
-
-  function cancelCall() {
-    cancelTimer?.();
-    cancelTimer = null;
-  }
+  const timer = createRestartableTimer(clock);
 
   function invokeCallback() {
-    cancelCall();
+    timer.cancel();
     lastCallMs = clock.getMonotonicMs();
     callback();
   }
@@ -28,11 +23,11 @@ export function createThrottle(
     scheduleCall() {
       const delayMs = lastCallMs + intervalMs - clock.getMonotonicMs();
       if (delayMs <= 0) invokeCallback();
-      else cancelTimer ??= clock.setTimeout(invokeCallback, delayMs);
+      else if (!timer.isPending()) timer.start(delayMs, invokeCallback);
     },
     flushCall() {
-      if (cancelTimer !== null) invokeCallback();
+      if (timer.isPending()) invokeCallback();
     },
-    cancelCall,
+    cancelCall: timer.cancel,
   };
 }

@@ -11,9 +11,8 @@ interface Props {
   sessionId: string;
 }
 
-const MAX_HEIGHT_FRACTION = 0.42;
-/** Leaves the command a few lines in a short window. */
-const MIN_HEIGHT_LIMIT = 248;
+const MAX_HEIGHT = 340;
+const MAX_HEIGHT_FRACTION = 0.7;
 
 export function PinnedRequest({ sessionId }: Props) {
   const { height } = useWindowDimensions();
@@ -29,7 +28,7 @@ export function PinnedRequest({ sessionId }: Props) {
         key={request.key}
         request={request}
         queueLength={requests.length}
-        maxHeight={Math.max(MIN_HEIGHT_LIMIT, height * MAX_HEIGHT_FRACTION)}
+        maxHeight={Math.min(MAX_HEIGHT, height * MAX_HEIGHT_FRACTION)}
         answerableText="The agent waits for your answer."
       />
     </View>

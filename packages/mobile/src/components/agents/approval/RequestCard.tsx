@@ -40,6 +40,17 @@ const STATUS_TEXTS = {
   awaitingFix: 'Checking that you are not moving…',
 } as const;
 
+const MAX_TITLE_TOOL_LENGTH = 12;
+
+/** A tool name that the title could truncate goes above the command instead. */
+function describeRequest({ actionable, tool, summary }: PendingRequest) {
+  if (actionable && tool.length <= MAX_TITLE_TOOL_LENGTH) {
+    return { title: `Allow ${tool}?`, command: summary };
+  }
+  const title = actionable ? 'Allow this?' : 'Input needed';
+  return { title, command: `${tool}\n${summary}` };
+}
+
 function selectRequestStatus(
   state: RootState,
   request: PendingRequest
@@ -69,12 +80,19 @@ export function RequestCard({
   const { colors } = useTheme();
   const status = useAppSelector(state => selectRequestStatus(state, request));
   const origin = useAppSelector(state => selectRequestOrigin(state, request));
+  const { title, command } = describeRequest(request);
   const isOpen = status === 'answerable' || status === 'awaitingFix';
   return (
     <View
       style={[
         styles.card,
-        { maxHeight, backgroundColor: colors.card, borderColor: colors.track },
+        {
+          maxHeight,
+          backgroundColor: colors.card,
+          borderColor: colors.track,
+          // Fades out whatever lies behind the card's edges.
+          boxShadow: `0 0 ${SPACE.sm}px ${SPACE.sm}px ${colors.background}`,
+        },
       ]}
       testID="request-card"
     >
@@ -86,9 +104,7 @@ export function RequestCard({
             numberOfLines={2}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
-            {revealHiddenCharacters(
-              request.actionable ? `Allow ${request.tool}?` : request.tool
-            )}
+            {revealHiddenCharacters(title)}
           </AppText>
           <AppText
             variant="footnote"
@@ -102,10 +118,10 @@ export function RequestCard({
         </View>
         {headerActions}
       </View>
-      {request.summary !== '' && <CommandPreview command={request.summary} />}
+      {command !== '' && <CommandPreview command={command} />}
       {request.actionable && (
         <DecisionButtons
-          key={request.summary}
+          key={title + command}
           requestKey={request.key}
           disabled={!isOpen}
         />

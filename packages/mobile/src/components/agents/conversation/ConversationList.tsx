@@ -29,8 +29,6 @@ interface Props {
   snapshot: ConversationSnapshot;
 }
 
-const POSITION_OPTIONS = { startRenderingFromBottom: true };
-
 const getRowKey = (row: ConversationRow) => row.key;
 const getRowType = (row: ConversationRow) => row.type;
 
@@ -85,7 +83,11 @@ export const ConversationList = memo(function ConversationList({
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        maintainVisibleContentPosition={POSITION_OPTIONS}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          // Its offset corrections would look like the user scrolling up.
+          disabled: isFollowing,
+        }}
         onStartReached={feed.loadOlderPage}
         onStartReachedThreshold={1}
         // A page of folded steps can be too short to scroll to its start.

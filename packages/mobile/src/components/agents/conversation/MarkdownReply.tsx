@@ -13,7 +13,7 @@ interface Props {
   text: string;
 }
 
-const TABLE_COLUMN_WIDTH = 140;
+const TABLE_COLUMN_WIDTH = 124;
 
 const RENDER_RULES: RenderRules = {
   link(node, children) {
@@ -29,7 +29,7 @@ const RENDER_RULES: RenderRules = {
   },
   blocklink: (node, children) => <View key={node.key}>{children}</View>,
   table: (node, children) => (
-    <ScrollView key={node.key} horizontal tabIndex={0}>
+    <ScrollView key={node.key} horizontal persistentScrollbar tabIndex={0}>
       <View>{children}</View>
     </ScrollView>
   ),

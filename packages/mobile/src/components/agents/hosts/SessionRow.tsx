@@ -38,7 +38,7 @@ export function SessionRow({ session, onOpen }: Props) {
   return (
     <View style={styles.row} testID="session-row">
       <Touchable
-        label={describeSession(session)}
+        label={describeSession(session, detail)}
         onPress={() => onOpen(session.id)}
         style={styles.summary}
       >
