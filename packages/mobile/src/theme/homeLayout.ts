@@ -19,6 +19,11 @@ export interface HomeLayout {
   iconGap: number;
   /** The mode switcher fits beside the icons. */
   isHeaderSingleRow: boolean;
+  /**
+   * The switcher's own row keeps its height while empty, so the pet does not
+   * jump at each red light. In a short window the pet needs that room.
+   */
+  isSecondRowReserved: boolean;
   dashboardMaxHeight: number;
   panelMaxHeight: number;
 }
@@ -29,7 +34,8 @@ export const HOME_HEADER_BOTTOM = HOME_HEADER_TOP + MIN_TOUCH_TARGET;
 const MIN_LANDSCAPE_WIDTH = 520;
 const MIN_WIDE_MARGIN_WIDTH = 400;
 const MAX_COLUMN_WIDTH = { portrait: 460, landscape: 400 };
-const LANDSCAPE_COLUMN_FRACTION = 0.5;
+const LANDSCAPE_COLUMN_FRACTION = 0.53;
+const MIN_TALL_WINDOW_HEIGHT = 520;
 /** Four segments at a font scale of 1. */
 const MIN_SWITCHER_WIDTH = 203;
 const ICON_COUNT = 3;
@@ -65,6 +71,7 @@ export function getHomeLayout({
     columnMargin: isLandscape ? margin : (width - columnWidth) / 2,
     iconGap: isHeaderTight ? SPACE.xs : SPACE.sm,
     isHeaderSingleRow,
+    isSecondRowReserved: height >= MIN_TALL_WINDOW_HEIGHT,
     dashboardMaxHeight: isLandscape
       ? columnHeight
       : height * PORTRAIT_HEIGHT_FRACTION.dashboard,

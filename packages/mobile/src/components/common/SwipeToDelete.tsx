@@ -3,7 +3,7 @@
 
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -12,7 +12,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { AccessibilityActionContext } from '../../context/AccessibilityActionContext';
+import { SwipeActionContext } from '../../context/SwipeActionContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsLocked } from '../../store/drive/driveSlice';
@@ -95,18 +95,20 @@ export function SwipeToDelete({
       childrenContainerStyle={{ backgroundColor: colors.card }}
       testID={testID}
     >
-      <AccessibilityActionContext value={{ label, onActivate: onDelete }}>
-        <View style={swipedItemId !== null && styles.swipedRow}>
-          {children}
-        </View>
-      </AccessibilityActionContext>
+      <SwipeActionContext
+        value={{
+          label,
+          onActivate: onDelete,
+          isRevealed: swipedItemId !== null,
+        }}
+      >
+        {children}
+      </SwipeActionContext>
     </ReanimatedSwipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  // Releasing a swipe must not press the row.
-  swipedRow: { pointerEvents: 'none' },
   button: {
     flex: 1,
     flexDirection: 'row',

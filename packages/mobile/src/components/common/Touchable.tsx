@@ -10,7 +10,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { AccessibilityActionContext } from '../../context/AccessibilityActionContext';
+import { SwipeActionContext } from '../../context/SwipeActionContext';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsLocked } from '../../store/drive/driveSlice';
 import { MIN_TOUCH_TARGET } from '../../theme/tokens';
@@ -31,7 +31,7 @@ export function Touchable({
   // Screen readers and keyboards activate a control without a touch, so the
   // lock's overlay does not intercept them.
   const isLocked = useAppSelector(selectIsLocked);
-  const action = useContext(AccessibilityActionContext);
+  const action = useContext(SwipeActionContext);
   const actionProps = action !== null &&
     !isLocked && {
       accessibilityActions: [{ name: action.label, label: action.label }],
@@ -45,7 +45,7 @@ export function Touchable({
       {...pressableProps}
       disabled={isLocked || disabled}
       // `disabled` does not cancel a press that began before the lock engaged.
-      onPress={isLocked ? undefined : () => onPress()}
+      onPress={isLocked || action?.isRevealed ? undefined : () => onPress()}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );

@@ -30,8 +30,13 @@ export function HomeHeader({
   onOpenAgents,
   onOpenSettings,
 }: Props) {
-  const { headerWidth, columnMargin, iconGap, isHeaderSingleRow } =
-    useHomeLayout();
+  const {
+    headerWidth,
+    columnMargin,
+    iconGap,
+    isHeaderSingleRow,
+    isSecondRowReserved,
+  } = useHomeLayout();
   const isLocked = useAppSelector(selectIsLocked);
   const isDozing = useAppSelector(selectIsPetDozing);
   const requestCount = useAppSelector(selectPendingRequestCount);
@@ -75,7 +80,11 @@ export function HomeHeader({
           </>
         )}
       </View>
-      {!isHeaderSingleRow && <View style={styles.secondRow}>{switcher}</View>}
+      {!isHeaderSingleRow && (
+        <View style={isSecondRowReserved && styles.reservedRow}>
+          {switcher}
+        </View>
+      )}
     </View>
   );
 }
@@ -89,6 +98,5 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row' },
   fill: { flex: 1 },
-  // Keeps its height while empty, so the pet does not jump at each red light.
-  secondRow: { minHeight: MIN_TOUCH_TARGET },
+  reservedRow: { minHeight: MIN_TOUCH_TARGET },
 });

@@ -3,7 +3,6 @@
 import { useHomeLayout } from '../../hooks/useHomeLayout';
 import { useAppSelector } from '../../hooks/useStore';
 import {
-  selectIsAwaitingConfirmation,
   selectIsDriveActivity,
   selectMode,
 } from '../../store/modes/modeSelectors';
@@ -26,12 +25,11 @@ export function HomePanel({
   const { dashboardMaxHeight } = useHomeLayout();
   const mode = useAppSelector(selectMode);
   const isDriveActivity = useAppSelector(selectIsDriveActivity);
-  const isAwaitingConfirmation = useAppSelector(selectIsAwaitingConfirmation);
 
   if (isDriveActivity) {
     return <Dashboard isVisible={isVisible} maxHeight={dashboardMaxHeight} />;
   }
   if (mode === 'drive') return <LocationNeededCard onPress={onExplainDrive} />;
-  if (mode === 'standby' || isAwaitingConfirmation) return null;
+  if (mode === 'standby') return null;
   return <AgentPanel {...agentPanelProps} />;
 }

@@ -41,6 +41,7 @@ export function HomeStage({ isVisible, header, pet, panel }: Props) {
           <View
             style={[
               styles.column,
+              hasPanel && styles.spaced,
               isSideBySide && styles.fill,
               { width: columnWidth, marginRight: columnMargin },
             ]}
@@ -67,6 +68,7 @@ const styles = StyleSheet.create({
     backgroundColor: PALETTES.dark.background,
   },
   fill: { flex: 1 },
+  spaced: { marginTop: SPACE.sm },
   petBeside: { position: 'absolute', top: 0, bottom: SPACE.sm, left: 0 },
   column: {
     alignSelf: 'flex-end',

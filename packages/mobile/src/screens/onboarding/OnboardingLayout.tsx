@@ -7,7 +7,10 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import {
+  SafeAreaView,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
 import { clamp } from '../../animation/math';
 import { AppText } from '../../components/common/AppText';
@@ -26,17 +29,18 @@ interface Props {
 const MIN_LANDSCAPE_WIDTH = 560;
 const MAX_WIDTH = { portrait: 460, landscape: 760 };
 const BUDDY_SIZE = { min: 88, max: 280 };
-/** The window height that the rest of a step needs. The buddy gets the remainder. */
-const RESERVED_HEIGHT = { portrait: 580, landscape: 270 };
+/** The height that the rest of a step needs. The buddy gets the remainder. */
+const RESERVED_HEIGHT = { portrait: 520, landscape: 240 };
 
 export function OnboardingLayout({ step, header, children }: Props) {
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const isLandscape = width > height && width >= MIN_LANDSCAPE_WIDTH;
   const orientation = isLandscape ? 'landscape' : 'portrait';
   const isSideBySide = isLandscape && step.buddy !== undefined;
   const buddySize = clamp(
-    height - RESERVED_HEIGHT[orientation],
+    height - insets.top - insets.bottom - RESERVED_HEIGHT[orientation],
     BUDDY_SIZE.min,
     BUDDY_SIZE.max
   );
