@@ -14,12 +14,10 @@ export async function writeGallerySheets(
   const page = await browser.newPage();
   async function saveSheet(query: string, fileName: string) {
     await page.goto(`${appUrl}?scene=gallery&sheet=${group}${query}`);
-    await page
-      .locator('.sheet')
-      .screenshot({
-        path: `${outputDirectory}/${fileName}.png`,
-        timeout: 120_000,
-      });
+    await page.locator('.sheet').screenshot({
+      path: `${outputDirectory}/${fileName}.png`,
+      timeout: 120_000,
+    });
   }
 
   await saveSheet('', group);

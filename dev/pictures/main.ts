@@ -8,14 +8,20 @@ import { startAppServer } from '../automation/appServer';
 import { launchChromium } from '../automation/chromium';
 import { GROUP_NAMES } from '../gallery/catalog';
 import { writeGallerySheets } from './gallerySheets';
+import { writeReadmePictures } from './readmePictures';
 
 const OUTPUT_DIRECTORY = 'build/pictures';
 
 program
   .name('npm run pictures --')
-  .description(`Writes sheets and strips to ${OUTPUT_DIRECTORY}.`)
+  .description(
+    `Writes sheets and strips to ${OUTPUT_DIRECTORY}, and "readme" to docs/images.`
+  )
   .addArgument(
-    new Argument('[groups...]', 'all by default').choices(GROUP_NAMES)
+    new Argument('[groups...]', 'all by default').choices([
+      ...GROUP_NAMES,
+      'readme',
+    ])
   )
   .parse();
 const isRequested = (name: string) =>
@@ -29,6 +35,7 @@ try {
     await writeGallerySheets(browser, server.url, group, OUTPUT_DIRECTORY);
     console.log(`${OUTPUT_DIRECTORY}/${group}*.png`);
   }
+  if (isRequested('readme')) await writeReadmePictures(browser, server.url);
 } finally {
   await browser.close();
   await server.close();
