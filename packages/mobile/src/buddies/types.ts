@@ -6,6 +6,7 @@ import type { Point } from '../animation/stage';
 import type { Physique } from '../animation/types';
 import type { Clip, ClipSet, HandAnchor } from './clipTypes';
 import type { Expression, ExpressionName } from './expressions';
+import type { StateClips } from './sharedClips';
 import type { VoicePack } from './voiceTypes';
 
 export type ReactionKind = 'turn' | 'brake' | 'accel' | 'bump';
@@ -23,6 +24,8 @@ export interface BuddyArt {
   armColor: string;
   /** SVG within 14 units of the origin. */
   particleSvg: string;
+  /** From createEffectLayers. */
+  effects: readonly Layer[];
   /** For the hand on the screen's left. */
   handAnchors: Record<HandAnchor, Point>;
   faceSet: FaceSet;
@@ -68,6 +71,10 @@ export interface Buddy {
   expressions: Partial<Record<ExpressionName, Expression>>;
   reactions: { full: ReactionClips; gentle: ReactionClips };
   mannerisms: Mannerisms;
+  /** DEFAULT_CLIPS, with this buddy's replacements. */
+  clips: StateClips;
+  /** CRUISE_FIDGETS, and this buddy's own. */
+  cruiseFidgets: ClipSet;
   /** At most three words each. */
   captions: Record<CaptionKey, string>;
   voicePack: VoicePack;

@@ -2,6 +2,7 @@
 
 import type { FaceSet } from '../../animation/face/faceSet';
 import type { Layer } from '../../animation/layer';
+import { createEffectLayers } from '../art/effects';
 import { createFaceLayer } from '../art/faceLayer';
 import { defineShading, drawStroke, FLOOR_SHADOW } from '../art/svgParts';
 import type { BuddyArt } from '../types';
@@ -79,6 +80,8 @@ const shell: Layer = {
     <g fill="#7FD6FF"><circle cx="128" cy="311" r="8"/><circle cx="270" cy="314" r="6"/><circle cx="206" cy="328" r="9"/></g>`,
 };
 
+const PARTICLE_SVG = `<path d="M0 10C-9 2-6-9 2-12C8-5 7 4 0 10Z" fill="#FFE066"/>${drawStroke('M-1 12L1-4', '#F2AE2B', 1.5)}`;
+
 export const art: BuddyArt = {
   faceSet,
   ground: [FLOOR_SHADOW],
@@ -86,7 +89,8 @@ export const art: BuddyArt = {
   armColor: '#F9C640',
   handSvg:
     '<path d="M0 20C-16 20-20 2-16-12Q-12-17-8-12Q-5-23 0-23Q5-23 8-12Q12-17 16-12C20 2 16 20 0 20Z" fill="#FFE066" stroke="#E59A1C" stroke-width="2.6" stroke-linejoin="round"/>',
-  particleSvg: `<path d="M0 10C-9 2-6-9 2-12C8-5 7 4 0 10Z" fill="#FFE066"/>${drawStroke('M-1 12L1-4', '#F2AE2B', 1.5)}`,
+  particleSvg: PARTICLE_SVG,
+  effects: createEffectLayers('#7FD6FF', PARTICLE_SVG),
   handAnchors: {
     rest: [92, 252],
     out: [82, 222],

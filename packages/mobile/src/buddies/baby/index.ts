@@ -1,5 +1,7 @@
 // Baby: playful, and rocks like a roly-poly toy.
 
+import { DEFAULT_CLIPS } from '../sharedClips';
+import { CRUISE_FIDGETS } from '../sharedClips/roadClips';
 import type { Buddy } from '../types';
 import { art } from './art';
 import { fullReactions } from './fullReactions';
@@ -19,6 +21,7 @@ export const baby: Buddy = {
     looseSpring: { frequencyHz: 3.3, dampingRatio: 0.25 },
     pivot: [200, 318],
     height: 305,
+    eyeRegion: { y: 214, halfWidth: 96 },
     maxLeanDeg: 24,
     elasticity: 0.7,
     softness: 0,
@@ -34,6 +37,8 @@ export const baby: Buddy = {
   },
   reactions: { full: fullReactions, gentle: gentleReactions },
   mannerisms,
+  clips: { ...DEFAULT_CLIPS },
+  cruiseFidgets: { ...CRUISE_FIDGETS },
   captions: {
     idle: 'Wanna play?',
     cruising: 'Vroom vroom',

@@ -2,6 +2,7 @@
 
 import type { FaceSet } from '../../animation/face/faceSet';
 import type { Layer } from '../../animation/layer';
+import { createEffectLayers } from '../art/effects';
 import { createFaceLayer } from '../art/faceLayer';
 import {
   createSprite,
@@ -64,6 +65,9 @@ const antenna: Layer = {
   children: [bulb],
 };
 
+const PARTICLE_SVG =
+  '<rect x="-8" y="-5" width="16" height="10" rx="5" fill="#FFB23E"/>';
+
 export const art: BuddyArt = {
   faceSet,
   ground: [FLOOR_SHADOW],
@@ -82,8 +86,8 @@ export const art: BuddyArt = {
   armColor: '#E9D3B6',
   handSvg:
     '<ellipse rx="17" ry="20" fill="#FFF6E6" stroke="#CDAA80" stroke-width="2.6"/>',
-  particleSvg:
-    '<rect x="-8" y="-5" width="16" height="10" rx="5" fill="#FFB23E"/>',
+  particleSvg: PARTICLE_SVG,
+  effects: createEffectLayers('#FFB23E', PARTICLE_SVG),
   handAnchors: {
     rest: [78, 284],
     out: [52, 244],

@@ -1,5 +1,7 @@
 // Classic: cheerful, and moves like jelly.
 
+import { DEFAULT_CLIPS } from '../sharedClips';
+import { CRUISE_FIDGETS } from '../sharedClips/roadClips';
 import type { Buddy } from '../types';
 import { art } from './art';
 import { fullReactions } from './fullReactions';
@@ -19,6 +21,7 @@ export const classic: Buddy = {
     looseSpring: { frequencyHz: 2.6, dampingRatio: 0.26 },
     pivot: [200, 342],
     height: 304,
+    eyeRegion: { y: 218, halfWidth: 104 },
     maxLeanDeg: 20,
     elasticity: 1,
     softness: 0.36,
@@ -28,6 +31,8 @@ export const classic: Buddy = {
   expressions: {},
   reactions: { full: fullReactions, gentle: gentleReactions },
   mannerisms,
+  clips: { ...DEFAULT_CLIPS },
+  cruiseFidgets: { ...CRUISE_FIDGETS },
   captions: {
     idle: 'Hanging out',
     cruising: 'Cruising along',

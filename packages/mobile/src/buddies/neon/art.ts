@@ -2,6 +2,7 @@
 
 import type { FaceSet } from '../../animation/face/faceSet';
 import type { Layer } from '../../animation/layer';
+import { createEffectLayers } from '../art/effects';
 import { createFaceLayer } from '../art/faceLayer';
 import {
   defineGlow,
@@ -97,6 +98,8 @@ const glitchBars: Layer = {
   cycle: { periodMs: 420, x: [-6, -6, 6, 6, -6] },
 };
 
+const PARTICLE_SVG = `<rect x="-6" y="-6" width="12" height="12" rx="2" fill="${LED_COLOR}"/>`;
+
 export const art: BuddyArt = {
   faceSet,
   ground: [FLOOR_SHADOW, hoverRing],
@@ -109,7 +112,8 @@ export const art: BuddyArt = {
   armColor: '#2A2C58',
   handSvg: `<ellipse rx="17" ry="19" fill="#7478C4" stroke="#1D1E42" stroke-width="2.2"/>
     <circle cy="-3" r="4.5" fill="${LED_COLOR}"/>`,
-  particleSvg: `<rect x="-6" y="-6" width="12" height="12" rx="2" fill="${LED_COLOR}"/>`,
+  particleSvg: PARTICLE_SVG,
+  effects: createEffectLayers('#3DF2FF', PARTICLE_SVG),
   handAnchors: {
     rest: [72, 298],
     out: [44, 280],

@@ -1,5 +1,7 @@
 // Neon: calm, and moves like a gimbal.
 
+import { DEFAULT_CLIPS } from '../sharedClips';
+import { CRUISE_FIDGETS } from '../sharedClips/roadClips';
 import type { Buddy } from '../types';
 import { art } from './art';
 import { fullReactions } from './fullReactions';
@@ -19,6 +21,7 @@ export const neon: Buddy = {
     looseSpring: { frequencyHz: 2.4, dampingRatio: 0.9 },
     pivot: [200, 262],
     height: 215,
+    eyeRegion: { y: 212, halfWidth: 104 },
     maxLeanDeg: 13,
     elasticity: 0.25,
     softness: 0,
@@ -39,6 +42,8 @@ export const neon: Buddy = {
   },
   reactions: { full: fullReactions, gentle: gentleReactions },
   mannerisms,
+  clips: { ...DEFAULT_CLIPS },
+  cruiseFidgets: { ...CRUISE_FIDGETS },
   captions: {
     idle: 'Standing by',
     cruising: 'On course',

@@ -2,6 +2,7 @@
 
 import type { FaceSet } from '../../animation/face/faceSet';
 import type { Layer } from '../../animation/layer';
+import { createEffectLayers } from '../art/effects';
 import { createFaceLayer } from '../art/faceLayer';
 import {
   createSprite,
@@ -89,6 +90,8 @@ const blossom: Layer = {
   motion: { rotation: { particles: 72 } },
 };
 
+const PARTICLE_SVG = `<path transform="translate(0 11) scale(0.75)" d="${PETAL_PATH}" fill="#FFC2D8"/>`;
+
 export const art: BuddyArt = {
   faceSet,
   ground: [FLOOR_SHADOW],
@@ -108,7 +111,8 @@ export const art: BuddyArt = {
   armColor: '#F7B2CA',
   handSvg: `<ellipse rx="16.5" ry="19" fill="#FFE3EC" stroke="#EE96B6" stroke-width="2.2"/>
     ${drawStroke('M-5-17v6M5-17v6', '#EE96B6', 2)}`,
-  particleSvg: `<path transform="translate(0 11) scale(0.75)" d="${PETAL_PATH}" fill="#FFC2D8"/>`,
+  particleSvg: PARTICLE_SVG,
+  effects: createEffectLayers('#FF7FAE', PARTICLE_SVG),
   handAnchors: {
     rest: [180, 308],
     out: [66, 268],

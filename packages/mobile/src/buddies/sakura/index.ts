@@ -1,5 +1,7 @@
 // Sakura: shy, with a quick flinch and a slow return.
 
+import { DEFAULT_CLIPS } from '../sharedClips';
+import { CRUISE_FIDGETS } from '../sharedClips/roadClips';
 import type { Buddy } from '../types';
 import { art } from './art';
 import { fullReactions } from './fullReactions';
@@ -19,6 +21,7 @@ export const sakura: Buddy = {
     looseSpring: { frequencyHz: 2.1, dampingRatio: 0.42 },
     pivot: [200, 342],
     height: 308,
+    eyeRegion: { y: 238, halfWidth: 104 },
     maxLeanDeg: 14,
     elasticity: 1,
     softness: 0.26,
@@ -38,6 +41,8 @@ export const sakura: Buddy = {
   },
   reactions: { full: fullReactions, gentle: gentleReactions },
   mannerisms,
+  clips: { ...DEFAULT_CLIPS },
+  cruiseFidgets: { ...CRUISE_FIDGETS },
   captions: {
     idle: 'Daydreaming',
     cruising: 'Riding along',
