@@ -1,5 +1,8 @@
+import { range } from 'es-toolkit/math';
 import { describe, expect, it } from 'vitest';
 
+import { PROJECTS_PER_PAGE } from '../../packages/mobile/src/config/history';
+import { createFinishedBatch, START_MS } from '../support/historyFixtures';
 import { getButton, swipeLeft } from './support/openPairedApp';
 import { openScene } from './support/openScene';
 
@@ -71,6 +74,31 @@ describe('History', () => {
     await getButton(page, 'Show older, 2 sessions').click();
 
     await expect.poll(() => countRows(page)).toBe(13);
+  });
+
+  it('loads further projects at the end of the list', async () => {
+    const page = await openScene('scene=history&retention=forever&sessions=0');
+    const batches = range(PROJECTS_PER_PAGE + 1).map(index =>
+      createFinishedBatch(`session-${index}`, {
+        project: `project-${index}`,
+        endedAt: START_MS + index,
+      })
+    );
+    await page.evaluate(
+      batches =>
+        Promise.all(
+          batches.map(window.nodkin.runtime.services.history.storage.saveBatch)
+        ),
+      batches
+    );
+    await page.getByText(`Prompt of session-${PROJECTS_PER_PAGE}`).hover();
+
+    await expect
+      .poll(async () => {
+        await page.mouse.wheel(0, 600);
+        return page.getByText('Prompt of session-0').isVisible();
+      })
+      .toBe(true);
   });
 });
 
