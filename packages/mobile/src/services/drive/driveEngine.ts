@@ -8,11 +8,11 @@ import type { MotionSample } from '../../device/motion';
 import { createEventDetector } from './events/eventDetector';
 import { createTimeline } from './input/timeline';
 import { gradeFix, validateSample } from './input/validation';
+import type { FeltMotion } from './motion/feltMotion';
 import { ZERO_FORCE } from './motion/forceFilter';
 import {
   createMotionPipeline,
   MAX_SAMPLE_STEP_MS,
-  type FeltMotion,
 } from './motion/motionPipeline';
 import { createStatusTracker } from './status/statusTracker';
 import type { DriveEvent, DriveTelemetry } from './types';

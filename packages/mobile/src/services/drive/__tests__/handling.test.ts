@@ -135,6 +135,13 @@ describe('at a stop', () => {
     }
   );
 
+  it('does not take a swivel of the mount for a pull-away', () => {
+    const drive = startStoppedDrive();
+    drive.car.setMount({ yawDeg: 50, tiltDeg: 7, rollDeg: 0 });
+    drive.followSegments({ durationSec: 10 });
+    expect(drive.frames.some(frame => frame.status.locked)).toBe(false);
+  });
+
   it('keeps the drive when the phone is only held', () => {
     const drive = startStoppedDrive();
     swingPhone(drive, 15);

@@ -1,3 +1,4 @@
+import { MOUNTS } from '../../../../../../dev/simulator/mounts';
 import {
   startConfirmedDrive,
   startInjectedDrive,
@@ -209,18 +210,24 @@ describe('with no fix', () => {
   });
 });
 
-describe('a clock that is set back', () => {
-  it('loses neither the drive nor the mount', () => {
-    const drive = startLearnedDrive();
-    const setBack = input => ({ ...input, timeMs: input.timeMs - 3_600_000 });
-    drive.mapSample = setBack;
-    drive.mapFix = setBack;
-    drive.followSegments({ durationSec: 3 }, { durationSec: 3, lateralG: 0.4 });
-    expect(drive.takeEvents()).toContain('left');
-    expect(drive.getStatus()).toMatchObject({
-      fix: 'good',
-      drivingConfirmed: true,
-      locked: true,
-    });
-  });
+describe('a clock that jumps', () => {
+  it.each([-3_600_000, 3_600_000])(
+    'by %d ms loses neither the drive nor the mount',
+    jumpMs => {
+      const drive = startLearnedDrive({ mount: MOUNTS.reversed });
+      const shiftTime = input => ({ ...input, timeMs: input.timeMs + jumpMs });
+      drive.mapSample = shiftTime;
+      drive.mapFix = shiftTime;
+      drive.followSegments(
+        { durationSec: 3 },
+        { durationSec: 3, lateralG: 0.4 }
+      );
+      expect(drive.takeEvents()).toContain('left');
+      expect(drive.getStatus()).toMatchObject({
+        fix: 'good',
+        drivingConfirmed: true,
+        locked: true,
+      });
+    }
+  );
 });

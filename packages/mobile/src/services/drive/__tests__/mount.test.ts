@@ -121,6 +121,16 @@ describe('learning the mount', () => {
     expect(probeAxes(drive)).toEqual(['left', 'brake']);
   });
 
+  it('keeps the mount through four minutes in the background', () => {
+    const drive = startLearnedDrive({ mount: MOUNTS.reversed });
+    const absenceMs = 240_000;
+    const shiftTime = input => ({ ...input, timeMs: input.timeMs + absenceMs });
+    drive.mapSample = shiftTime;
+    drive.mapFix = shiftTime;
+    drive.engine.resume(drive.getTimeMs() + absenceMs);
+    expect(probeAxes(drive)).toEqual(['left', 'brake']);
+  });
+
   it('keeps forward through five minutes of straight road', () => {
     const drive = startLearnedDrive({
       mount: MOUNTS.reversed,

@@ -2,6 +2,7 @@
 // is falling, or its mount is being adjusted.
 
 import { clamp } from '../../../animation/math';
+import { LOCK_SPEED_KMH } from '../../../config/drive';
 import {
   KMH_PER_MPS,
   RADIANS_PER_DEGREE,
@@ -18,6 +19,7 @@ import {
   projectOnPlane,
   subtract,
 } from '../vector';
+import type { CarState } from './feltMotion';
 import type { MotionFeatures } from './motionFeatures';
 
 /** The limit rises with the gyroscope's usual noise. */
@@ -46,7 +48,7 @@ const SETTLE_MS = SECOND_MS;
 
 interface HandlingContext {
   up: Vector3;
-  speedKmh: number | null;
+  car: CarState;
   gyroscope: GyroscopeVerdict;
 }
 
@@ -80,16 +82,24 @@ function isOverturned(
   );
 }
 
-/** True for a yaw without the lateral force that a turning car would cause. */
+/** True for a yaw that needs more speed or lateral force than the car has. */
 function isSpinning(
   features: MotionFeatures,
-  { up, speedKmh }: HandlingContext
+  { up, car }: HandlingContext
 ): boolean {
   const yawRate = Math.abs(dot(features.meanRotationRadPerSec, up));
   if (yawRate < MIN_SPIN_RAD_PER_SEC) return false;
+  const fullLockSpeedKmh = yawRate * MIN_TURN_RADIUS_M * KMH_PER_MPS;
+  // A stopped car is felt to pull away once it has gained the lock's speed.
+  const maxSpeedKmh =
+    car.isMoving || car.speedKmh === null
+      ? Infinity
+      : car.speedKmh + LOCK_SPEED_KMH;
+  if (fullLockSpeedKmh > maxSpeedKmh) return true;
+
   const minSpeedKmh = Math.max(
-    (speedKmh ?? 0) - SPEED_MARGIN_KMH,
-    yawRate * MIN_TURN_RADIUS_M * KMH_PER_MPS
+    (car.speedKmh ?? 0) - SPEED_MARGIN_KMH,
+    fullLockSpeedKmh
   );
   // Between two opposite bends, each mean passes through zero at its own time.
   const feltG = Math.max(

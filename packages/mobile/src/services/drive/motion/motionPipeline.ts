@@ -4,7 +4,6 @@ import { SAMPLE_INTERVAL_MS } from '../../../config/drive';
 import type { MotionSample } from '../../../device/motion';
 import { isTiltSignature } from '../mount/mountChange';
 import { createMountTracker } from '../mount/mountTracker';
-import type { CarForce } from '../types';
 import { dot } from '../vector';
 import type { CarState, FeltMotion } from './feltMotion';
 import { createForceFilter, ZERO_FORCE } from './forceFilter';
@@ -32,10 +31,12 @@ export function createMotionPipeline() {
 
   function feelMotion(features: MotionFeatures, car: CarState): FeltMotion {
     const { timeMs, stepMs, accelerationG, shakeG } = features;
-    const { speedKmh, isMoving, isInCar } = car;
+    const { isMoving, isInCar } = car;
     const gyroscope = mountTracker.getGyroscopeVerdict();
     const up = mountTracker.getUp(features);
-    const isHandled = detectHandling(features, { up, speedKmh, gyroscope });
+    const isInHand = detectHandling(features, { up, car, gyroscope });
+    const isCarriedOnFoot = detectWalk(features, car, isInHand);
+    const isHandled = isInHand || isCarriedOnFoot;
     const isStanding = isStill && !isMoving;
     mountTracker.addSample(features, { isHandled, isStanding, gyroscope });
 
@@ -67,8 +68,6 @@ export function createMotionPipeline() {
       : null;
     const isPullingAway =
       detectPullAway?.(features, drivingForce, stillness, car) ?? false;
-
-    const isCarriedOnFoot = detectWalk(features, speedKmh, isHandled);
 
     return {
       timeMs,

@@ -33,7 +33,8 @@ export function createObservationWindow() {
       manoeuvres.slice(-count).filter(({ weight }) => weight === 1),
     keepLatest(count: number): void {
       manoeuvres = manoeuvres.slice(-count);
-      steady = steady.slice(-count);
+      const oldestMs = manoeuvres[0]?.startMs ?? -Infinity;
+      steady = steady.filter(({ startMs }) => startMs > oldestMs);
     },
   };
 }

@@ -13,18 +13,19 @@ export function createDriveConfirmation() {
   const cruiseTimer = createConditionTimer();
   let lastFixMs = -Infinity;
 
-  return {
-    addFix({ timeMs, speedKmh, isAccurate }: GradedFix): void {
-      if (timeMs - lastFixMs > FIX_STALE_MS) cruiseTimer.reset();
-      const isCruising = speedKmh !== null && speedKmh >= CONFIRM_SPEED_KMH;
-      cruiseTimer.update(isCruising && isAccurate, timeMs);
-      lastFixMs = timeMs;
-    },
-    isComplete(nowMs: number): boolean {
-      return (
-        cruiseTimer.hasHeldFor(CONFIRM_DURATION_MS, nowMs) &&
-        nowMs - lastFixMs <= CONFIRM_MAX_FIX_AGE_MS
-      );
-    },
-  };
+  function addFix({ timeMs, speedKmh, isAccurate }: GradedFix): void {
+    if (timeMs - lastFixMs > FIX_STALE_MS) cruiseTimer.reset();
+    const isCruising = speedKmh !== null && speedKmh >= CONFIRM_SPEED_KMH;
+    cruiseTimer.update(isCruising && isAccurate, timeMs);
+    lastFixMs = timeMs;
+  }
+
+  function isComplete(nowMs: number): boolean {
+    return (
+      cruiseTimer.hasHeldFor(CONFIRM_DURATION_MS, nowMs) &&
+      nowMs - lastFixMs <= CONFIRM_MAX_FIX_AGE_MS
+    );
+  }
+
+  return { addFix, isComplete };
 }
