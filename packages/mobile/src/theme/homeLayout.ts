@@ -49,7 +49,10 @@ export function getHomeLayout({
   const isLandscape = width > height && width >= MIN_LANDSCAPE_WIDTH;
   const margin = width >= MIN_WIDE_MARGIN_WIDTH ? SPACE.lg : SPACE.md;
   const columnWidth = isLandscape
-    ? Math.min(width * LANDSCAPE_COLUMN_FRACTION, MAX_COLUMN_WIDTH.landscape)
+    ? Math.min(
+        Math.round(width * LANDSCAPE_COLUMN_FRACTION),
+        MAX_COLUMN_WIDTH.landscape
+      )
     : Math.min(width - 2 * margin, MAX_COLUMN_WIDTH.portrait);
 
   const switcherWidth =
