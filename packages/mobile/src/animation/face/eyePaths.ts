@@ -1,9 +1,8 @@
-// Draws both eyes and brows from the face channels. Shapes are cut at the lids
-// numerically, because an animated clip path is not safe on phones.
+// Draws both eyes and brows from the face channels.
 
 import type { Pose } from '../channels';
-import { clamp, lerp, smoothstep } from '../math';
-import { CENTER_X } from '../stage';
+import { lerp, smoothstep } from '../math';
+import { getEye, getOutlineVertex, projectOntoEye, type Eye } from './eyeShape';
 import type { FaceSet } from './faceSet';
 import { buildClosedCurve, EMPTY_PATH, formatVertex } from './pathData';
 
@@ -30,152 +29,127 @@ export type EyePaths = Record<
   string
 >;
 
-interface Eye {
-  /** -1 on the screen's left, and 1 on its right. */
-  side: number;
-  x: number;
-  y: number;
-  radiusX: number;
-  radiusY: number;
-  squareness: number;
-  openness: number;
-}
+/** Below this openness an eye is drawn as a line. */
+const CLOSED_OPENNESS = 0.08;
 
-function getEye({ eyes }: FaceSet, pose: Pose, side: number): Eye {
-  'worklet';
-  const wideRadius = (eyes.radiusX + eyes.radiusY) * 0.63;
-  return {
-    side,
-    x: CENTER_X + side * eyes.offsetX,
-    y: eyes.y,
-    radiusX: lerp(eyes.radiusX, wideRadius, pose.eyeWhite) * pose.eyeSize,
-    radiusY: lerp(eyes.radiusY, wideRadius + 3, pose.eyeWhite) * pose.eyeSize,
-    squareness: eyes.squareness * (1 - 0.6 * pose.eyeWhite),
-    openness: clamp(pose.eyeOpen * (1 - Math.max(0, side * pose.wink)), 0, 1),
-  };
-}
-
-/**
- * Limits `y` to the gap between the lids at `x`, both from the eye's centre,
- * staying `margin` inside each lid.
- */
-function clampToLids(
-  eye: Eye,
-  pose: Pose,
-  x: number,
-  y: number,
-  margin: number
-): number {
-  'worklet';
-  const across = x / eye.radiusX;
-  const bulge = 1 - across * across;
-  const closedY = 3 - pose.eyeArc * 12 * (bulge - 0.4);
-  const tilt = pose.lidTilt * eye.side * across * 9;
-  // A flat lid on a round eye looks bored, so the lid arches while it is high.
-  const arch = 9 * (1 - 2 * eye.squareness) * (1 - bulge);
-  const upperY =
-    lerp(closedY, -eye.radiusY - 1, eye.openness) +
-    arch * smoothstep(0.3, 0.7, eye.openness) -
-    tilt * smoothstep(0, 0.4, eye.openness);
-  const smileY = eye.radiusY * (1 - pose.eyeSmile * (0.55 + 0.5 * bulge));
-  const lowerY = lerp(closedY, smileY, smoothstep(0, 0.3, eye.openness));
-  return Math.min(Math.max(y, upperY + margin), lowerY - margin);
-}
-
-/** An oval within the eye. Its centre and radii are fractions of the eye's. */
+/** An oval that deforms with the eye. Its values are fractions of the eye's. */
 function buildOval(
   eye: Eye,
-  pose: Pose,
-  oval: { x: number; y: number; radiusX: number; radiusY: number }
+  centerY: number,
+  radiusX: number,
+  radiusY: number
 ): string {
   'worklet';
-  const exponent = 1 - eye.squareness;
-  const margin = oval.radiusX < 1 ? 2.5 : 0;
-  return buildClosedCurve(oval.radiusX > 0.7 ? 28 : 12, angle => {
-    const cosine = Math.cos(angle);
-    const sine = Math.sin(angle);
-    const unitX = Math.sign(cosine) * Math.abs(cosine) ** exponent;
-    const unitY = Math.sign(sine) * Math.abs(sine) ** exponent;
-    const x = (oval.x + oval.radiusX * unitX) * eye.radiusX;
-    const y = (oval.y + oval.radiusY * unitY) * eye.radiusY;
-    return { x: eye.x + x, y: eye.y + clampToLids(eye, pose, x, y, margin) };
-  });
+  return buildClosedCurve(16, angle =>
+    projectOntoEye(
+      eye,
+      radiusX * Math.cos(angle),
+      centerY + radiusY * Math.sin(angle)
+    )
+  );
+}
+
+/** A highlight stays round, however the eye is squashed. */
+function buildHighlight(
+  eye: Eye,
+  unitX: number,
+  unitY: number,
+  radius: number
+): string {
+  'worklet';
+  const center = projectOntoEye(eye, unitX, unitY);
+  return buildClosedCurve(10, angle => ({
+    x: center.x + radius * Math.cos(angle),
+    y: center.y + radius * Math.sin(angle),
+  }));
 }
 
 function addEyeInterior(paths: EyePaths, eye: Eye, pose: Pose): void {
   'worklet';
-  const pupil = lerp(1, 0.44, pose.eyeWhite);
-  const buildPupilOval = (
-    x: number,
-    y: number,
-    width: number,
-    height: number
-  ) =>
-    buildOval(eye, pose, {
-      x: x * pupil,
-      y: y * pupil,
-      radiusX: width * pupil,
-      radiusY: height * pupil,
-    });
-  if (pupil < 0.87) {
-    const white = { x: 0, y: 0, radiusX: 0.87, radiusY: 0.88 };
-    paths.white += buildOval(eye, pose, white);
-    paths.pupil += buildPupilOval(0, 0, 1, 1);
+  const pupilScale = lerp(1, 0.44, eye.whiteness);
+  if (pupilScale < 0.87) {
+    paths.white += buildOval(eye, 0, 0.87, 0.88);
+    paths.pupil += buildOval(eye, 0, pupilScale, pupilScale);
   }
-  const aspect = eye.radiusX / eye.radiusY;
-  const shine = (1 - pose.starEyes) * smoothstep(0.12, 0.42, eye.openness);
-  // The main highlight slides down with the lid, so half-shut eyes keep it.
-  const mainY = lerp(0.2, -0.36, eye.openness);
-  const main = lerp(0.26, 0.41, eye.openness) * shine;
-  const glow = smoothstep(0.25, 0.6, eye.openness);
-  const minor = 0.17 * shine * glow;
-  paths.iris += buildPupilOval(0, 0.55, 0.62 * glow, 0.3 * glow);
-  paths.highlight += buildPupilOval(-0.3, mainY, main, main * aspect);
-  paths.highlight += buildPupilOval(0.38, 0.24, minor, minor * aspect);
+  const visibility = smoothstep(0.1, 0.3, eye.openness);
+  const irisScale = visibility * (1 - smoothstep(0, 0.5, eye.whiteness));
+  paths.iris += buildOval(
+    eye,
+    0.56 * pupilScale,
+    0.6 * irisScale,
+    0.28 * irisScale
+  );
+  const highlightRadius =
+    Math.min(0.44 * eye.radiusX, 0.35 * eye.radiusY) *
+    pupilScale *
+    visibility *
+    (1 - pose.starEyes);
+  const mainY = -0.34 - 0.22 * eye.flattening;
+  paths.highlight +=
+    buildHighlight(
+      eye,
+      -0.25 * pupilScale,
+      mainY * pupilScale,
+      highlightRadius
+    ) +
+    buildHighlight(
+      eye,
+      0.38 * pupilScale,
+      (mainY + 0.54) * pupilScale,
+      0.42 * highlightRadius
+    );
 }
 
 /** The line of a closed eye: an arc, a chevron, or a blend of the two. */
 function buildClosedLine(eye: Eye, pose: Pose): string {
   'worklet';
-  const closure = 1 - smoothstep(0.02, 0.14, eye.openness);
-  const halfWidth = (9 + eye.radiusX * 0.52) * lerp(0.7, 1, closure);
-  const endY = 3 + pose.eyeArc * 5;
-  const peakY = 3 - pose.eyeArc * 8;
-  const squeeze = pose.eyeSqueeze * closure;
+  const halfWidth = eye.radiusX - 3;
+  const peakY = -eye.upperBend;
+  const squeeze =
+    pose.eyeSqueeze * (1 - smoothstep(0.01, CLOSED_OPENNESS, eye.openness));
   const formatBlend = (arcX: number, arcY: number, x: number, y: number) =>
     formatVertex(
       eye.x + eye.side * halfWidth * lerp(arcX, x, squeeze),
       eye.y + lerp(arcY, y, squeeze)
     );
   return (
-    `M${formatBlend(1, endY, 0.75, -12)}` +
-    `Q${formatBlend(0.55, peakY, 0.1, -3)}${formatBlend(0, peakY, -0.7, 2)}` +
-    `Q${formatBlend(-0.55, peakY, 0.1, 6)}${formatBlend(-1, endY, 0.75, 14)}`
+    `M${formatBlend(1, 0, 0.75, -17)}` +
+    `Q${formatBlend(0.55, peakY, 0.1, -8)}${formatBlend(0, peakY, -0.7, -3)}` +
+    `Q${formatBlend(-0.55, peakY, 0.1, 1)}${formatBlend(-1, 0, 0.75, 9)}`
   );
 }
 
 function buildLashes(eye: Eye, pose: Pose): string {
   'worklet';
-  const length = (1 - pose.eyeSqueeze) * (1 - 0.4 * pose.eyeWhite);
-  if (length < 0.3) return '';
-  const buildLash = (across: number, up: number, rise: number) => {
-    const x = eye.side * across * eye.radiusX;
-    const y = clampToLids(eye, pose, x, -up * eye.radiusY, 0);
-    const tipRise = lerp(pose.eyeArc * (rise + 3), rise, eye.openness);
-    const tipX = x + eye.side * length * lerp(7, 11, eye.openness);
-    const tip = formatVertex(eye.x + tipX, eye.y + y - tipRise * length);
-    return `M${formatVertex(eye.x + x, eye.y + y)}L${tip}`;
+  const openFraction = smoothstep(0.2, 0.7, eye.openness);
+  const scale =
+    lerp(1 - pose.eyeSqueeze, 1, openFraction) * (1 - 0.3 * eye.whiteness);
+  if (scale < 0.3) return '';
+  const buildLash = (
+    unitX: number,
+    unitY: number,
+    rise: number,
+    length: number
+  ) => {
+    const { x, y } = projectOntoEye(eye, eye.side * unitX, unitY);
+    const tip = formatVertex(x + eye.side * 9 * length, y - rise * length);
+    return `M${formatVertex(x, y)}L${tip}`;
   };
-  return buildLash(0.7, 0.62, 7) + buildLash(0.9, 0.24, 1);
+  // The upper lash retracts as the eye closes, or the two would merge.
+  return (
+    buildLash(0.76, -0.64 * openFraction, 7, scale * openFraction) +
+    buildLash(0.95, -0.2, lerp(4, 2, openFraction), scale)
+  );
 }
 
 function buildBrow(eye: Eye, pose: Pose): string {
   'worklet';
   const lift = pose.browLift + eye.side * pose.browSkew;
-  const y = eye.y - eye.radiusY - 11 - 5 * lift;
-  const reach = eye.side * 14 * pose.browWeight;
-  const drop = 5.5 * pose.browTilt * pose.browWeight;
-  const arch = (2 + 3 * lift) * pose.browWeight;
+  const y = eye.browY - 5 * lift;
+  const reach = eye.side * 12 * pose.browWeight;
+  const drop = 5 * pose.browTilt * pose.browWeight;
+  const arch =
+    (4 + 3 * lift - 6 * Math.max(0, -pose.browTilt)) * pose.browWeight;
   return (
     `M${formatVertex(eye.x - reach, y + drop)}` +
     `Q${formatVertex(eye.x, y - arch)}${formatVertex(eye.x + reach, y - drop)}`
@@ -195,12 +169,14 @@ export function buildEyePaths(faceSet: FaceSet, pose: Pose): EyePaths {
   };
   for (const side of [-1, 1]) {
     const eye = getEye(faceSet, pose, side);
-    if (eye.openness > 0.02) {
-      const whole = { x: 0, y: 0, radiusX: 1, radiusY: 1 };
-      paths.outline += buildOval(eye, pose, whole);
+    if (eye.openness < CLOSED_OPENNESS) {
+      paths.lines += buildClosedLine(eye, pose);
+    } else {
+      paths.outline += buildClosedCurve(28, angle =>
+        getOutlineVertex(eye, angle)
+      );
       if (faceSet.eyes.irisColor !== null) addEyeInterior(paths, eye, pose);
     }
-    if (eye.openness < 0.14) paths.lines += buildClosedLine(eye, pose);
     if (faceSet.eyes.hasLashes) paths.details += buildLashes(eye, pose);
     if (pose.browWeight > 0.1) paths.details += buildBrow(eye, pose);
   }

@@ -21,6 +21,8 @@ export interface FaceSet {
     middleColor: string;
     frontColor: string;
   };
+  /** How far the face moves at a full gaze, so that it stays on the head. */
+  gazeTravel: { x: number; y: number };
   /** The eyes, brows and closed mouth. */
   lineColor: string;
   heartColor: string;

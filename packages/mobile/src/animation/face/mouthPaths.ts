@@ -29,18 +29,22 @@ function buildLips({ mouth }: FaceSet, pose: Pose): MouthPaths {
   const smile = clamp(pose.mouthCurve, 0, 1);
   const closure = 1 - smoothstep(0, 0.5, open);
   const cleft = mouth.shape === 'cleftLips' ? smoothstep(0.1, 0.6, smile) : 0;
+  const curveDepth =
+    pose.mouthCurve * lerp(3.5, 9, closure) * Math.min(1, pose.mouthWidth);
+  const waveHeight = 2.2 * pose.mouthWave * pose.mouthWidth;
   // A smile opens downward. Any other mouth opens both ways, into an oval.
   const upperShare = 0.42 * (1 - smile);
 
   /** `across` runs from -1 to 1, and `down` from the upper lip to the lower. */
   const getLipY = (across: number, down: number) => {
     const bow = 1 - across * across;
-    const doubleBow = 0.75 * Math.sin(Math.PI * Math.abs(across));
-    const curve = lerp(bow, doubleBow, cleft * lerp(1, closure, down)) - 0.4;
+    const lobeX = 2 * Math.abs(across) - 1;
+    const doubleBow = 0.8 * Math.sqrt(Math.max(0, 1 - lobeX * lobeX));
+    const curve = lerp(bow, doubleBow, cleft * closure) - 0.4;
     return (
       mouth.y +
-      pose.mouthCurve * lerp(3.5, 9, closure) * curve +
-      pose.mouthWave * 2.8 * Math.cos(across * 2 * Math.PI) -
+      curveDepth * curve +
+      waveHeight * Math.cos(across * 2 * Math.PI) -
       pose.mouthSlant * 4 * across +
       open * 25 * Math.sqrt(Math.max(0, bow)) * (down - upperShare)
     );
@@ -75,7 +79,7 @@ function buildBeak({ mouth }: FaceSet, pose: Pose): MouthPaths {
   const halfWidth = 11 + 7 * pose.mouthWidth;
   // Without a smile the corners drop as the beak opens, into a diamond.
   const cornerDrop = 0.4 * gap * (1 - clamp(pose.mouthCurve, 0, 1));
-  const cornerY = 2 - 4.5 * pose.mouthCurve + 2 * pose.mouthWave + cornerDrop;
+  const cornerY = 2 - 4.5 * pose.mouthCurve + 5 * pose.mouthWave + cornerDrop;
   const formatPoint = (across: number, y: number) =>
     formatVertex(
       CENTER_X + 3 * pose.mouthSlant + across * halfWidth,
