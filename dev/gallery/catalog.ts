@@ -7,21 +7,10 @@ import {
   EXPRESSIONS,
   type ExpressionName,
 } from '@nodkin/mobile/src/buddies/expressions';
-import {
-  OUTCOME_CLIPS,
-  WORK_CLIPS,
-} from '@nodkin/mobile/src/buddies/sharedClips/deskClips';
-import {
-  REST_CLIPS,
-  REST_TRANSITIONS,
-} from '@nodkin/mobile/src/buddies/sharedClips/restClips';
-import {
-  CRUISE_FIDGETS,
-  ROAD_CLIPS,
-  ROAD_TRANSITIONS,
-} from '@nodkin/mobile/src/buddies/sharedClips/roadClips';
+import type { StateClips } from '@nodkin/mobile/src/buddies/sharedClips';
 import type { Buddy, ReactionKind } from '@nodkin/mobile/src/buddies/types';
 import { PASTIMES } from '@nodkin/mobile/src/pastimes';
+import { pick } from 'es-toolkit';
 
 export const GROUP_NAMES = [
   'expressions',
@@ -84,9 +73,11 @@ function listReactions(buddy: Buddy, level: 'full' | 'gentle'): CatalogEntry[] {
 
 export function listEntries(buddy: Buddy, group: GroupName): CatalogEntry[] {
   const { fidgets, taps, petted, greeting } = buddy.mannerisms;
-  const { expectant, ...wheelClips } = ROAD_CLIPS;
-  const { dizzy, arriving } = ROAD_TRANSITIONS;
-  const { fallingAsleep, ...fromSleep } = REST_TRANSITIONS;
+  const { expectant, stopped, drowsy, dozing } = buddy.clips;
+  const listStates = (
+    names: (keyof StateClips)[],
+    conditions?: Partial<CatalogEntry>
+  ) => listClips(pick(buddy.clips, names), conditions);
   const groups: Record<GroupName, CatalogEntry[]> = {
     expressions: (Object.keys(EXPRESSIONS) as ExpressionName[]).map(face => ({
       name: face,
@@ -104,25 +95,42 @@ export function listEntries(buddy: Buddy, group: GroupName): CatalogEntry[] {
       ),
     ],
     road: [
-      ...listClips({ expectant }),
-      ...listClips({ ...wheelClips, dizzy }, { hasWheel: true }),
-      ...listClips(
-        { arriving },
-        { previous: { clip: ROAD_CLIPS.stopped, hasWheel: true } }
+      ...listStates(['expectant']),
+      ...listStates(
+        [
+          'cruising',
+          'content',
+          'rough',
+          'stopped',
+          'tunnel',
+          'worriedOnRoad',
+          'dizzy',
+        ],
+        { hasWheel: true }
       ),
-    ],
-    cruise: listClips(CRUISE_FIDGETS, { hasWheel: true }),
-    rest: [
-      ...listClips(REST_CLIPS),
-      ...listClips(
-        { fallingAsleep },
-        { previous: { clip: REST_CLIPS.drowsy, hasWheel: true } }
-      ),
-      ...listClips(fromSleep, {
-        previous: { clip: REST_CLIPS.dozing, hasWheel: false },
+      ...listStates(['arriving'], {
+        previous: { clip: stopped, hasWheel: true },
       }),
     ],
-    desk: listClips({ ...WORK_CLIPS, ...OUTCOME_CLIPS }),
+    cruise: listClips(buddy.cruiseFidgets, { hasWheel: true }),
+    rest: [
+      ...listStates(['idle', 'drowsy', 'dozing']),
+      ...listStates(['fallingAsleep'], {
+        previous: { clip: drowsy, hasWheel: true },
+      }),
+      ...listStates(['waking', 'stirring'], {
+        previous: { clip: dozing, hasWheel: false },
+      }),
+    ],
+    desk: listStates([
+      'thinking',
+      'typing',
+      'reading',
+      'testing',
+      'waiting_approval',
+      'error',
+      'done',
+    ]),
     pastimes: PASTIMES.map(({ name, clip }) => ({ name, clip })),
   };
   return groups[group];

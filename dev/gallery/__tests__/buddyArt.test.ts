@@ -1,9 +1,7 @@
 import { PATH_SCALE } from '@nodkin/mobile/src/animation/face/pathData';
 import { buildEyePaths } from '@nodkin/mobile/src/animation/face/eyePaths';
 import { buildMouthPaths } from '@nodkin/mobile/src/animation/face/mouthPaths';
-import { STAGE } from '@nodkin/mobile/src/animation/stage';
 import { BUDDIES } from '@nodkin/mobile/src/buddies';
-import { createEffectLayers } from '@nodkin/mobile/src/buddies/art/effects';
 import {
   createBodyLayers,
   createHandLayers,
@@ -20,12 +18,11 @@ import { recordFrames } from '../recordFrames';
 import {
   flattenLayers,
   getOverflow,
-  getStagePoints,
+  getStageOverflow,
   measureLayerTree,
   measureOutline,
 } from './layerGeometry';
 
-const STAGE_BOUNDS = [STAGE.x, STAGE.y, STAGE.size, STAGE.size];
 const PATH_BUILDERS = { eyes: buildEyePaths, mouth: buildMouthPaths };
 
 function listAllEntries(buddy) {
@@ -42,10 +39,10 @@ async function findCroppedLayers(layers) {
 }
 
 it('crops no prop at its bounds', async () => {
-  const props = listAllEntries(BUDDIES.classic).flatMap(
-    ({ clip }) => clip.props ?? []
-  );
-  expect(await findCroppedLayers(props)).toEqual([]);
+  const props = Object.values(BUDDIES)
+    .flatMap(listAllEntries)
+    .flatMap(({ clip }) => clip.props ?? []);
+  expect(await findCroppedLayers([...new Set(props)])).toEqual([]);
 });
 
 describe.each(Object.values(BUDDIES))('$name', buddy => {
@@ -53,8 +50,13 @@ describe.each(Object.values(BUDDIES))('$name', buddy => {
     ...createBodyLayers(buddy),
     ...createHandLayers(buddy),
     createWheelLayer(buddy),
-    ...createEffectLayers(buddy.accent, buddy.art.particleSvg),
+    ...buddy.art.effects,
   ];
+
+  it('has every state clip in the catalog', () => {
+    const names = listAllEntries(buddy).map(entry => entry.name);
+    expect(names).toEqual(expect.arrayContaining(Object.keys(buddy.clips)));
+  });
 
   it('crops no picture at its bounds', async () => {
     expect(await findCroppedLayers(layers)).toEqual([]);
@@ -84,13 +86,13 @@ describe.each(Object.values(BUDDIES))('$name', buddy => {
       const props = await measureLayerTree(
         createPropsLayer(entry.clip.props ?? [])
       );
-      const points = recordFrames(buddy, entry)
-        .filter((_, frameIndex) => frameIndex % 5 === 0)
-        .flatMap(signals => [
-          ...getStagePoints(rig, signals),
-          ...getStagePoints(props, signals),
-        ]);
-      const overflow = getOverflow(points, STAGE_BOUNDS);
+      const frames = recordFrames(buddy, entry).filter(
+        (_, frameIndex) => frameIndex % 5 === 0
+      );
+      const overflow = Math.max(
+        getStageOverflow(rig, frames),
+        getStageOverflow(props, frames)
+      );
       if (overflow > 0)
         overflowing.push(`${entry.name} by ${overflow.toFixed(1)}`);
     }

@@ -4,8 +4,7 @@ import {
   advanceAnimator,
   createAnimator,
 } from '@nodkin/mobile/src/animation/animator';
-import { CHANNEL_NAMES, CHANNELS } from '@nodkin/mobile/src/animation/channels';
-import { STAGE } from '@nodkin/mobile/src/animation/stage';
+import { CHANNELS } from '@nodkin/mobile/src/animation/channels';
 import { BUDDIES } from '@nodkin/mobile/src/buddies';
 import {
   createBodyLayers,
@@ -18,12 +17,13 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { GROUP_NAMES, listEntries } from '../catalog';
-import { getOverflow, getStagePoints, measureLayerTree } from './layerGeometry';
+import { getStageOverflow, measureLayerTree } from './layerGeometry';
 
 const PROPERTY_OPTIONS = { seed: 2027, numRuns: 30 };
 /** Interruptions fall on frames that all three rates share. */
 const SLOWEST_RATE = 30;
 const STALL_MS = 5000;
+const CHANNEL_ENTRIES = Object.entries(CHANNELS);
 
 function createScenarioArbitrary(buddy) {
   const clips = GROUP_NAMES.filter(group => group !== 'expressions')
@@ -91,18 +91,14 @@ function playScenario(
 
 /** The largest change of a channel between two frames, as a share of its range. */
 function getLargestStep(frames) {
-  const steps = frames
-    .slice(1)
-    .map((frame, index) =>
-      Math.max(
-        ...CHANNEL_NAMES.map(
-          name =>
-            Math.abs(frame[name] - frames[index][name]) /
-            (CHANNELS[name].max - CHANNELS[name].min)
-        )
-      )
-    );
-  return Math.max(...steps);
+  let largestStep = 0;
+  for (let index = 1; index < frames.length; index += 1) {
+    for (const [name, { min, max }] of CHANNEL_ENTRIES) {
+      const change = Math.abs(frames[index][name] - frames[index - 1][name]);
+      largestStep = Math.max(largestStep, change / (max - min));
+    }
+  }
+  return largestStep;
 }
 
 describe.each(Object.values(BUDDIES))(
@@ -167,12 +163,7 @@ describe.each(Object.values(BUDDIES))(
         ],
       });
       assertForScenarios(playAtRate => {
-        const points = playAtRate(30, STALL_MS).flatMap(signals =>
-          getStagePoints(rig, signals)
-        );
-        expect(
-          getOverflow(points, [STAGE.x, STAGE.y, STAGE.size, STAGE.size])
-        ).toBe(0);
+        expect(getStageOverflow(rig, playAtRate(30, STALL_MS))).toBe(0);
       });
     });
   }

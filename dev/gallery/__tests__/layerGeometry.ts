@@ -5,8 +5,10 @@ import {
   compileMotion,
   evaluateMotion,
 } from '@nodkin/mobile/src/animation/layerMotion';
+import { STAGE } from '@nodkin/mobile/src/animation/stage';
 import sharp from 'sharp';
 
+const STAGE_BOUNDS = [STAGE.x, STAGE.y, STAGE.size, STAGE.size];
 const RENDER_MARGIN = 20;
 const MIN_VISIBLE_ALPHA = 64;
 
@@ -37,8 +39,8 @@ export async function measureOutline({ svg, bounds }) {
     if (firstColumn < 0) continue;
     const y = top + rowIndex + 0.5;
     points.push(
-      [left + firstColumn + 0.5, y],
-      [left + row.findLastIndex(isVisible) + 0.5, y]
+      { x: left + firstColumn + 0.5, y },
+      { x: left + row.findLastIndex(isVisible) + 0.5, y }
     );
   }
   return points;
@@ -56,34 +58,48 @@ export async function measureLayerTree(layer) {
   };
 }
 
-/** The outline points of a measured tree, in stage coordinates. */
-export function getStagePoints({ pivot, motion, points, children }, signals) {
-  const transform = evaluateMotion(motion, signals);
-  if (transform === null) return [];
-  const cosine = Math.cos((transform.rotation * Math.PI) / 180);
-  const sine = Math.sin((transform.rotation * Math.PI) / 180);
-  const childPoints = children.flatMap(child => getStagePoints(child, signals));
-  return [...points, ...childPoints].map(([pointX, pointY]) => {
-    const x = (pointX - pivot[0]) * transform.scaleX;
-    const y = (pointY - pivot[1]) * transform.scaleY;
-    return [
-      pivot[0] + transform.x + x * cosine - y * sine,
-      pivot[1] + transform.y + x * sine + y * cosine,
-    ];
-  });
+/** How far the farthest point lies outside the bounds, or 0. */
+export function getOverflow(points, [left, top, width, height]) {
+  let overflow = 0;
+  for (const { x, y } of points) {
+    overflow = Math.max(
+      overflow,
+      left - x,
+      x - left - width,
+      top - y,
+      y - top - height
+    );
+  }
+  return overflow;
 }
 
-/** How far the farthest point lies outside `[x, y, width, height]`, or 0. */
-export function getOverflow(points, [x, y, width, height]) {
-  return points.reduce(
-    (overflow, [pointX, pointY]) =>
-      Math.max(
-        overflow,
-        x - pointX,
-        pointX - x - width,
-        y - pointY,
-        pointY - y - height
-      ),
-    0
+function createPointTransform([pivotX, pivotY], transform) {
+  const cosine = Math.cos((transform.rotation * Math.PI) / 180);
+  const sine = Math.sin((transform.rotation * Math.PI) / 180);
+  return point => {
+    const x = (point.x - pivotX) * transform.scaleX;
+    const y = (point.y - pivotY) * transform.scaleY;
+    return {
+      x: pivotX + transform.x + x * cosine - y * sine,
+      y: pivotY + transform.y + x * sine + y * cosine,
+    };
+  };
+}
+
+/** The outline points of a measured tree, in its parent's coordinates. */
+function getVisiblePoints({ pivot, motion, points, children }, signals) {
+  const transform = evaluateMotion(motion, signals);
+  if (transform === null) return [];
+  return points
+    .concat(...children.map(child => getVisiblePoints(child, signals)))
+    .map(createPointTransform(pivot, transform));
+}
+
+/** How far a measured tree leaves the stage in any of `frames`, or 0. */
+export function getStageOverflow(tree, frames) {
+  return Math.max(
+    ...frames.map(signals =>
+      getOverflow(getVisiblePoints(tree, signals), STAGE_BOUNDS)
+    )
   );
 }

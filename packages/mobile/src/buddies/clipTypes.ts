@@ -6,7 +6,7 @@ import type { Point } from '../animation/stage';
 import type { ExpressionName } from './expressions';
 
 export type HandAnchor =
-  'rest' | 'out' | 'raised' | 'waving' | 'chest' | 'mouth' | 'cheek' | 'eye';
+  'rest' | 'out' | 'raised' | 'waving' | 'chest' | 'mouth' | 'cheek' | 'chin';
 
 /** A named point on the buddy's own body, or a point on the stage. */
 export type HandPosition = HandAnchor | Point;

@@ -27,6 +27,9 @@ const SIGNED_CHANNELS = [
   'mouthSlant',
 ] as const;
 
+/** Where a hand waits for the wheel, so that it reaches straight for it. */
+const WHEEL_HAND_POINT: Point = [150, 326];
+
 export interface ClipOptions {
   hasWheel?: boolean;
   isMirrored?: boolean;
@@ -39,7 +42,8 @@ export type ClipPart = 'sustained' | 'end' | 'whole';
 
 export function resolvePose(buddy: Buddy, changes: PoseChanges): Pose {
   const { face = 'neutral', hands, leftHand, rightHand, ...channels } = changes;
-  const getLeftPoint = (position: HandPosition = 'rest'): Point =>
+  const defaultPosition = channels.wheel ? WHEEL_HAND_POINT : 'rest';
+  const getLeftPoint = (position: HandPosition = defaultPosition): Point =>
     typeof position === 'string' ? buddy.art.handAnchors[position] : position;
   const [leftHandX, leftHandY] = getLeftPoint(leftHand ?? hands);
   const [rightHandX, rightHandY] =

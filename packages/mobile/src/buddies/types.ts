@@ -22,8 +22,6 @@ export interface BuddyArt {
   /** SVG within 24 units of the origin, pointing up. */
   handSvg: string;
   armColor: string;
-  /** SVG within 14 units of the origin. */
-  particleSvg: string;
   /** From createEffectLayers. */
   effects: readonly Layer[];
   /** For the hand on the screen's left. */

@@ -13,6 +13,27 @@ import {
   STAR_PATH,
 } from './svgParts';
 
+/** Where one buddy's effects go, so that they clear its ears or fins. */
+export interface EffectAnchors {
+  /** The point that the shock lines radiate from, and their clockwise angle from up. */
+  shock: { origin: Point; angleDeg: number };
+  /** In both lists the largest comes first. */
+  sparkles: readonly Point[];
+  hearts: readonly Point[];
+  notes: readonly Point[];
+  question: Point;
+  orbit: Point;
+  /** The first and smallest letter. */
+  snore: Point;
+}
+
+interface EffectOptions {
+  accent: string;
+  /** SVG within 14 units of the origin. */
+  particleSvg: string;
+  anchors: EffectAnchors;
+}
+
 const STAR_COLOR = '#FFE27A';
 const FADE_IN_OUT = [0, 1, 1, 0];
 
@@ -20,6 +41,16 @@ export const NOTE_SVG = `${drawStroke('M2 8V-12Q6-5 12-5', '#C9D4FF', 3.5)}
   <ellipse cx="-3.5" cy="8" rx="7" ry="5.5" fill="#C9D4FF"/>`;
 const CLOUD_SVG =
   '<path d="M-12 10A9 9 0 0 1-13-7A11 11 0 0 1 7-9A10 10 0 0 1 12 10Z" fill="#E6EAF5"/>';
+
+const PUFF_SVG = `${drawStroke('M-30-4L-18-7M-31 5L-19 8', '#8FB4E8', 3.5)}
+  <path d="M-14 0Q-4-4-2-9A9 9 0 0 1 14-11A11 11 0 0 1 18 9A9 9 0 0 1 1 11Q-4 4-14 0Z" fill="#FFFFFF" stroke="#8FB4E8" stroke-width="3" stroke-linejoin="round"/>`;
+
+/** Grows out of the mouth. */
+const PUFF: Layer = {
+  ...createSprite([246, 274], 34, PUFF_SVG),
+  pivot: [206, 274],
+  motion: { rotation: { base: 17 }, scale: { base: 0.7, puff: 0.6 } },
+};
 
 /** Sprites that drift by `[x, y]` and fade, one after another. */
 export function createStream(
@@ -54,9 +85,9 @@ function createSwoosh(side: number): Layer {
 }
 
 function createRushLines(side: number, accent: string): Layer[] {
-  const lines = ['M52 128L16 112M44 296L8 308', 'M38 184L-2 177M36 242L-4 246'];
+  const lines = ['M42 58L16 36M30 256L-8 262', 'M30 204L-8 200M42 304L8 318'];
   const sprites = lines.map(path =>
-    mirrorToSide(side, [-8, 108, 64, 204], drawStroke(path, accent, 5))
+    mirrorToSide(side, [-12, 32, 58, 290], drawStroke(path, accent, 5))
   );
   return sprites.map((sprite, index) => ({
     ...sprite,
@@ -67,6 +98,17 @@ function createRushLines(side: number, accent: string): Layer[] {
       opacity: [0.85, 0.5, 0.85],
     },
   }));
+}
+
+function createShockLines({ origin, angleDeg }: EffectAnchors['shock']): Layer {
+  const [x, y] = origin;
+  const lines = drawStroke('M-28-48L-41-72M0-56V-86M28-48L41-72', '#E6EAF5', 6);
+  return {
+    bounds: [x - 46, y - 91, 92, 48],
+    svg: `<g transform="translate(${x} ${y})">${lines}</g>`,
+    pivot: origin,
+    motion: { rotation: { base: angleDeg }, scale: { base: 0.7, shock: 0.3 } },
+  };
 }
 
 export function createTwinkle(
@@ -81,9 +123,9 @@ export function createTwinkle(
   };
 }
 
-function createOrbitStar(phase: number): Layer {
+function createOrbitStar(center: Point, phase: number): Layer {
   return {
-    ...createSymbol(STAR_PATH, [200, 100], 14, STAR_COLOR),
+    ...createSymbol(STAR_PATH, center, 14, STAR_COLOR),
     cycle: {
       periodMs: 1500,
       phase,
@@ -95,10 +137,10 @@ function createOrbitStar(phase: number): Layer {
 }
 
 /** The letters fade in place, which looks smooth at a low frame rate. */
-function createSnoreLetter(index: number): Layer {
+function createSnoreLetter([x, y]: Point, index: number): Layer {
   const size = 7 + 3 * index;
   const path = `M${-size} ${-size}H${size}L${-size} ${size}H${size}`;
-  const center: Point = [326 + 24 * index, 112 - 38 * index];
+  const center: Point = [x + 24 * index, y - 36 * index];
   return {
     ...createSprite(
       center,
@@ -108,18 +150,17 @@ function createSnoreLetter(index: number): Layer {
     cycle: {
       periodMs: 7200,
       phase: 1 - index / 5,
-      opacity: [0.25, 0.9, 0.25],
+      opacity: [0.35, 0.9, 0.35],
       framesPerSecond: 5,
     },
   };
 }
 
-export function createEffectLayers(
-  accent: string,
-  particleSvg: string
-): Layer[] {
-  const createHeart = (center: Point, radius: number) =>
-    createSymbol(HEART_PATH, center, radius, '#FF6F9C');
+export function createEffectLayers({
+  accent,
+  particleSvg,
+  anchors,
+}: EffectOptions): Layer[] {
   const particleCenters: Point[] = [
     [52, 96],
     [352, 150],
@@ -131,20 +172,11 @@ export function createEffectLayers(
   const effects: Record<EffectChannel, Layer[]> = {
     swooshLeft: [createSwoosh(-1)],
     swooshRight: [createSwoosh(1)],
-    shock: [
-      {
-        bounds: [16, 42, 76, 88],
-        svg: drawStroke('M86 74L74 48M62 96L38 76M48 124L22 116', '#E6EAF5', 6),
-        pivot: [110, 140],
-        motion: { scale: { base: 0.7, shock: 0.3 } },
-      },
-    ],
+    shock: [createShockLines(anchors.shock)],
     rush: SIDES.flatMap(side => createRushLines(side, accent)),
-    sparkles: [
-      createTwinkle([48, 100], 21, 0),
-      createTwinkle([346, 72], 17, 0.35),
-      createTwinkle([372, 150], 12, 0.7),
-    ],
+    sparkles: anchors.sparkles.map((center, index) =>
+      createTwinkle(center, 20 - 4 * index, 0.35 * index)
+    ),
     dust: SIDES.map(side => ({
       ...mirrorToSide(
         side,
@@ -154,32 +186,17 @@ export function createEffectLayers(
       ),
       motion: { x: { base: -side * 16, dust: side * 22 } },
     })),
-    puff: [
-      {
-        ...createSprite(
-          [262, 284],
-          24,
-          `<g stroke="#AEB8D0" stroke-width="2">${CLOUD_SVG}</g>`
-        ),
-        pivot: [214, 270],
-        motion: { scale: { base: 0.45, puff: 0.55 } },
-      },
-    ],
+    puff: [PUFF],
     hearts: createStream(
-      [
-        createHeart([336, 130], 17),
-        createHeart([60, 140], 14),
-        createHeart([366, 180], 11),
-      ],
+      anchors.hearts.map((center, index) =>
+        createSymbol(HEART_PATH, center, 17 - 3 * index, '#FF6F9C')
+      ),
       1700,
       [0, -56],
       12
     ),
     notes: createStream(
-      [
-        createSprite([340, 136], 16, NOTE_SVG),
-        createSprite([366, 156], 16, NOTE_SVG),
-      ],
+      anchors.notes.map(center => createSprite(center, 16, NOTE_SVG)),
       2000,
       [10, -50],
       12
@@ -187,7 +204,7 @@ export function createEffectLayers(
     question: [
       {
         ...createSprite(
-          [352, 92],
+          anchors.question,
           28,
           drawStroke(
             'M-11-11C-11-26 13-26 13-11C13-2 1-2 1 8M1 21v0.1',
@@ -198,8 +215,10 @@ export function createEffectLayers(
         motion: { rotation: { base: -10, question: 24 } },
       },
     ],
-    orbit: [0, 1 / 3, 2 / 3].map(createOrbitStar),
-    snore: [0, 1, 2].map(createSnoreLetter),
+    orbit: [0, 1 / 3, 2 / 3].map(phase =>
+      createOrbitStar(anchors.orbit, phase)
+    ),
+    snore: [0, 1, 2].map(index => createSnoreLetter(anchors.snore, index)),
     particles: createStream(
       particleCenters.map(center => createSprite(center, 14, particleSvg)),
       1600,

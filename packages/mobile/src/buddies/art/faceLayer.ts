@@ -85,11 +85,11 @@ export function createFaceLayer(
   faceSet: FaceSet,
   backdrop: Layer[] = []
 ): Layer {
-  const { eyes, mouth } = faceSet;
+  const { eyes, mouth, gazeTravel } = faceSet;
   const halfWidth = eyes.offsetX + 39;
   return {
     pivot: [CENTER_X, eyes.y],
-    motion: { x: { gazeX: 16 }, y: { gazeY: 11 } },
+    motion: { x: { gazeX: gazeTravel.x }, y: { gazeY: gazeTravel.y } },
     children: [
       ...backdrop,
       ...createCheeks(faceSet),

@@ -1,12 +1,18 @@
 // The layers that every buddy has: glow, body, steering wheel, props and hands.
 
 import type { Layer } from '../../animation/layer';
-import { WHEEL_CENTER } from '../../animation/stage';
+import { CENTER_X, WHEEL_CENTER } from '../../animation/stage';
 import type { Buddy } from '../types';
 import { attachToHand } from './heldProp';
 import { createSprite, defineGlow } from './svgParts';
 
 const HAND_SIDES = ['left', 'right'] as const;
+
+/** Fades out as the hand moves in front, where the arm could poke out below. */
+const ARM_OPACITY = {
+  left: { base: 8, leftHandX: -1 / 15 },
+  right: { base: 8 - (2 * CENTER_X) / 15, rightHandX: 1 / 15 },
+};
 
 export function createGlowLayer({ accent }: Buddy): Layer {
   const svg = `${defineGlow(accent, 0.2)}<circle r="196" fill="url(#glow)"/>`;
@@ -21,7 +27,7 @@ function createArmLayers(color: string): Layer[] {
       svg: `<path d="M0-11L70-19V19L0 11Z" fill="${color}"/>`,
       motion: {
         rotation: { [`${side}ArmRotation`]: 1 },
-        opacity: { base: 3.6, wheel: -2, [`${side}Grip`]: -2 },
+        opacity: ARM_OPACITY[side],
       },
     })
   );

@@ -2,10 +2,14 @@
 
 import type { FaceSet } from '../../animation/face/faceSet';
 import type { Layer } from '../../animation/layer';
+import type { Point } from '../../animation/stage';
 import { createEffectLayers } from '../art/effects';
 import { createFaceLayer } from '../art/faceLayer';
 import { defineShading, drawStroke, FLOOR_SHADOW } from '../art/svgParts';
 import type { BuddyArt } from '../types';
+
+/** Where the left wing rests on the shell. */
+export const SHELL_RIM: Point = [104, 288];
 
 const faceSet: FaceSet = {
   eyes: {
@@ -24,6 +28,7 @@ const faceSet: FaceSet = {
     middleColor: '#7A1F2B',
     frontColor: '#FF9433',
   },
+  gazeTravel: { x: 11, y: 8 },
   lineColor: '#2B2230',
   heartColor: '#FF4F7B',
   starColor: '#FFFFFF',
@@ -80,7 +85,30 @@ const shell: Layer = {
     <g fill="#7FD6FF"><circle cx="128" cy="311" r="8"/><circle cx="270" cy="314" r="6"/><circle cx="206" cy="328" r="9"/></g>`,
 };
 
-const PARTICLE_SVG = `<path d="M0 10C-9 2-6-9 2-12C8-5 7 4 0 10Z" fill="#FFE066"/>${drawStroke('M-1 12L1-4', '#F2AE2B', 1.5)}`;
+const effects = createEffectLayers({
+  accent: '#7FD6FF',
+  particleSvg: `<path d="M0 10C-9 2-6-9 2-12C8-5 7 4 0 10Z" fill="#FFE066"/>${drawStroke('M-1 12L1-4', '#F2AE2B', 1.5)}`,
+  anchors: {
+    shock: { origin: [122, 150], angleDeg: -46 },
+    sparkles: [
+      [44, 96],
+      [346, 72],
+      [378, 150],
+    ],
+    hearts: [
+      [330, 140],
+      [66, 146],
+      [366, 190],
+    ],
+    notes: [
+      [316, 160],
+      [344, 180],
+    ],
+    question: [318, 116],
+    orbit: [200, 104],
+    snore: [280, 160],
+  },
+});
 
 export const art: BuddyArt = {
   faceSet,
@@ -89,8 +117,7 @@ export const art: BuddyArt = {
   armColor: '#F9C640',
   handSvg:
     '<path d="M0 20C-16 20-20 2-16-12Q-12-17-8-12Q-5-23 0-23Q5-23 8-12Q12-17 16-12C20 2 16 20 0 20Z" fill="#FFE066" stroke="#E59A1C" stroke-width="2.6" stroke-linejoin="round"/>',
-  particleSvg: PARTICLE_SVG,
-  effects: createEffectLayers('#7FD6FF', PARTICLE_SVG),
+  effects,
   handAnchors: {
     rest: [92, 252],
     out: [82, 222],
@@ -99,6 +126,6 @@ export const art: BuddyArt = {
     chest: [168, 286],
     mouth: [180, 266],
     cheek: [122, 262],
-    eye: [152, 222],
+    chin: [158, 280],
   },
 };

@@ -4,9 +4,12 @@ import { DEFAULT_CLIPS } from '../sharedClips';
 import { CRUISE_FIDGETS } from '../sharedClips/roadClips';
 import type { Buddy } from '../types';
 import { art } from './art';
+import { deskClips } from './deskClips';
 import { fullReactions } from './fullReactions';
 import { gentleReactions } from './gentleReactions';
 import { mannerisms } from './mannerisms';
+import { restClips } from './restClips';
+import { cruiseFidgets, roadClips } from './roadClips';
 import voicePack from './voicePack.json';
 
 export const baby: Buddy = {
@@ -30,15 +33,17 @@ export const baby: Buddy = {
   },
   expressions: {
     amazed: { eyeSize: 1.18 },
+    alert: { eyeSize: 1.08, browLift: 0.2 },
+    curious: { eyeSize: 1.02, browLift: 0.2 },
     pleading: { eyeSize: 1.16 },
-    expectant: { eyeSize: 1.12 },
+    expectant: { eyeSize: 1.1, browLift: 0.2 },
     thrilled: { eyeSize: 1.14 },
     asleep: { mouthOpen: 0, mouthWidth: 0.6 },
   },
   reactions: { full: fullReactions, gentle: gentleReactions },
   mannerisms,
-  clips: { ...DEFAULT_CLIPS },
-  cruiseFidgets: { ...CRUISE_FIDGETS },
+  clips: { ...DEFAULT_CLIPS, ...roadClips, ...restClips, ...deskClips },
+  cruiseFidgets: { ...CRUISE_FIDGETS, ...cruiseFidgets },
   captions: {
     idle: 'Wanna play?',
     cruising: 'Vroom vroom',

@@ -1,6 +1,7 @@
 // How Baby fidgets, answers a touch and greets a drive.
 
 import type { Mannerisms } from '../types';
+import { SHELL_RIM } from './art';
 
 export const mannerisms: Mannerisms = {
   fidgets: {
@@ -25,14 +26,14 @@ export const mannerisms: Mannerisms = {
     },
     hideAndSeek: {
       start: [
-        { ms: 300, holdMs: 400, face: 'content', sink: 1, hands: [140, 282] },
+        { ms: 300, holdMs: 400, face: 'content', sink: 1, hands: SHELL_RIM },
         {
           ms: 350,
           holdMs: 500,
           face: 'neutral',
           sink: 0.65,
           gazeX: 0.8,
-          hands: [140, 282],
+          hands: SHELL_RIM,
         },
         { ms: 130, holdMs: 600, face: 'beaming', hands: 'raised' },
       ],
@@ -65,7 +66,7 @@ export const mannerisms: Mannerisms = {
           holdMs: 320,
           face: 'giggling',
           sink: 0.95,
-          hands: [140, 282],
+          hands: SHELL_RIM,
         },
         {
           ms: 110,

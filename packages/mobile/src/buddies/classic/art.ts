@@ -30,6 +30,7 @@ const faceSet: FaceSet = {
     middleColor: '#FF7C96',
     frontColor: '#FF7C96',
   },
+  gazeTravel: { x: 18, y: 12 },
   lineColor: '#2B2230',
   heartColor: '#FF5C86',
   starColor: '#FFE9A8',
@@ -65,8 +66,31 @@ const antenna: Layer = {
   children: [bulb],
 };
 
-const PARTICLE_SVG =
-  '<rect x="-8" y="-5" width="16" height="10" rx="5" fill="#FFB23E"/>';
+const effects = createEffectLayers({
+  accent: '#FFB23E',
+  particleSvg:
+    '<rect x="-8" y="-5" width="16" height="10" rx="5" fill="#FFB23E"/>',
+  anchors: {
+    shock: { origin: [104, 136], angleDeg: -48 },
+    sparkles: [
+      [44, 84],
+      [346, 66],
+      [392, 122],
+    ],
+    hearts: [
+      [346, 130],
+      [52, 140],
+      [376, 184],
+    ],
+    notes: [
+      [340, 136],
+      [366, 156],
+    ],
+    question: [340, 88],
+    orbit: [200, 96],
+    snore: [304, 126],
+  },
+});
 
 export const art: BuddyArt = {
   faceSet,
@@ -86,8 +110,7 @@ export const art: BuddyArt = {
   armColor: '#E9D3B6',
   handSvg:
     '<ellipse rx="17" ry="20" fill="#FFF6E6" stroke="#CDAA80" stroke-width="2.6"/>',
-  particleSvg: PARTICLE_SVG,
-  effects: createEffectLayers('#FFB23E', PARTICLE_SVG),
+  effects,
   handAnchors: {
     rest: [78, 284],
     out: [52, 244],
@@ -96,6 +119,6 @@ export const art: BuddyArt = {
     chest: [176, 304],
     mouth: [182, 276],
     cheek: [112, 268],
-    eye: [146, 224],
+    chin: [158, 290],
   },
 };

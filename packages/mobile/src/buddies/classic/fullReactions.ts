@@ -65,10 +65,10 @@ export const fullReactions: ReactionClips = {
     },
     wipeBrow: {
       pose: { shock: 1, zoom: 1.05, sweat: 1 },
-      start: [{ ms: 120, holdMs: 500, face: 'startled', rightHand: 'cheek' }],
+      start: [{ ms: 120, holdMs: 500, face: 'startled', leftHand: 'cheek' }],
       end: [
-        { ms: 260, face: 'relieved', rightHand: [226, 160], sweat: 1 },
-        { ms: 320, holdMs: 150, rightHand: [308, 178], stretch: 0.95 },
+        { ms: 300, face: 'relieved', leftHand: [150, 152], sweat: 1 },
+        { ms: 300, holdMs: 150, leftHand: [70, 170], stretch: 0.95 },
         { ms: 320, holdMs: 200, face: 'pleased' },
       ],
     },

@@ -4,9 +4,11 @@ import { DEFAULT_CLIPS } from '../sharedClips';
 import { CRUISE_FIDGETS } from '../sharedClips/roadClips';
 import type { Buddy } from '../types';
 import { art } from './art';
+import { deskClips } from './deskClips';
 import { fullReactions } from './fullReactions';
 import { gentleReactions } from './gentleReactions';
 import { mannerisms } from './mannerisms';
+import { cruiseFidgets, roadClips } from './roadClips';
 import voicePack from './voicePack.json';
 
 export const classic: Buddy = {
@@ -31,8 +33,8 @@ export const classic: Buddy = {
   expressions: {},
   reactions: { full: fullReactions, gentle: gentleReactions },
   mannerisms,
-  clips: { ...DEFAULT_CLIPS },
-  cruiseFidgets: { ...CRUISE_FIDGETS },
+  clips: { ...DEFAULT_CLIPS, ...roadClips, ...deskClips },
+  cruiseFidgets: { ...CRUISE_FIDGETS, ...cruiseFidgets },
   captions: {
     idle: 'Hanging out',
     cruising: 'Cruising along',

@@ -14,7 +14,7 @@ import {
 } from '../art/svgParts';
 import type { BuddyArt } from '../types';
 
-const LED_COLOR = '#3DF2FF';
+export const LED_COLOR = '#3DF2FF';
 const FIN_COLOR = '#FF4FD8';
 const SCREEN_COLOR = '#070818';
 
@@ -31,10 +31,11 @@ const faceSet: FaceSet = {
   mouth: {
     shape: 'lips',
     y: 255,
-    backColor: '#0B3A4A',
-    middleColor: LED_COLOR,
+    backColor: LED_COLOR,
+    middleColor: '#17B4CC',
     frontColor: FIN_COLOR,
   },
+  gazeTravel: { x: 16, y: 10 },
   lineColor: LED_COLOR,
   heartColor: FIN_COLOR,
   starColor: SCREEN_COLOR,
@@ -98,7 +99,30 @@ const glitchBars: Layer = {
   cycle: { periodMs: 420, x: [-6, -6, 6, 6, -6] },
 };
 
-const PARTICLE_SVG = `<rect x="-6" y="-6" width="12" height="12" rx="2" fill="${LED_COLOR}"/>`;
+const effects = createEffectLayers({
+  accent: LED_COLOR,
+  particleSvg: `<rect x="-6" y="-6" width="12" height="12" rx="2" fill="${LED_COLOR}"/>`,
+  anchors: {
+    shock: { origin: [200, 112], angleDeg: 0 },
+    sparkles: [
+      [128, 40],
+      [268, 26],
+      [204, -4],
+    ],
+    hearts: [
+      [206, 76],
+      [142, 84],
+      [266, 86],
+    ],
+    notes: [
+      [222, 80],
+      [254, 86],
+    ],
+    question: [232, 58],
+    orbit: [200, 72],
+    snore: [204, 90],
+  },
+});
 
 export const art: BuddyArt = {
   faceSet,
@@ -112,8 +136,7 @@ export const art: BuddyArt = {
   armColor: '#2A2C58',
   handSvg: `<ellipse rx="17" ry="19" fill="#7478C4" stroke="#1D1E42" stroke-width="2.2"/>
     <circle cy="-3" r="4.5" fill="${LED_COLOR}"/>`,
-  particleSvg: PARTICLE_SVG,
-  effects: createEffectLayers('#3DF2FF', PARTICLE_SVG),
+  effects,
   handAnchors: {
     rest: [72, 298],
     out: [44, 280],
@@ -122,6 +145,6 @@ export const art: BuddyArt = {
     chest: [174, 316],
     mouth: [180, 282],
     cheek: [104, 278],
-    eye: [150, 220],
+    chin: [156, 294],
   },
 };

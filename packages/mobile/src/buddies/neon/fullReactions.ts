@@ -59,7 +59,7 @@ export const fullReactions: ReactionClips = {
       pose: { shock: 1, zoom: 1.06, hands: [118, 312], spread: -0.6 },
       start: [{ ms: 120, holdMs: 500, face: 'startled', mouthOpen: 0.4 }],
       end: [
-        { ms: 350, holdMs: 450, face: 'relieved', puff: 1, lift: -5 },
+        { ms: 350, holdMs: 450, face: 'relieved', dust: 0.8, lift: -5 },
         { ms: 350, face: 'watchful' },
       ],
     },

@@ -4,9 +4,12 @@ import { DEFAULT_CLIPS } from '../sharedClips';
 import { CRUISE_FIDGETS } from '../sharedClips/roadClips';
 import type { Buddy } from '../types';
 import { art } from './art';
+import { deskClips } from './deskClips';
 import { fullReactions } from './fullReactions';
 import { gentleReactions } from './gentleReactions';
 import { mannerisms } from './mannerisms';
+import { restClips } from './restClips';
+import { cruiseFidgets, roadClips } from './roadClips';
 import voicePack from './voicePack.json';
 
 export const neon: Buddy = {
@@ -29,21 +32,35 @@ export const neon: Buddy = {
     breath: { periodMs: 4000, stretch: 0, lift: 3.2 },
   },
   expressions: {
-    watchful: { eyeOpen: 0.5 },
-    focused: { eyeOpen: 0.45, lidTilt: 0.55 },
-    cool: { eyeOpen: 0.28 },
-    curious: { wink: -0.45 },
-    thinking: { wink: -0.5 },
-    serene: { eyeOpen: 0.85, lidTilt: 0, eyeSmile: 0.65 },
-    pleased: { eyeSize: 1, eyeSmile: 0.5 },
-    worried: { eyeOpen: 0.7, lidTilt: -0.9 },
+    happy: { eyeSmile: 0.4, mouthOpen: 0.4, mouthWidth: 1.1 },
+    pleased: { eyeSize: 1, eyeSmile: 0.8 },
+    beaming: { mouthOpen: 0.5, mouthWidth: 1.2 },
+    laughing: { mouthOpen: 0.65, mouthWidth: 1.3 },
+    giggling: { mouthOpen: 0.3, mouthWidth: 0.8 },
+    thrilled: { mouthOpen: 0.55, mouthWidth: 1.1 },
+    watchful: { eyeOpen: 0.48 },
+    serene: { eyeOpen: 0.6, eyeSmile: 0.7 },
+    focused: { eyeOpen: 0.45, lidTilt: 0.35 },
+    determined: { eyeOpen: 0.6, lidTilt: 0.7, browWeight: 0, mouthOpen: 0 },
+    cool: { eyeOpen: 0.32 },
+    curious: { wink: -0.45, browWeight: 0 },
+    expectant: { eyeSize: 1.12, browWeight: 0, mouthOpen: 0.25 },
+    amazed: { mouthOpen: 0.45, mouthWidth: 0.45 },
+    alert: { browWeight: 0, eyeWhite: 0.4, eyeSize: 1, mouthOpen: 0.25 },
+    startled: { mouthOpen: 0.65, mouthWidth: 0.55 },
+    winking: { mouthOpen: 0 },
+    tense: { browWeight: 0, eyeOpen: 0.36 },
+    reading: { eyeOpen: 0.55 },
+    thinking: { wink: -0.5, browWeight: 0 },
+    worried: { eyeOpen: 0.7, lidTilt: -0.9, browWeight: 0 },
     pleading: { eyeOpen: 0.8, lidTilt: -0.7, eyeSize: 1.15 },
-    drowsy: { eyeOpen: 0.17 },
+    sad: { eyeOpen: 0.5, lidTilt: -1, browWeight: 0 },
+    drowsy: { eyeOpen: 0.2, browWeight: 0 },
   },
   reactions: { full: fullReactions, gentle: gentleReactions },
   mannerisms,
-  clips: { ...DEFAULT_CLIPS },
-  cruiseFidgets: { ...CRUISE_FIDGETS },
+  clips: { ...DEFAULT_CLIPS, ...roadClips, ...restClips, ...deskClips },
+  cruiseFidgets: { ...CRUISE_FIDGETS, ...cruiseFidgets },
   captions: {
     idle: 'Standing by',
     cruising: 'On course',

@@ -1,7 +1,9 @@
-// Sakura's picture: a pink bunny, whose ears `special` folds over its eyes.
+// Sakura's picture: a pink bunny, whose ears `sink` lowers to its sides and
+// `special` folds over its eyes.
 
 import type { FaceSet } from '../../animation/face/faceSet';
 import type { Layer } from '../../animation/layer';
+import type { Point } from '../../animation/stage';
 import { createEffectLayers } from '../art/effects';
 import { createFaceLayer } from '../art/faceLayer';
 import {
@@ -16,6 +18,10 @@ import type { BuddyArt } from '../types';
 
 const FUR_SHADING = defineShading('#FFEFF4', '#FFC9DB', '#EE96B6');
 const PETAL_PATH = 'M0 0C-15-9-14-24-5-29L0-24L5-29C14-24 15-9 0 0Z';
+
+export const LOWERED_EARS = { sink: 1 };
+/** Folded in front, and parted to show the eyes. */
+export const PARTED_EARS = { special: 1, spread: 0.75 };
 
 const faceSet: FaceSet = {
   eyes: {
@@ -34,6 +40,7 @@ const faceSet: FaceSet = {
     middleColor: '#FF7C96',
     frontColor: '#FF6F8E',
   },
+  gazeTravel: { x: 13, y: 9 },
   lineColor: '#2B2230',
   heartColor: '#F23D7B',
   starColor: '#FFFFFF',
@@ -42,22 +49,35 @@ const faceSet: FaceSet = {
 
 function createEar(side: number): Layer {
   const svg = `${FUR_SHADING}
-    <path d="M136 176C112 100 128 40 154 40C180 40 196 100 172 176Q154 190 136 176Z" fill="url(#shade)"/>
+    <path d="M136 176C112 100 128 40 154 40C180 40 196 100 172 176C166 196 142 196 136 176Z" fill="url(#shade)"/>
     <path d="M146 162C132 112 141 64 154 64C167 64 176 112 162 162Z" fill="#FF93B9" opacity="0.75"/>`;
-  return {
-    ...mirrorToSide(side, [122, 38, 64, 148], svg),
-    pivot: [200 + side * 46, 168],
+  const pivot: Point = [200 + side * 46, 168];
+  // An ear foreshortens as it swings down, and regains its size as it hangs.
+  const foreshortenedEar: Layer = {
+    ...mirrorToSide(side, [122, 38, 64, 156], svg),
+    pivot,
     motion: {
+      scaleY: { base: 1, sink: -0.9, min: 0.7, max: 1 },
+      scaleX: { base: 1.5, sink: -0.75, min: 0.75, max: 1 },
+      scale: { base: -0.2, sink: 1.6, min: 1, max: 1.36 },
+    },
+  };
+  return {
+    pivot,
+    motion: {
+      x: { sink: side * 24 },
       rotation: {
         base: side * 11,
         sway: 17,
         spread: side * 46,
-        special: -side * 8,
-        min: side < 0 ? -62 : -6,
-        max: side < 0 ? 6 : 62,
+        sink: side * 150,
+        special: -side * 30,
+        min: side < 0 ? -130 : -1,
+        max: side < 0 ? 1 : 130,
       },
-      scaleY: { base: 1, special: -1.3, spread: -0.08, min: 0.34, max: 1 },
+      scaleY: { base: 1, special: -1.1, spread: -0.12, min: 0.36, max: 1 },
     },
+    children: [foreshortenedEar],
   };
 }
 
@@ -69,7 +89,12 @@ function createFoldedEar(side: number): Layer {
     ...mirrorToSide(side, [116, 121, 70, 155], svg),
     pivot: [200 + side * 48, 126],
     motion: {
-      rotation: { spread: -side * 34, sway: -5 },
+      rotation: {
+        spread: -side * 36,
+        sway: -5,
+        min: side < 0 ? 0 : -40,
+        max: side < 0 ? 40 : 0,
+      },
       scaleY: { base: -0.75, special: 1.75, min: 0.1 },
       opacity: { base: -4, special: 10 },
     },
@@ -78,7 +103,7 @@ function createFoldedEar(side: number): Layer {
 
 const blossom: Layer = {
   ...createSprite(
-    [280, 166],
+    [276, 158],
     32,
     [14, 86, 158, 230, 302]
       .map(
@@ -90,7 +115,30 @@ const blossom: Layer = {
   motion: { rotation: { particles: 72 } },
 };
 
-const PARTICLE_SVG = `<path transform="translate(0 11) scale(0.75)" d="${PETAL_PATH}" fill="#FFC2D8"/>`;
+const effects = createEffectLayers({
+  accent: '#FF7FAE',
+  particleSvg: `<path transform="translate(0 11) scale(0.75)" d="${PETAL_PATH}" fill="#FFC2D8"/>`,
+  anchors: {
+    shock: { origin: [102, 150], angleDeg: -54 },
+    sparkles: [
+      [20, 70],
+      [378, 52],
+      [388, 196],
+    ],
+    hearts: [
+      [360, 256],
+      [24, 276],
+      [398, 300],
+    ],
+    notes: [
+      [356, 224],
+      [382, 244],
+    ],
+    question: [366, 168],
+    orbit: [200, 4],
+    snore: [300, 116],
+  },
+});
 
 export const art: BuddyArt = {
   faceSet,
@@ -104,23 +152,22 @@ export const art: BuddyArt = {
         <ellipse cx="242" cy="337" rx="27" ry="12" fill="#F2A5C0"/>
         <path d="M200 142C262 142 300 180 314 240C330 306 280 338 200 338C120 338 70 306 86 240C100 180 138 142 200 142Z" fill="url(#shade)"/>`,
     },
-    blossom,
     createFaceLayer(faceSet),
     ...SIDES.map(createFoldedEar),
+    blossom,
   ],
   armColor: '#F7B2CA',
-  handSvg: `<ellipse rx="16.5" ry="19" fill="#FFE3EC" stroke="#EE96B6" stroke-width="2.2"/>
+  handSvg: `<ellipse rx="16.5" ry="19" fill="#FFEEF3" stroke="#E283A8" stroke-width="2.6"/>
     ${drawStroke('M-5-17v6M5-17v6', '#EE96B6', 2)}`,
-  particleSvg: PARTICLE_SVG,
-  effects: createEffectLayers('#FF7FAE', PARTICLE_SVG),
+  effects,
   handAnchors: {
-    rest: [180, 308],
+    rest: [178, 312],
     out: [66, 268],
     raised: [76, 192],
     waving: [60, 224],
-    chest: [184, 298],
-    mouth: [185, 282],
-    cheek: [118, 284],
-    eye: [148, 242],
+    chest: [183, 302],
+    mouth: [184, 290],
+    cheek: [114, 288],
+    chin: [158, 302],
   },
 };

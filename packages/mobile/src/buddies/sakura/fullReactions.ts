@@ -1,6 +1,9 @@
 // Sakura flinches quickly, holds on, and peeks back slowly.
 
 import type { ReactionClips } from '../types';
+import { LOWERED_EARS, PARTED_EARS } from './art';
+
+const EARS_HELD_DOWN = { ...LOWERED_EARS, hands: [66, 244] } as const;
 
 export const fullReactions: ReactionClips = {
   turn: {
@@ -17,7 +20,7 @@ export const fullReactions: ReactionClips = {
       ],
     },
     holdAnEar: {
-      pose: { swooshLeft: 1, sway: 0.5, rightHand: [290, 188], particles: 1 },
+      pose: { swooshLeft: 1, sway: 0.5, rightHand: [300, 182], particles: 1 },
       start: [{ ms: 130, holdMs: 500, face: 'worried', lean: 5 }],
       end: [
         {
@@ -26,7 +29,7 @@ export const fullReactions: ReactionClips = {
           face: 'curious',
           gazeX: 0.8,
           gazeY: -0.8,
-          rightHand: [304, 200],
+          rightHand: [312, 192],
         },
         { ms: 450, holdMs: 350, face: 'content' },
       ],
@@ -55,7 +58,7 @@ export const fullReactions: ReactionClips = {
         },
       ],
       end: [
-        { ms: 520, holdMs: 450, face: 'pleading', special: 1, spread: 0.75 },
+        { ms: 520, holdMs: 450, face: 'pleading', ...PARTED_EARS },
         { ms: 480, holdMs: 300, face: 'relieved', spread: 0.3 },
       ],
     },
@@ -79,20 +82,21 @@ export const fullReactions: ReactionClips = {
         { ms: 450, face: 'neutral' },
       ],
     },
-    coverEyes: {
+    pullEarsDown: {
       pose: { shock: 1, zoom: 1.04, sweat: 1 },
       start: [
         { ms: 80, holdMs: 220, face: 'startled', spread: -0.5 },
-        { ms: 130, holdMs: 300, face: 'bracing', hands: 'eye', stretch: 0.94 },
+        {
+          ...EARS_HELD_DOWN,
+          ms: 150,
+          holdMs: 300,
+          face: 'bracing',
+          spread: 0.5,
+          stretch: 0.96,
+        },
       ],
       end: [
-        {
-          ms: 480,
-          holdMs: 400,
-          face: 'peeking',
-          leftHand: 'cheek',
-          rightHand: 'eye',
-        },
+        { ...EARS_HELD_DOWN, ms: 480, holdMs: 400, face: 'peeking' },
         { ms: 480, holdMs: 300, face: 'shy' },
       ],
     },

@@ -4,9 +4,12 @@ import { DEFAULT_CLIPS } from '../sharedClips';
 import { CRUISE_FIDGETS } from '../sharedClips/roadClips';
 import type { Buddy } from '../types';
 import { art } from './art';
+import { deskClips } from './deskClips';
 import { fullReactions } from './fullReactions';
 import { gentleReactions } from './gentleReactions';
 import { mannerisms } from './mannerisms';
+import { restClips } from './restClips';
+import { cruiseFidgets, roadClips } from './roadClips';
 import voicePack from './voicePack.json';
 
 export const sakura: Buddy = {
@@ -34,15 +37,15 @@ export const sakura: Buddy = {
     laughing: { mouthOpen: 0.85, mouthWidth: 1.25 },
     thrilled: { mouthOpen: 0.75, mouthWidth: 1.1 },
     startled: { mouthOpen: 0.85, mouthWidth: 0.6 },
-    curious: { browSkew: 0.3, browTilt: -0.6 },
-    thinking: { eyeOpen: 1, browSkew: 0.3, browLift: 0, browTilt: -0.6 },
-    pleased: { mouthWidth: 1.05 },
-    content: { mouthWidth: 1 },
+    focused: { mouthWidth: 0.75, mouthCurve: 0.85 },
+    curious: { browSkew: 0.2, browTilt: -0.3 },
+    thinking: { eyeOpen: 1, browSkew: 0.2, browLift: 0.4, browTilt: -0.5 },
+    pleased: { mouthWidth: 1.15 },
   },
   reactions: { full: fullReactions, gentle: gentleReactions },
   mannerisms,
-  clips: { ...DEFAULT_CLIPS },
-  cruiseFidgets: { ...CRUISE_FIDGETS },
+  clips: { ...DEFAULT_CLIPS, ...roadClips, ...restClips, ...deskClips },
+  cruiseFidgets: { ...CRUISE_FIDGETS, ...cruiseFidgets },
   captions: {
     idle: 'Daydreaming',
     cruising: 'Riding along',

@@ -1,6 +1,7 @@
 // How Sakura fidgets, answers a touch and greets a drive.
 
 import type { Mannerisms } from '../types';
+import { LOWERED_EARS, PARTED_EARS } from './art';
 
 export const mannerisms: Mannerisms = {
   fidgets: {
@@ -20,18 +21,36 @@ export const mannerisms: Mannerisms = {
     },
     straightenBlossom: {
       start: [
-        { ms: 450, face: 'thinking', gazeX: 0.9, rightHand: [304, 204] },
-        { ms: 250, gazeX: 0.9, rightHand: [292, 192], particles: 0.7 },
-        { ms: 250, gazeX: 0.9, rightHand: [304, 204], particles: 0.7 },
+        {
+          ms: 450,
+          face: 'curious',
+          gazeX: 0.7,
+          gazeY: -0.6,
+          rightHand: [312, 192],
+        },
+        {
+          ms: 250,
+          gazeX: 0.7,
+          gazeY: -0.6,
+          rightHand: [300, 178],
+          particles: 0.7,
+        },
+        {
+          ms: 250,
+          gazeX: 0.7,
+          gazeY: -0.6,
+          rightHand: [312, 192],
+          particles: 0.7,
+        },
         { ms: 450, holdMs: 600, face: 'pleased', lean: -4 },
       ],
     },
     washFace: {
       start: [
         { ms: 350, face: 'content', hands: 'cheek', spread: 0.3 },
-        { ms: 230, hands: [146, 262], stretch: 0.96, spread: 0.5 },
+        { ms: 230, hands: [142, 288], stretch: 0.96, spread: 0.5 },
         { ms: 230, hands: 'cheek', spread: 0.3 },
-        { ms: 230, hands: [146, 262], stretch: 0.96, spread: 0.5 },
+        { ms: 230, hands: [142, 288], stretch: 0.96, spread: 0.5 },
         { ms: 400, holdMs: 500, face: 'pleased', blush: 1 },
       ],
     },
@@ -74,8 +93,7 @@ export const mannerisms: Mannerisms = {
           ms: 420,
           holdMs: 450,
           face: 'pleased',
-          special: 1,
-          spread: 0.8,
+          ...PARTED_EARS,
           blush: 1,
         },
         { ms: 380, face: 'content' },
@@ -96,10 +114,10 @@ export const mannerisms: Mannerisms = {
     },
     smallWave: {
       start: [
-        { ms: 260, face: 'shy', rightHand: [296, 276], lean: -4 },
-        { ms: 220, rightHand: [316, 270], lean: -4 },
-        { ms: 220, face: 'pleased', rightHand: [296, 276], blush: 1 },
-        { ms: 220, holdMs: 300, rightHand: [316, 270], blush: 1 },
+        { ms: 260, face: 'shy', rightHand: [318, 250], lean: -4 },
+        { ms: 220, rightHand: [340, 262], lean: -4 },
+        { ms: 220, face: 'pleased', rightHand: [318, 250], blush: 1 },
+        { ms: 220, holdMs: 300, rightHand: [340, 262], blush: 1 },
       ],
     },
   },
@@ -116,12 +134,12 @@ export const mannerisms: Mannerisms = {
     start: [
       { ms: 200, holdMs: 400, face: 'amazed', gazeY: 0.9, mouthOpen: 0.3 },
       {
-        ms: 320,
-        holdMs: 200,
+        ms: 260,
+        holdMs: 360,
         face: 'content',
         gazeY: 1,
         stretch: 0.9,
-        special: 0.35,
+        ...LOWERED_EARS,
       },
       { ms: 420, holdMs: 350, face: 'pleased', stretch: 1.03, particles: 0.8 },
     ],

@@ -25,12 +25,13 @@ const RIGHT_KEYSTROKE = {
 export const WORK_CLIPS = {
   thinking: {
     props: THOUGHT_BUBBLE,
-    start: [{ ms: 400, face: 'thinking', rightHand: [226, 288], lean: -3 }],
+    pose: { rightHand: 'chin' },
+    start: [{ ms: 400, face: 'thinking', lean: -3 }],
     loop: [
-      { ms: 260, rightHand: [228, 298], lean: -3 },
-      { ms: 260, holdMs: 1100, rightHand: [226, 288], lean: -4, sway: -0.3 },
-      { ms: 600, holdMs: 1200, rightHand: [226, 288], gazeX: -0.5, lean: 2 },
-      { ms: 600, holdMs: 300, rightHand: [226, 288], lean: -3 },
+      { ms: 260, rightHand: 'chest', lean: -3 },
+      { ms: 260, holdMs: 1100, lean: -5, sway: -0.3 },
+      { ms: 600, holdMs: 1200, gazeX: -0.6, lean: 2 },
+      { ms: 600, holdMs: 300, lean: -3 },
     ],
   },
   typing: {

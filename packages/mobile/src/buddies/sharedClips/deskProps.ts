@@ -24,13 +24,13 @@ export const BROKEN_LAPTOP = [
   ...createStream(
     [13, 10, 15].map(radius =>
       createSprite(
-        [278, 300],
+        [286, 326],
         16,
         `<circle r="${radius}" fill="#7B8196" opacity="0.8"/>`
       )
     ),
     2100,
-    [84, -76]
+    [104, -44]
   ),
 ];
 

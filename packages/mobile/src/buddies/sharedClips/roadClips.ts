@@ -1,6 +1,9 @@
-// What every buddy does between reactions. Its springs and face colour them.
+// What a buddy does between reactions, unless it has a clip of its own.
 
 import type { Clip } from '../clipTypes';
+
+const LEFT_BEAT = { ms: 240, leftHand: [140, 296], lean: 3 } as const;
+const RIGHT_BEAT = { ms: 240, rightHand: [260, 296], lean: -3 } as const;
 
 /** Each lasts for as long as its state does. */
 export const ROAD_CLIPS = {
@@ -16,21 +19,43 @@ export const ROAD_CLIPS = {
     ],
   },
   rough: {
-    start: [{ ms: 350, face: 'tense', stretch: 0.95, sink: 0.2, spread: 0.3 }],
+    pose: { stretch: 0.94, spread: 0.3, gazeWander: 0.6 },
+    start: [{ ms: 350, face: 'tense' }],
+    loop: [
+      { ms: 500, holdMs: 2000, face: 'tense' },
+      { ms: 500, holdMs: 1500, face: 'determined', mouthOpen: 0, gazeY: 0.4 },
+    ],
   },
   stopped: {
     pose: { gazeWander: 0.6 },
-    start: [{ ms: 500, holdMs: 1500, face: 'neutral' }],
+    start: [{ ms: 500, holdMs: 1200, face: 'neutral' }],
     loop: [
-      { ms: 500, holdMs: 1700, gazeX: -0.9, lean: -4, stretch: 1.02 },
-      { ms: 700, holdMs: 1900, face: 'curious', gazeX: 0.9, lean: 4 },
-      { ms: 500, holdMs: 1500, face: 'expectant', gazeY: -0.9, stretch: 1.03 },
+      {
+        ms: 450,
+        holdMs: 1300,
+        face: 'neutral',
+        gazeX: -1,
+        lean: -6,
+        stretch: 1.03,
+      },
+      { ms: 650, holdMs: 900, face: 'curious', gazeX: 1, lean: 6 },
+      { ms: 300, face: 'happy', gazeX: 1, lean: 3, rightHand: 'raised' },
+      { ms: 240, gazeX: 1, lean: 3, rightHand: 'waving' },
+      { ms: 240, holdMs: 250, gazeX: 1, lean: 3, rightHand: 'raised' },
+      { ms: 450, holdMs: 2200, face: 'pleased' },
+      { ms: 500, holdMs: 1600, face: 'expectant', gazeY: -1, stretch: 1.06 },
+      { ms: 500, holdMs: 2000, face: 'neutral' },
+      { ...LEFT_BEAT, face: 'content' },
+      RIGHT_BEAT,
+      LEFT_BEAT,
+      RIGHT_BEAT,
+      { ms: 300, holdMs: 600, face: 'winking' },
       { ms: 500, holdMs: 4200, face: 'neutral' },
     ],
   },
   tunnel: {
     start: [
-      { ms: 500, holdMs: 700, face: 'amazed', gazeY: -0.9, question: 0.8 },
+      { ms: 900, holdMs: 900, face: 'amazed', gazeY: -0.9, question: 0.8 },
     ],
     loop: [
       { ms: 1300, holdMs: 700, gazeY: -0.8, gazeX: -0.7, lean: -2 },
@@ -41,6 +66,18 @@ export const ROAD_CLIPS = {
   expectant: {
     pose: { gazeWander: 0.8, hands: 'chest' },
     start: [{ ms: 350, face: 'expectant', stretch: 1.03, spread: -0.2 }],
+    loop: [
+      {
+        ms: 600,
+        holdMs: 1400,
+        face: 'expectant',
+        gazeX: 0.6,
+        lean: 2,
+        stretch: 1.03,
+      },
+      { ms: 600, holdMs: 1800, face: 'pleased', gazeX: -0.5, lean: -1.5 },
+      { ms: 600, holdMs: 1600, face: 'neutral', stretch: 1.02, spread: -0.2 },
+    ],
   },
   worriedOnRoad: {
     start: [{ ms: 350, face: 'worried', sweat: 0.8, gazeWander: 0.6 }],
