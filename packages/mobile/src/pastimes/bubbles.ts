@@ -7,15 +7,23 @@ import type { Pastime } from './types';
 
 const BUBBLE_SVG = `<circle r="26" fill="#7FD6FF" fill-opacity="0.18" stroke="#8FD0FF" stroke-width="2.5"/>
   ${drawStroke('M-17-7A18 18 0 0 1-6-17', '#FFFFFF', 3.5)}${drawStroke('M18 7A19 19 0 0 1 8 18', '#FF9BD8', 2.5)}`;
+const WAND_COLOR = '#FF6F9C';
+/** The wand is held beside the body, where it covers no part of the face. */
+const HOLDING_WAND = {
+  x: -22,
+  zoom: 0.95,
+  leftHand: [128, 322],
+  rightHand: [350, 306],
+} as const;
 const BUBBLE_SIZES = [1, 0.6, 0.85, 0.5, 1.15, 0.7];
 
 const floatingBubbles = BUBBLE_SIZES.map((size, index) => ({
-  ...createSprite([268, 262], 29, BUBBLE_SVG),
+  ...createSprite([328, 254], 29, BUBBLE_SVG),
   cycle: {
     periodMs: 4200,
     phase: index / BUBBLE_SIZES.length,
-    x: [0, 84, 124 - 40 * size, 150 - 90 * size],
-    y: [0, -44, -130, -230],
+    x: [0, 50, 92 - 34 * size, 110 - 80 * size],
+    y: [0, -40, -130, -230],
     scale: [0.3, size, size, size],
     opacity: [0, 1, 1, 1, 1, 1, 0],
   },
@@ -34,43 +42,44 @@ export const bubbles: Pastime = {
       }),
       attachToHand('right', {
         bounds: [-20, -72, 40, 86],
-        svg: `${drawStroke('M0 10V-36', '#7E5BD6', 6)}
-          <circle cy="-52" r="15" fill="#7FD6FF" fill-opacity="0.3" stroke="#7E5BD6" stroke-width="5.5"/>`,
+        svg: `${drawStroke('M0 10V-36', WAND_COLOR, 6)}
+          <circle cy="-52" r="15" fill="#7FD6FF" fill-opacity="0.3" stroke="${WAND_COLOR}" stroke-width="5.5"/>`,
       }),
       { motion: { opacity: { propMove: 1 } }, children: floatingBubbles },
     ],
-    pose: { leftHand: [128, 318], rightHand: [256, 322], propMove: 1 },
+    pose: { ...HOLDING_WAND, propMove: 1 },
     start: [
       {
         ms: 500,
         holdMs: 500,
         face: 'expectant',
-        gazeX: 0.6,
-        gazeY: 0.6,
+        gazeX: 1,
+        gazeY: 0.3,
         propMove: 0,
       },
     ],
     loop: [
-      { ms: 450, face: 'content', stretch: 1.05, gazeX: 0.4 },
-      { ms: 300, holdMs: 1200, face: 'blowing', stretch: 0.97, gazeX: 0.9 },
+      { ms: 450, face: 'content', stretch: 1.05, gazeX: 0.5, lean: -3 },
+      {
+        ms: 300,
+        holdMs: 1200,
+        face: 'blowing',
+        stretch: 0.97,
+        gazeX: 1,
+        mouthSlant: 1,
+        lean: 6,
+        rightHand: [340, 292],
+      },
       {
         ms: 500,
         holdMs: 1300,
         face: 'happy',
         gazeX: 0.8,
         gazeY: -0.9,
-        rightHand: [290, 326],
       },
     ],
     end: [
-      {
-        ms: 400,
-        holdMs: 900,
-        face: 'giggling',
-        leftHand: [128, 318],
-        rightHand: 'out',
-        sparkles: 1,
-      },
+      { ...HOLDING_WAND, ms: 400, holdMs: 900, face: 'giggling', sparkles: 1 },
     ],
   },
 };

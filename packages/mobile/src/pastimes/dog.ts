@@ -1,7 +1,8 @@
 // Patting a little dog. `propMove` tilts its head, and `propProgress` lifts it.
 
 import type { Layer } from '../animation/layer';
-import { drawStroke } from '../buddies/art/svgParts';
+import { createStream } from '../buddies/art/effects';
+import { createSymbol, drawStroke, HEART_PATH } from '../buddies/art/svgParts';
 import { PASTIME_IDLE_SEC } from '../config/pet';
 import type { Pastime } from './types';
 
@@ -34,6 +35,19 @@ const head: Layer = {
   motion: { rotation: { propMove: 14 } },
 };
 
+/** Shown while the dog tilts its head toward the patting hand. */
+const hearts: Layer = {
+  motion: { opacity: { propMove: -2.5 } },
+  children: createStream(
+    [13, 10].map(radius =>
+      createSymbol(HEART_PATH, [394, 232], radius, '#FF6F9C')
+    ),
+    1400,
+    [6, -64],
+    12
+  ),
+};
+
 export const dog: Pastime = {
   id: 'dog',
   name: 'Patting the dog',
@@ -41,6 +55,7 @@ export const dog: Pastime = {
   clip: {
     props: [
       { motion: { y: { propProgress: -30 } }, children: [tail, body, head] },
+      hearts,
     ],
     pose: BESIDE_DOG,
     start: [
@@ -64,9 +79,8 @@ export const dog: Pastime = {
         rightHand: [358, 226],
         lean: 6,
         propMove: -1,
-        hearts: 1,
       },
-      { ms: 400, holdMs: 500, face: 'happy', propMove: 1, hearts: 1 },
+      { ms: 400, holdMs: 500, face: 'happy', propMove: 1 },
       { ms: 200, face: 'beaming', propProgress: 1, rightHand: 'raised' },
       { ms: 200, holdMs: 500, rightHand: 'raised' },
     ],

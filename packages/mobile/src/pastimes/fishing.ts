@@ -25,14 +25,14 @@ export const fishing: Pastime = {
         cycle: { periodMs: 1800, scale: [0.3, 1], opacity: [0, 1, 0.5, 0] },
       },
       attachToHand('right', {
-        bounds: [-22, -162, 138, 216],
-        svg: `${drawStroke('M100-156V36', '#DCE6FF', 2)}${drawStroke('M-14 22L40-72Q70-126 100-156', '#B98A5A', 7)}
-          <circle cx="26" cy="-24" r="10" fill="#8F97AF"/><circle cx="26" cy="-24" r="3.5" fill="#2A2E3C"/>
-          <circle cx="100" cy="40" r="11" fill="#FFFFFF"/><path d="M89 40A11 11 0 0 1 111 40Z" fill="#F0524F"/>`,
+        bounds: [-22, -162, 120, 216],
+        svg: `${drawStroke('M82-156V36', '#DCE6FF', 2)}${drawStroke('M-10 22L32-72Q56-126 82-156', '#B98A5A', 7)}
+          <circle cx="22" cy="-24" r="10" fill="#8F97AF"/><circle cx="22" cy="-24" r="3.5" fill="#2A2E3C"/>
+          <circle cx="82" cy="40" r="11" fill="#FFFFFF"/><path d="M71 40A11 11 0 0 1 93 40Z" fill="#F0524F"/>`,
         children: [
           {
-            ...createSprite([100, 74], 29, FISH_SVG),
-            pivot: [100, 52],
+            ...createSprite([82, 74], 29, FISH_SVG),
+            pivot: [82, 52],
             motion: {
               opacity: { propProgress: 1.5 },
               scale: { propProgress: 1 },
@@ -42,20 +42,20 @@ export const fishing: Pastime = {
         ],
       }),
     ],
-    pose: { ...AT_POND, rightHand: [306, 308] },
+    pose: { ...AT_POND, rightHand: [326, 308] },
     start: [
-      { ms: 500, holdMs: 200, face: 'determined', rightHand: [296, 262] },
+      { ms: 500, holdMs: 200, face: 'determined', rightHand: [322, 262] },
       { ms: 350, holdMs: 300 },
     ],
     loop: [
       { ms: 700, holdMs: 1700, face: 'serene' },
-      { ms: 140, holdMs: 250, face: 'surprised', rightHand: [308, 318] },
+      { ms: 140, holdMs: 250, face: 'surprised', rightHand: [328, 318] },
       {
         ms: 300,
         holdMs: 1300,
         face: 'happy',
         gazeY: 0.3,
-        rightHand: [312, 244],
+        rightHand: [330, 244],
         propProgress: 1,
       },
       { ms: 700, holdMs: 300, face: 'content' },
@@ -66,7 +66,7 @@ export const fishing: Pastime = {
         ms: 300,
         holdMs: 1200,
         face: 'thrilled',
-        rightHand: [312, 236],
+        rightHand: [326, 236],
         leftHand: 'raised',
         propProgress: 1,
       },

@@ -12,7 +12,7 @@ function createNeedle(side: 'left' | 'right') {
   return attachToHand(side, {
     bounds: [-8, -78, 16, 122],
     svg: `${drawStroke('M0 34V-74', '#6B7490', 5)}<circle cy="36" r="7" fill="#4F8BFF"/>`,
-    motion: { rotation: { base: direction * 68, propMove: 8 } },
+    motion: { rotation: { base: direction * 74, propMove: 8 } },
   });
 }
 
@@ -48,16 +48,16 @@ export const knitting: Pastime = {
       createNeedle('left'),
       createNeedle('right'),
     ],
-    pose: { propProgress: 0.7, hands: [152, 320] },
+    pose: { propProgress: 0.7, hands: [152, 324] },
     start: [
       { ms: 500, face: 'pleased', gazeY: 0.8, propProgress: 0 },
       { ms: 900, face: 'reading' },
     ],
     loop: [
-      { ms: 280, face: 'reading', propMove: 1, leftHand: [156, 314] },
-      { ms: 280, propMove: -1, rightHand: [244, 314] },
-      { ms: 280, propMove: 1, leftHand: [156, 314] },
-      { ms: 280, propMove: -1, rightHand: [244, 314] },
+      { ms: 280, face: 'reading', propMove: 1, leftHand: [156, 318] },
+      { ms: 280, propMove: -1, rightHand: [244, 318] },
+      { ms: 280, propMove: 1, leftHand: [156, 318] },
+      { ms: 280, propMove: -1, rightHand: [244, 318] },
       { ms: 400, holdMs: 400, face: 'content', rightHand: [262, 316], lean: 2 },
     ],
     end: [
@@ -65,7 +65,7 @@ export const knitting: Pastime = {
         ms: 500,
         holdMs: 1100,
         face: 'beaming',
-        hands: [144, 314],
+        hands: [144, 322],
         propProgress: 1,
         sparkles: 1,
       },

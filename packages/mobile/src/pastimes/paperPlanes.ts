@@ -6,7 +6,7 @@ import type { Pastime } from './types';
 
 const PLANE_SVG = `<path d="M44 0L-30 22L-22 3Z" fill="#8FA3CF"/>
   <path d="M44 0L-38-24L-24-1Z" fill="#FFFFFF"/><path d="M44 0L-42 12L-22 1Z" fill="#DCE6FF"/>`;
-const THROWING_HAND = [338, 262] as const;
+const THROWING_HAND = [352, 272] as const;
 
 export const paperPlanes: Pastime = {
   id: 'paperPlanes',
@@ -20,12 +20,12 @@ export const paperPlanes: Pastime = {
         `<g transform="rotate(-12) scale(-0.85 0.85)">${PLANE_SVG}</g>`
       ),
       {
-        ...createSprite([342, 240], 46, PLANE_SVG),
+        ...createSprite([364, 248], 46, PLANE_SVG),
         cycle: {
           periodMs: 4400,
           isSynced: true,
-          x: [0, -14, 26, 20, -50, -170, -280, -316, -270, -160, -50, 0],
-          y: [0, 12, -50, -140, -212, -232, -180, -60, 60, 112, 72, 0],
+          x: [0, -6, 20, 8, -68, -192, -308, -350, -292, -178, -54, 0],
+          y: [0, 10, -58, -152, -220, -240, -200, -68, 64, 116, 86, 0],
           rotation: [
             -40, -40, -70, -112, -152, -188, -232, -272, -312, -358, -394, -400,
           ],
@@ -47,7 +47,7 @@ export const paperPlanes: Pastime = {
         face: 'determined',
         gazeX: 0.8,
         gazeY: -0.4,
-        rightHand: [326, 276],
+        rightHand: [346, 286],
         lean: -3,
       },
       {

@@ -12,12 +12,12 @@ const petals = [0, 60, 120, 180, 240, 300].map(
 );
 const drops = [0, 8, -6, 4].map(offset =>
   createSprite(
-    [372 + offset, 212],
+    [376 + offset, 196],
     7,
     '<ellipse rx="3.5" ry="6" fill="#7FD6FF"/>'
   )
 );
-const WATERING = { x: -22, gazeX: 1, rightHand: [326, 186] } as const;
+const WATERING = { x: -22, gazeX: 1, rightHand: [324, 160] } as const;
 
 export const plant: Pastime = {
   id: 'plant',
@@ -44,7 +44,7 @@ export const plant: Pastime = {
       },
       {
         motion: { opacity: { base: -1.5, propMove: 2.5 } },
-        children: createStream(drops, 700, [2, 52]),
+        children: createStream(drops, 700, [-2, 56]),
       },
       attachToHand('right', {
         bounds: [-8, -44, 100, 72],

@@ -31,7 +31,7 @@ function createCube(
   });
   const casing =
     '<path d="M0-48L45-24V27L0 51L-45 27V-24Z" fill="#14161E" stroke="#14161E" stroke-width="4" stroke-linejoin="round"/>';
-  return createSprite([200, 332], 55, casing + faces.join(''));
+  return createSprite([200, 340], 55, casing + faces.join(''));
 }
 
 export const puzzleCube: Pastime = {

@@ -8,7 +8,7 @@ import type { Pastime } from './types';
 
 const CHINA_COLOR = '#3FB6A8';
 const STEAM_SVG = drawStroke('M0 14Q-8 7 0 0Q8-7 0-14', '#AEB8D0', 4);
-const CUP_LOWERED = [250, 324] as const;
+const CUP_LOWERED = [250, 328] as const;
 
 export const tea: Pastime = {
   id: 'tea',
@@ -48,13 +48,13 @@ export const tea: Pastime = {
         holdMs: 800,
         face: 'blowing',
         gazeY: 0.6,
-        rightHand: [250, 312],
+        rightHand: [246, 320],
       },
       {
         ms: 500,
         holdMs: 1000,
         face: 'content',
-        rightHand: [250, 290],
+        rightHand: 'chin',
         propMove: 1,
         stretch: 1.02,
       },
