@@ -13,11 +13,7 @@ import NodeWebSocket from 'ws';
 import { createNodeDevice, openConnection } from '../history/nodeHistory';
 import { createBrowserClock } from '../web/device/browserClock';
 import type { BridgeStatus } from './controlProtocol';
-
-interface CatchUpRequest extends BridgeStatus {
-  /** The text of the transcript's last item. */
-  lastText: string;
-}
+import { LAST_TEXT } from './writeLongTranscript';
 
 export interface CatchUpMeasurement {
   longestHandshakeTurnMs: number;
@@ -42,7 +38,7 @@ async function measureLongestTurn(isFinished: () => boolean): Promise<number> {
   return longestMs;
 }
 
-const request = JSON.parse(process.argv[2] ?? '') as CatchUpRequest;
+const bridge = JSON.parse(process.argv[2] ?? '') as BridgeStatus;
 const device = {
   ...createNodeDevice(await openConnection()),
   clock: createBrowserClock(),
@@ -62,12 +58,12 @@ await services.history.storage.loadLiveSessions();
 let isCaughtUp = false;
 services.history.storage.subscribe(changes => {
   isCaughtUp ||= changes.some(({ items }) =>
-    items.some(item => item.text === request.lastText)
+    items.some(item => item.text === LAST_TEXT)
   );
 });
 const startMs = performance.now();
-const endpoint = { address: request.host, port: request.port };
-void services.agents.pairHost(endpoint, request.code);
+const endpoint = { address: bridge.host, port: bridge.port };
+void services.agents.pairHost(endpoint, bridge.code);
 const measurement: CatchUpMeasurement = {
   longestHandshakeTurnMs: await measureLongestTurn(() =>
     selectHasConnectedHost(store.getState())

@@ -188,8 +188,12 @@ describe('enabling and disabling the link', () => {
 
   it('leaves no timer, listener or socket behind', async () => {
     const bridge = await startBridge();
-    const phone = await startPhone();
-    const { device, services } = phone;
+    const phone = await startPhone('standby');
+    const { device } = phone;
+    async function setMode(mode) {
+      phone.store.dispatch(updateSettings({ mode }));
+      await device.clock.advanceTimeAsync(0);
+    }
     const countResources = () => ({
       timers: device.clock.countTimers(),
       sockets: device.sockets.countOpenSockets(),
@@ -197,14 +201,13 @@ describe('enabling and disabling the link', () => {
         source => source.listeners.size
       ),
     });
-    services.agents.setEnabled(false);
-    await device.clock.advanceTimeAsync(0);
     const expected = countResources();
-    services.agents.setEnabled(true);
+    await setMode('code');
     await phone.pairWith(bridge);
-    for (const isEnabled of [false, true, true, false, true, false, false]) {
-      services.agents.setEnabled(isEnabled);
-      await device.clock.advanceTimeAsync(0);
+    bridge.emitSession({ state: 'idle' });
+    await phone.receiveEvents(bridge);
+    for (const mode of ['standby', 'code', 'auto', 'drive', 'standby']) {
+      await setMode(mode);
     }
     expect(countResources()).toEqual(expected);
   });

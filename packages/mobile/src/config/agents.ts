@@ -3,6 +3,8 @@
 import { MINUTE_MS, SECOND_MS } from './units';
 
 export const CONNECT_TIMEOUT_MS = 5 * SECOND_MS;
+/** After a frame that took this long, the link yields the thread. */
+export const LONG_TASK_MS = 4;
 export const FIRST_RETRY_DELAY_MS = SECOND_MS;
 export const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 export const OFFLINE_FAILURE_COUNT = 3;
@@ -25,6 +27,9 @@ export const CONVERSATION_PAGE_ITEM_COUNT = 100;
 /** While the list follows new items, older ones beyond this leave memory. */
 export const CONVERSATION_WINDOW_ITEM_COUNT = 500;
 export const CONVERSATION_UPDATE_INTERVAL_MS = 250;
+/** During a catch-up or a flood, rendering every update would starve the link. */
+export const BULK_UPDATE_ITEM_COUNT = 10;
+export const BULK_UPDATE_INTERVAL_MS = 1500;
 
 /** A long message becomes several list rows, so only the visible part renders. */
 export const TARGET_CHUNK_LENGTH = 1500;

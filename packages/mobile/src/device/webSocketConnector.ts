@@ -32,7 +32,7 @@ export function createWebSocketConnector(
     return {
       sendFrame(frame) {
         if (webSocket.readyState !== OPEN_READY_STATE) return;
-        webSocket.send(frame as Uint8Array<ArrayBuffer>);
+        webSocket.send(frame.slice());
       },
       close() {
         isClosed = true;

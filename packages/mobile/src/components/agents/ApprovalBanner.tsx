@@ -71,7 +71,7 @@ function RequestBanner({
           queueLength={queueLength}
           maxHeight={
             layout.isLandscape
-              ? layout.panelMaxHeight
+              ? height - insets.top - SPACE.md - position.bottom
               : height * PORTRAIT_HEIGHT_FRACTION
           }
           answerableText="Closing this or leaving the app denies it."
@@ -83,7 +83,11 @@ function RequestBanner({
                 onPress={() => onOpenConversation(request.sessionId)}
               />
               <IconButton
-                label={request.actionable ? 'Close and deny' : 'Close request'}
+                label={
+                  request.actionable && !request.isSent
+                    ? 'Close and deny'
+                    : 'Close request'
+                }
                 icon={X}
                 onPress={handleDismiss}
               />

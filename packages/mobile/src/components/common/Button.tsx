@@ -18,11 +18,18 @@ interface Props {
   onPress: () => void;
   tone?: keyof typeof TONES;
   disabled?: boolean;
+  /** For a button in a container that cannot grow or scroll. */
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
 
-export function Button({ tone = 'primary', style, ...touchableProps }: Props) {
+export function Button({
+  tone = 'primary',
+  maxFontScale,
+  style,
+  ...touchableProps
+}: Props) {
   const { colors } = useTheme();
   const { background, text } = TONES[tone];
   return (
@@ -35,7 +42,12 @@ export function Button({ tone = 'primary', style, ...touchableProps }: Props) {
         style,
       ]}
     >
-      <AppText variant="headline" color={text} style={styles.label}>
+      <AppText
+        variant="headline"
+        color={text}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+      >
         {touchableProps.label}
       </AppText>
     </Touchable>

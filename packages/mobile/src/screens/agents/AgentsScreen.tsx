@@ -1,11 +1,14 @@
 // The paired computers and their live sessions.
 
+import History from 'lucide-react-native/icons/history';
+
 import { HostSection } from '../../components/agents/hosts/HostSection';
 import { SetupSteps } from '../../components/agents/hosts/SetupSteps';
 import { LinkNotice } from '../../components/agents/LinkNotice';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
+import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
@@ -23,9 +26,9 @@ export function AgentsScreen({ navigation }: ScreenProps<'Agents'>) {
     <Screen
       title="Agents"
       headerAction={
-        <Button
-          tone="secondary"
+        <IconButton
           label="History"
+          icon={History}
           onPress={() => navigation.navigate('History')}
         />
       }

@@ -10,8 +10,9 @@ import {
   type Welcome,
 } from '@nodkin/shared';
 
-import { CONNECT_TIMEOUT_MS } from '../../config/agents';
+import { CONNECT_TIMEOUT_MS, LONG_TASK_MS } from '../../config/agents';
 import type { Device } from '../../device';
+import { createRestartableTimer } from '../../helpers/restartableTimer';
 import { formatEndpoint } from './pairingInput';
 import type { BridgeEndpoint, ConnectionFailure } from './types';
 
@@ -38,6 +39,7 @@ export function openBridgeConnection(
   { clock, sockets }: Device,
   options: ConnectionOptions
 ): BridgeConnection {
+  const yieldTimer = createRestartableTimer(clock);
   let channel: ClientChannel | null = null;
   let isClosed = false;
   let deadlineMs = clock.getMonotonicMs() + CONNECT_TIMEOUT_MS;
@@ -69,13 +71,21 @@ export function openBridgeConnection(
     });
   }
 
-  function enqueueTask(runTask: () => void) {
+  async function runTask(task: () => void) {
+    if (isClosed) return;
+    const startMs = clock.getMonotonicMs();
+    task();
+    // The sensors and the lock share this thread, so they get a turn first.
+    if (!isClosed && clock.getMonotonicMs() - startMs >= LONG_TASK_MS) {
+      await new Promise<void>(resolve => yieldTimer.start(0, resolve));
+    }
+    await eventHandling;
+  }
+
+  function enqueueTask(task: () => void) {
     deadlineMs = clock.getMonotonicMs() + SILENCE_TIMEOUT_MS;
     taskQueue = taskQueue
-      .then(() => {
-        if (!isClosed) runTask();
-        return eventHandling;
-      })
+      .then(() => runTask(task))
       .catch(() => failConnection('invalid_frame'));
   }
 
@@ -91,6 +101,7 @@ export function openBridgeConnection(
     isClosed = true;
     channel = null;
     cancelWatchdog();
+    yieldTimer.cancel();
     socket.close();
   }
 

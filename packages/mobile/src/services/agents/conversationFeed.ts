@@ -5,6 +5,8 @@ import { Mutex } from 'async-mutex';
 import { sortBy, unionBy } from 'es-toolkit/array';
 
 import {
+  BULK_UPDATE_INTERVAL_MS,
+  BULK_UPDATE_ITEM_COUNT,
   CONVERSATION_PAGE_ITEM_COUNT,
   CONVERSATION_UPDATE_INTERVAL_MS,
   CONVERSATION_WINDOW_ITEM_COUNT,
@@ -55,6 +57,7 @@ export function createConversationFeed(
   };
   let notifySubscriber: (() => void) | null = null;
   let isFollowing = true;
+  let wasBulkUpdate = false;
   const changedItems = new Map<string, ConversationItem>();
   const mutex = new Mutex();
 
@@ -96,6 +99,7 @@ export function createConversationFeed(
 
   function takeChangedItems() {
     const items = mergeItems(snapshot, [...changedItems.values()]);
+    wasBulkUpdate = changedItems.size >= BULK_UPDATE_ITEM_COUNT;
     changedItems.clear();
     return isFollowing && items.length > CONVERSATION_WINDOW_ITEM_COUNT
       ? { items: items.slice(-CONVERSATION_WINDOW_ITEM_COUNT), hasOlder: true }
@@ -113,7 +117,9 @@ export function createConversationFeed(
       loadNewestPage();
     } else if (change !== undefined && change.items.length > 0) {
       change.items.forEach(item => changedItems.set(item.id, item));
-      throttle.scheduleCall();
+      throttle.scheduleCall(
+        wasBulkUpdate ? BULK_UPDATE_INTERVAL_MS : undefined
+      );
     }
   }
 

@@ -2,6 +2,7 @@
 // with exponential back-off.
 
 import type { BridgeEvent, Decision, Welcome } from '@nodkin/shared';
+import { isEqual } from 'es-toolkit/predicate';
 
 import {
   FIRST_RETRY_DELAY_MS,
@@ -15,7 +16,6 @@ import {
   openBridgeConnection,
   type BridgeConnection,
 } from './bridgeConnection';
-import { formatEndpoint } from './pairingInput';
 import type { BridgeEndpoint, ConnectionFailure, StoredHost } from './types';
 
 interface HostLinkOptions {
@@ -130,10 +130,10 @@ export function startHostLink(device: Device, options: HostLinkOptions) {
     },
 
     tryDiscoveredEndpoint(endpoint: BridgeEndpoint) {
-      const isRepeat =
-        discoveredEndpoint !== null &&
-        formatEndpoint(endpoint) === formatEndpoint(discoveredEndpoint);
-      if (isConnected || isRepeat) return;
+      if (isConnected || isEqual(endpoint, discoveredEndpoint)) return;
+      const isBeingTried =
+        isEqual(endpoint, verifiedEndpoint) && !retryTimer.isPending();
+      if (isBeingTried) return;
       discoveredEndpoint = endpoint;
       void connect(endpoint);
     },

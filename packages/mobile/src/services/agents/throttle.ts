@@ -19,11 +19,12 @@ export function createThrottle(
   }
 
   return {
-    /** Calls at once, or at the end of the interval that is running. */
-    scheduleCall() {
-      const delayMs = lastCallMs + intervalMs - clock.getMonotonicMs();
+    /** Calls at once, or when `gapMs` has passed since the last call. */
+    scheduleCall(gapMs = intervalMs) {
+      if (timer.isPending()) return;
+      const delayMs = lastCallMs + gapMs - clock.getMonotonicMs();
       if (delayMs <= 0) invokeCallback();
-      else if (!timer.isPending()) timer.start(delayMs, invokeCallback);
+      else timer.start(delayMs, invokeCallback);
     },
     flushCall() {
       if (timer.isPending()) invokeCallback();

@@ -5,8 +5,10 @@ import type { Unsubscribe } from '../../device/subscription';
 import { combineSubscriptions } from '../../helpers/combineSubscriptions';
 import { observeStore } from '../observeStore';
 import type { ListenerContext } from '../types';
+import { selectIsLinkEnabled } from './agentSelectors';
 import {
   ageSessions,
+  clearSessions,
   setHasWifi,
   setHosts,
   setRequests,
@@ -33,6 +35,14 @@ function startSessionAging({ store, device: { clock } }: ListenerContext) {
       store,
       state => state.agents.sessions.length > 0,
       setTimerRunning
+    ),
+    // A mode that closes the link keeps no session, and so no timer.
+    observeStore(
+      store,
+      state => state.agents.sessions.length > 0 && !selectIsLinkEnabled(state),
+      mustClear => {
+        if (mustClear) store.dispatch(clearSessions());
+      }
     ),
     () => setTimerRunning(false),
   ]);

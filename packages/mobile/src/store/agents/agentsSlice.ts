@@ -143,6 +143,10 @@ export const agentsSlice = createSlice({
       }
     },
 
+    clearSessions(state) {
+      state.sessions = [];
+    },
+
     setUnfollowedSessionIds(state, action: PayloadAction<string[]>) {
       state.unfollowedSessionIds = action.payload.slice(
         -MAX_UNFOLLOWED_SESSION_COUNT
@@ -177,6 +181,7 @@ export const {
   updateSessions,
   restoreSessions,
   ageSessions,
+  clearSessions,
   setUnfollowedSessionIds,
   setRequests,
   markRequestDismissed,

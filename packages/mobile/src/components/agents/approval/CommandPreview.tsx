@@ -6,7 +6,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../context/ThemeContext';
 import { revealHiddenCharacters } from '../../../services/agents/hiddenCharacters';
 import { splitPlainText } from '../../../services/agents/textChunks';
-import { MIN_TOUCH_TARGET, RADIUS, SPACE } from '../../../theme/tokens';
+import {
+  MAX_BAR_FONT_SCALE,
+  MIN_TOUCH_TARGET,
+  RADIUS,
+  SPACE,
+} from '../../../theme/tokens';
 import { AppText } from '../../common/AppText';
 
 interface Props {
@@ -46,6 +51,7 @@ export function CommandPreview({ command }: Props) {
         <AppText
           variant="caption"
           color="warning"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={[styles.hint, { borderColor: colors.border }]}
         >
           Scroll to read all of it

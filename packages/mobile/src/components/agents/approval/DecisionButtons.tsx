@@ -11,7 +11,7 @@ import {
   selectIsAwaitingFix,
   sendDecision,
 } from '../../../store/agents/decisionThunks';
-import { SPACE } from '../../../theme/tokens';
+import { MAX_BAR_FONT_SCALE, SPACE } from '../../../theme/tokens';
 import { Button } from '../../common/Button';
 
 interface Props {
@@ -32,6 +32,7 @@ export function DecisionButtons({ requestKey, disabled }: Props) {
     <View style={styles.row}>
       <Button
         label="Deny"
+        maxFontScale={MAX_BAR_FONT_SCALE}
         tone="secondary"
         disabled={disabled}
         onPress={() => dispatch(sendDecision(requestKey, 'deny'))}
@@ -39,6 +40,7 @@ export function DecisionButtons({ requestKey, disabled }: Props) {
       />
       <Button
         label="Allow"
+        maxFontScale={MAX_BAR_FONT_SCALE}
         disabled={disabled || isGuarded || isAwaitingFix}
         onPress={() => dispatch(sendDecision(requestKey, 'allow'))}
         style={styles.button}

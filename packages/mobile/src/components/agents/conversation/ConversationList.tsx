@@ -29,8 +29,18 @@ interface Props {
   snapshot: ConversationSnapshot;
 }
 
+/** Opens at the end of the last row, which may be taller than the screen. */
+const INITIAL_SCROLL_PARAMS = { viewOffset: 100_000 };
+
+const LONG_ROW_TEXT_LENGTH = 500;
+
 const getRowKey = (row: ConversationRow) => row.key;
-const getRowType = (row: ConversationRow) => row.type;
+
+/** FlashList estimates heights by type, and mounts too many rows if it is low. */
+function getRowType(row: ConversationRow): string {
+  const isLong = 'text' in row && row.text.length > LONG_ROW_TEXT_LENGTH;
+  return isLong ? `long-${row.type}` : row.type;
+}
 
 function toggleGroup(itemIds: ReadonlySet<string>, group: ToolGroupRow) {
   const nextItemIds = new Set(itemIds);
@@ -88,6 +98,7 @@ export const ConversationList = memo(function ConversationList({
           // Its offset corrections would look like the user scrolling up.
           disabled: isFollowing,
         }}
+        initialScrollIndexParams={INITIAL_SCROLL_PARAMS}
         onStartReached={feed.loadOlderPage}
         onStartReachedThreshold={1}
         // A page of folded steps can be too short to scroll to its start.
