@@ -30,6 +30,9 @@ const styles = StyleSheet.create({
   caption: {
     alignSelf: 'stretch',
     height: CAPTION_HEIGHT,
+    // Android scales lineHeight past maxFontSizeMultiplier. No font size would
+    // then fit the height, and adjustsFontSizeToFit would choose 4 points.
+    lineHeight: undefined,
     textAlign: 'center',
   },
 });
