@@ -30,8 +30,6 @@ const STEP_MS = 1000 * STEP_SECONDS;
 const MAX_FRAME_MS = 50;
 /** The share of body movement that remains under Reduce Motion. */
 const REDUCED_MOTION_GAIN = 0.35;
-/** The smallest movement worth a frame, in stage units. */
-const VISIBLE_TRAVEL = { awake: 0.22, asleep: 0.6 };
 
 const SHARED_SPRINGS = {
   face: { frequencyHz: 7, dampingRatio: 0.9 },
@@ -197,20 +195,4 @@ export function advanceAnimator(
   signals.timeMs = animator.timeMs + remainderMs;
   signals.loopTimeMs = animator.track.loopTimeMs + remainderMs;
   updateDerivedSignals(signals, animator.physique);
-}
-
-/** Whether the pose has moved visibly since the last call to markDrawn. */
-export function hasVisibleChange({ channelList, signals }: Animator): boolean {
-  'worklet';
-  const { awake, asleep } = VISIBLE_TRAVEL;
-  const threshold = lerp(awake, asleep, signals.sleepDepth);
-  return channelList.some(
-    ({ name, drawnValue, travel }) =>
-      Math.abs(signals[name] - drawnValue) * travel > threshold
-  );
-}
-
-export function markDrawn({ channelList, signals }: Animator): void {
-  'worklet';
-  for (const channel of channelList) channel.drawnValue = signals[channel.name];
 }

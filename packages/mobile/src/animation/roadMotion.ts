@@ -16,7 +16,7 @@ export function applyRoadMotion(
   'worklet';
   const leftward = Math.tanh(forces.lateralG / SATURATION_G);
   const forward = Math.tanh(forces.longitudinalG / SATURATION_G);
-  const upward = Math.tanh(forces.verticalG / SATURATION_G);
+
   const wind = Math.tanh(forces.speedMps / FULL_WIND_MPS);
   const alertness = 1 - channels.sleepDepth.value;
 
@@ -34,6 +34,8 @@ export function applyRoadMotion(
   channels.gazeY.offset -= 0.3 * forward * alertness;
   channels.spread.offset += 0.4 * forward;
 
+  // A dozing buddy only sways, so an idling engine does not shake it.
+  const upward = alertness * Math.tanh(forces.verticalG / SATURATION_G);
   channels.stretch.offset -= forceResponse.squash * upward;
   channels.lift.offset -= forceResponse.hop * upward;
 

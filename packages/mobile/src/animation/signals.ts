@@ -2,7 +2,7 @@
 
 import { RADIANS_PER_DEGREE } from '../config/units';
 import type { Pose } from './channels';
-import { clamp, lerp, limitSoftly } from './math';
+import { clamp, lerp, limitSoftly, smoothstep } from './math';
 import { CENTER_X, STAGE, WHEEL_CENTER, type Point } from './stage';
 import type { Physique } from './types';
 
@@ -47,10 +47,21 @@ function rotatePoint(x: number, y: number, degrees: number): Point {
   return [x * cosine - y * sine, x * sine + y * cosine];
 }
 
+/** The outward shift that keeps a hand at `reach` and `y` off the eyes. */
+function getEyeClearance(
+  eyeRegion: Physique['eyeRegion'],
+  reach: number,
+  y: number
+): number {
+  'worklet';
+  const overlap = 1 - smoothstep(26, 56, Math.abs(y - eyeRegion.y));
+  return Math.max(0, overlap * eyeRegion.halfWidth - Math.max(0, reach));
+}
+
 /** `side` is -1 for the left hand and 1 for the right. */
 function getHandPlacement(
   signals: Signals,
-  pivot: Point,
+  { pivot, eyeRegion }: Physique,
   side: number,
   hand: { x: number; y: number; grip: number }
 ) {
@@ -64,15 +75,22 @@ function getHandPlacement(
   );
   const onWheel = rotatePoint(side * GRIP_X, GRIP_Y, signals.steer);
   const grip = clamp(hand.grip * signals.wheel, 0, 1);
+  const clearance = getEyeClearance(
+    eyeRegion,
+    lerp(side * bodyX, GRIP_X, grip),
+    lerp(hand.y, WHEEL_CENTER[1] + GRIP_Y, grip)
+  );
   // At the side a hand hangs down; raised, or in front, it points up.
   const outward = clamp((side * bodyX - 60) / 50, -0.3, 1);
   const freeRotation = side * outward * clamp(hand.y - 140, 20, 140);
   return {
-    x: lerp(
-      pivot[0] + limitMagnitude(signals.x + onBody[0], MAX_HAND_REACH),
-      WHEEL_CENTER[0] + signals.wheelOffsetX + onWheel[0],
-      grip
-    ),
+    x:
+      side * clearance +
+      lerp(
+        pivot[0] + limitMagnitude(signals.x + onBody[0], MAX_HAND_REACH),
+        WHEEL_CENTER[0] + signals.wheelOffsetX + onWheel[0],
+        grip
+      ),
     y: lerp(
       pivot[1] - signals.lift + onBody[1],
       WHEEL_CENTER[1] + signals.wheelOffsetY + onWheel[1],
@@ -96,9 +114,10 @@ function getArmRotation(hand: { x: number; y: number }): number {
 
 export function updateDerivedSignals(
   signals: Signals,
-  { pivot, height, softness, elasticity, maxLeanDeg }: Physique
+  physique: Physique
 ): void {
   'worklet';
+  const { pivot, height, softness, elasticity, maxLeanDeg } = physique;
   signals.lean = limitMagnitude(signals.lean, maxLeanDeg);
   signals.bodyRotation = signals.lean * (1 - softness);
   signals.bodyShear = signals.lean * softness * RADIANS_PER_DEGREE;
@@ -123,7 +142,7 @@ export function updateDerivedSignals(
     7
   );
 
-  const left = getHandPlacement(signals, pivot, -1, {
+  const left = getHandPlacement(signals, physique, -1, {
     x: signals.leftHandX,
     y: signals.leftHandY,
     grip: signals.leftGrip,
@@ -132,7 +151,7 @@ export function updateDerivedSignals(
   signals.leftHandStageY = left.y;
   signals.leftHandRotation = left.rotation;
   signals.leftArmRotation = getArmRotation(left);
-  const right = getHandPlacement(signals, pivot, 1, {
+  const right = getHandPlacement(signals, physique, 1, {
     x: signals.rightHandX,
     y: signals.rightHandY,
     grip: signals.rightGrip,

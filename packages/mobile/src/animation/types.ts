@@ -17,6 +17,8 @@ export interface Physique {
   pivot: Point;
   /** From the pivot to the highest point that any part can reach. */
   height: number;
+  /** Hands pass around this region, which is centred on CENTER_X. */
+  eyeRegion: { y: number; halfWidth: number };
   maxLeanDeg: number;
   /** The share of a lean that is shear: 0 is rigid, 0.5 keeps the base flat. */
   softness: number;

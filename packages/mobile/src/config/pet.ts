@@ -31,4 +31,6 @@ export const DIZZY_BEND_COUNT = 3;
 export const ROUGH_ROAD_WINDOW_MS = 15 * SECOND_MS;
 export const ROUGH_ROAD_BUMP_COUNT = 4;
 export const ROUGH_ROAD_RECOVERY_MS = 7 * SECOND_MS;
+/** Time on the move with no fix before the pet wonders at a tunnel. */
+export const TUNNEL_DELAY_MS = 3 * SECOND_MS;
 export const SMOOTH_ROAD_MS = 45 * SECOND_MS;

@@ -3,14 +3,10 @@ import { BUDDIES } from '../../buddies';
 import { compileClip } from '../../buddies/compileClip';
 import { REST_CLIPS } from '../../buddies/sharedClips/restClips';
 import { ROAD_CLIPS } from '../../buddies/sharedClips/roadClips';
-import {
-  advanceAnimator,
-  createAnimator,
-  hasVisibleChange,
-  markDrawn,
-} from '../animator';
+import { advanceAnimator, createAnimator } from '../animator';
 import { buildEyePaths } from '../face/eyePaths';
 import { buildMouthPaths } from '../face/mouthPaths';
+import { hasVisibleChange, markDrawn } from '../framePacing';
 import { evaluateMotion } from '../layerMotion';
 import { NO_FORCES } from '../types';
 

@@ -2,7 +2,6 @@
 
 import type { ClipSet } from '../../buddies/clipTypes';
 import { sumDurationsMs } from '../../buddies/compileClip';
-import { CRUISE_FIDGETS } from '../../buddies/sharedClips/roadClips';
 import {
   CRUISE_FIDGET_INTERVAL_MS,
   IDLE_FIDGET_INTERVAL_MS,
@@ -92,7 +91,7 @@ export function createIdleController(
       cancelTimers();
       if (!isForeground) return;
       if (activity === 'cruising')
-        scheduleFidget(CRUISE_FIDGETS, CRUISE_FIDGET_INTERVAL_MS);
+        scheduleFidget(buddy.cruiseFidgets, CRUISE_FIDGET_INTERVAL_MS);
       if (activity === 'idle' || activity === 'parked') {
         scheduleFidget(buddy.mannerisms.fidgets, IDLE_FIDGET_INTERVAL_MS);
       }

@@ -20,17 +20,22 @@ export interface PetActivityInput {
   /** In Drive mode, or in Auto on a confirmed drive. */
   isDriveActivity: boolean;
   isAwaitingConfirmation: boolean;
-  drive: Pick<DriveStatus, 'fix' | 'drivingConfirmed' | 'moving' | 'dozing'>;
+  drive: Pick<DriveStatus, 'drivingConfirmed' | 'moving' | 'dozing'>;
+  isInTunnel: boolean;
   isIdleTimedOut: boolean;
   workState: WorkActivity | null;
 }
 
-function getRoadActivity({ drive, workState }: PetActivityInput): PetActivity {
+function getRoadActivity({
+  drive,
+  isInTunnel,
+  workState,
+}: PetActivityInput): PetActivity {
   if (drive.dozing) return 'dozing';
   if (workState === 'waiting_approval') return 'worriedOnRoad';
   if (!drive.drivingConfirmed) return drive.moving ? 'expectant' : 'parked';
   if (!drive.moving) return 'stopped';
-  return drive.fix === 'none' ? 'tunnel' : 'cruising';
+  return isInTunnel ? 'tunnel' : 'cruising';
 }
 
 export function getPetActivity(input: PetActivityInput): PetActivity {

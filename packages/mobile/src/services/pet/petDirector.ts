@@ -3,7 +3,10 @@
 import { createNanoEvents } from 'nanoevents';
 
 import { BUDDIES, DEFAULT_BUDDY_ID } from '../../buddies';
-import { OUTCOME_CLIPS, WORK_CLIPS } from '../../buddies/sharedClips/deskClips';
+import {
+  WORK_CLIPS,
+  type OUTCOME_CLIPS,
+} from '../../buddies/sharedClips/deskClips';
 import type { VoiceCue, VoiceLine } from '../../buddies/voiceTypes';
 import type { Device } from '../../device';
 import { getActivityPlayback, type ActivityState } from './activityPlayback';
@@ -169,7 +172,7 @@ export function createPetDirector({ clock, getRandom }: Device, voice: Voice) {
       )
         return;
       player.playOneShot({
-        clip: OUTCOME_CLIPS[outcome],
+        clip: buddy.clips[outcome],
         labels: getLabels(buddy, outcome),
       });
     },

@@ -1,20 +1,19 @@
 // Random choices that never repeat.
 
 export function createRandomPicker(getRandom: () => number) {
-  const previousPicks = new WeakMap<object, unknown>();
+  const recentPicks = new WeakMap<object, unknown[]>();
   return {
-    /** Never returns the value that it last returned for the same `variants`. */
+    /** Skips the half of `variants` that it returned most recently. */
     pickVariant<Variant>(
       variants: readonly Variant[] | Readonly<Record<string, Variant>>
     ): Variant {
       const all = Object.values<Variant>(variants);
-      const candidates =
-        all.length > 1
-          ? all.filter(variant => variant !== previousPicks.get(variants))
-          : all;
+      const recent = recentPicks.get(variants) ?? [];
+      const candidates = all.filter(variant => !recent.includes(variant));
       const picked = candidates[Math.floor(getRandom() * candidates.length)];
       if (picked === undefined) throw new Error('variants is empty');
-      previousPicks.set(variants, picked);
+      const recentCount = Math.floor(all.length / 2);
+      recentPicks.set(variants, [picked, ...recent].slice(0, recentCount));
       return picked;
     },
     pickNumber: ({ min, max }: { min: number; max: number }) =>

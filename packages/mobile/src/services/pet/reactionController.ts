@@ -3,7 +3,6 @@
 
 import { clamp, lerp } from '../../animation/math';
 import { sumDurationsMs } from '../../buddies/compileClip';
-import { ROAD_TRANSITIONS } from '../../buddies/sharedClips/roadClips';
 import type { ReactionKind } from '../../buddies/types';
 import {
   EVENT_THRESHOLDS_G,
@@ -91,9 +90,9 @@ export function createReactionController(
   }
 
   function canPlayGentle({ kind }: DriveEvent, isRough: boolean): boolean {
-    // On a rough road the braced pose stands in for the small bumps.
-    if (held?.event.level === 'full' || (kind === 'bump' && isRough))
-      return false;
+    if (held?.event.level === 'full') return false;
+    // A small bump only jiggles a braced pose or a held reaction.
+    if (kind === 'bump' && (isRough || held !== null)) return false;
     const oneShot = player.getOneShot();
     if (oneShot === null || oneShot.isMinor) return true;
     // A new bend cuts a settle short, so that no caption names the wrong side.
@@ -138,8 +137,9 @@ export function createReactionController(
       const isGentle = event.level === 'gentle';
       if (isGentle) playMurmur();
       if (memory.consumeDizziness()) {
-        const labels = getLabels(getContext().buddy, 'dizzy');
-        player.playOneShot({ clip: ROAD_TRANSITIONS.dizzy, labels });
+        const { buddy } = getContext();
+        const labels = getLabels(buddy, 'dizzy');
+        player.playOneShot({ clip: buddy.clips.dizzy, labels });
       } else if (player.getOneShot() === null) {
         player.playOneShot({ ...playback, part: 'end', isMinor: isGentle });
       }

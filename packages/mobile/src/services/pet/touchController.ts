@@ -1,6 +1,5 @@
 // The pet's answers to a tap and to petting.
 
-import { REST_TRANSITIONS } from '../../buddies/sharedClips/restClips';
 import type { DirectorTools } from './directorTools';
 import { getLabels } from './petLabels';
 import type { Playback } from './types';
@@ -15,10 +14,10 @@ export function createTouchController(tools: DirectorTools) {
     handleTap: (): void => {
       const { buddy, activity } = getContext();
       // The touch that woke the pet also ends as a tap.
-      if (player.getOneShot()?.clip === REST_TRANSITIONS.waking) return;
+      if (player.getOneShot()?.clip === buddy.clips.waking) return;
       // Only the car wakes a pet that dozes on the road.
       if (activity === 'dozing') {
-        player.playOneShot({ clip: REST_TRANSITIONS.stirring, isMinor: true });
+        player.playOneShot({ clip: buddy.clips.stirring, isMinor: true });
         return;
       }
       const clip = picker.pickVariant(buddy.mannerisms.taps);

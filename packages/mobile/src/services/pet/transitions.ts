@@ -2,8 +2,6 @@
 
 import type { Clip } from '../../buddies/clipTypes';
 import { WORK_CLIPS } from '../../buddies/sharedClips/deskClips';
-import { REST_TRANSITIONS } from '../../buddies/sharedClips/restClips';
-import { ROAD_TRANSITIONS } from '../../buddies/sharedClips/roadClips';
 import type { VoiceCue } from '../../buddies/voiceTypes';
 import type { LabelKey } from './petLabels';
 import type { PetContext } from './types';
@@ -26,7 +24,7 @@ export function getTransition(
           cue: 'greeting',
         }
       : {
-          clip: ROAD_TRANSITIONS.arriving,
+          clip: next.buddy.clips.arriving,
           labelKey: 'arriving',
           cue: 'arrive',
         };
@@ -35,9 +33,9 @@ export function getTransition(
   if (next.activity === 'dozing') {
     // Off the road nobody has touched the phone for minutes, and may be asleep.
     const cue = next.isDriveConfirmed ? 'yawn' : null;
-    return { clip: REST_TRANSITIONS.fallingAsleep, labelKey: 'dozing', cue };
+    return { clip: next.buddy.clips.fallingAsleep, labelKey: 'dozing', cue };
   }
   if (previous.activity !== 'dozing') return null;
   const cue = next.activity in WORK_CLIPS ? null : 'wake';
-  return { clip: REST_TRANSITIONS.waking, labelKey: 'waking', cue };
+  return { clip: next.buddy.clips.waking, labelKey: 'waking', cue };
 }

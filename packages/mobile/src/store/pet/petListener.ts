@@ -13,6 +13,7 @@ import {
   selectPetContext,
 } from './petSelectors';
 import { selectInteractionCount, updatePetState } from './petSlice';
+import { startTunnelListener } from './tunnelListener';
 import { startWorkStateListener } from './workStateListener';
 
 export function startPetListener(context: ListenerContext): Unsubscribe {
@@ -21,6 +22,7 @@ export function startPetListener(context: ListenerContext): Unsubscribe {
   return combineSubscriptions([
     startWorkStateListener(context),
     startDozeListener(context),
+    startTunnelListener(context),
     observeStore(store, selectPetContext, pet.setContext),
     observeStore(store, selectInteractionCount, pet.interruptIdleTime),
     observeStore(store, selectLatestOutcome, outcome => {

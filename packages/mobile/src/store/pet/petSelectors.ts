@@ -31,6 +31,7 @@ export function selectPetActivity(state: RootState): PetActivity {
     isDriveActivity: selectIsDriveActivity(state),
     isAwaitingConfirmation: selectIsAwaitingConfirmation(state),
     drive: state.drive,
+    isInTunnel: state.pet.isInTunnel,
     isIdleTimedOut: state.pet.isIdleTimedOut,
     workState: state.pet.workState,
   });

@@ -11,6 +11,7 @@ interface PetState {
   isIdleTimedOut: boolean;
   isDrowsy: boolean;
   isDozing: boolean;
+  isInTunnel: boolean;
   /** The agents' most urgent state, held for the minimum acting time. */
   workState: WorkActivity | null;
 }
@@ -21,6 +22,7 @@ const initialState: PetState = {
   isIdleTimedOut: false,
   isDrowsy: false,
   isDozing: false,
+  isInTunnel: false,
   workState: null,
 };
 

@@ -5,7 +5,6 @@ import { useMemo } from 'react';
 
 import type { Layer } from '../../../animation/layer';
 import type { Signals } from '../../../animation/signals';
-import { createEffectLayers } from '../../../buddies/art/effects';
 import {
   createBodyLayers,
   createGlowLayer,
@@ -58,12 +57,7 @@ export function useRig(
     [createGroup, buddy, hasWheel]
   );
   const effects = useMemo(
-    () =>
-      createGroup(
-        hasEffects
-          ? createEffectLayers(buddy.accent, buddy.art.particleSvg)
-          : []
-      ),
+    () => createGroup(hasEffects ? buddy.art.effects : []),
     [createGroup, buddy, hasEffects]
   );
   return useMemo(

@@ -1,23 +1,23 @@
 // Runs the animator on the UI thread, and draws only frames that differ visibly.
 
-import { useCallback, useEffect, useMemo } from 'react';
-import {
-  useFrameCallback,
-  useSharedValue,
-  type FrameInfo,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { useCallback, useMemo } from 'react';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import {
   advanceAnimator,
   createAnimator,
-  hasVisibleChange,
-  markDrawn,
   type Animator,
 } from '../../../animation/animator';
+import {
+  FRAME_MS,
+  hasVisibleChange,
+  markDrawn,
+  skipUnchangedFrames,
+} from '../../../animation/framePacing';
 import type { AnimatorInput, Physique } from '../../../animation/types';
 import { updateFaceValues } from './faceValues';
 import { updateMotionNodes } from './rigNodes';
+import { useFrameLoop } from './useFrameLoop';
 import type { Rig } from './useRig';
 
 /** The animator's inputs that change without a render. */
@@ -35,10 +35,18 @@ interface Options {
   isMotionReduced: boolean;
 }
 
+/** Created and mutated on the UI thread only. */
+interface LoopState {
+  animator: Animator;
+  /** On the animator's time. */
+  drawnAtMs: number;
+  cycleIntervalMs: number;
+  /** How far the animator has run ahead of the display. */
+  skippedMs: number;
+}
+
 /** Limits a 120 Hz display to 60 frames a second. */
 const MIN_FRAME_INTERVAL_MS = 10;
-/** Half a frame, so that a deadline is met by the nearest frame. */
-const DEADLINE_TOLERANCE_MS = 8;
 
 export function useRigAnimation({ nodes, face }: Rig, options: Options): void {
   const { physique, seed, controls, isActive, isMotionReduced } = options;
@@ -46,23 +54,11 @@ export function useRigAnimation({ nodes, face }: Rig, options: Options): void {
     () => Object.values(nodes).flatMap(node => node.motionNodes),
     [nodes]
   );
-  // Created and mutated on the UI thread only.
-  const uiState = useSharedValue<{
-    animator: Animator;
-    drawnAtMs: number;
-    cycleIntervalMs: number;
-  } | null>(null);
+  const loopState = useSharedValue<LoopState | null>(null);
 
   const handleFrame = useCallback(
-    ({ timestamp, timeSincePreviousFrame }: FrameInfo) => {
+    (elapsedMs: number | null) => {
       'worklet';
-      const state = uiState.get() ?? {
-        animator: createAnimator(physique, controls.sequence.get(), seed),
-        drawnAtMs: -Infinity,
-        cycleIntervalMs: 0,
-      };
-      if (uiState.get() === null) uiState.set(state);
-      const { animator } = state;
       const input = {
         sequence: controls.sequence.get(),
         forces: controls.forces.get(),
@@ -70,24 +66,33 @@ export function useRigAnimation({ nodes, face }: Rig, options: Options): void {
         pointer: controls.pointer.get(),
         isMotionReduced,
       };
-      advanceAnimator(animator, input, timeSincePreviousFrame ?? 0);
+      const state = loopState.get() ?? {
+        animator: createAnimator(physique, input.sequence, seed),
+        drawnAtMs: 0,
+        cycleIntervalMs: 0,
+        skippedMs: 0,
+      };
+      if (loopState.get() === null) loopState.set(state);
+      const { animator } = state;
+      advanceAnimator(animator, input, (elapsedMs ?? 0) - state.skippedMs);
 
-      const sinceDrawnMs = timestamp - state.drawnAtMs;
-      const isFirstFrame = timeSincePreviousFrame === null;
-      const isCycleDue =
-        sinceDrawnMs > state.cycleIntervalMs - DEADLINE_TOLERANCE_MS;
+      const { signals } = animator;
+      const sinceDrawnMs = signals.timeMs - state.drawnAtMs;
+      const isCycleDue = sinceDrawnMs > state.cycleIntervalMs - FRAME_MS / 2;
       const isDue =
         sinceDrawnMs >= MIN_FRAME_INTERVAL_MS &&
         (isCycleDue || hasVisibleChange(animator));
-      if (!isFirstFrame && !isDue) return;
-      markDrawn(animator);
-      state.drawnAtMs = timestamp;
-      state.cycleIntervalMs = updateMotionNodes(motionNodes, animator.signals);
-      updateFaceValues(face, animator.signals);
+      if (isDue || elapsedMs === null) {
+        markDrawn(animator);
+        state.drawnAtMs = signals.timeMs;
+        state.cycleIntervalMs = updateMotionNodes(motionNodes, signals);
+        updateFaceValues(face, signals);
+      }
+      state.skippedMs = skipUnchangedFrames(animator, input);
+      return state.skippedMs - FRAME_MS;
     },
-    [uiState, physique, seed, controls, isMotionReduced, motionNodes, face]
+    [loopState, physique, seed, controls, isMotionReduced, motionNodes, face]
   );
 
-  const frameCallback = useFrameCallback(handleFrame, false);
-  useEffect(() => frameCallback.setActive(isActive), [frameCallback, isActive]);
+  useFrameLoop(handleFrame, isActive);
 }

@@ -144,11 +144,18 @@ it('grows content on a long smooth stretch', async () => {
 it('wonders at a tunnel, still holding the wheel', async () => {
   const pet = await startCruising();
   pet.setInput({ speedKmh: null });
-  pet.advanceTime(6000);
+  pet.advanceTime(8000);
   expect(pet.getPresentation()).toMatchObject({
     caption: 'Ooh, a tunnel?',
     hasWheel: true,
   });
+});
+
+it('does not take a short gap in fixes for a tunnel', async () => {
+  const pet = await startCruising();
+  pet.setInput({ speedKmh: null });
+  pet.advanceTime(5000);
+  expect(pet.getPresentation().caption).toBe('Cruising along');
 });
 
 describe('at a stop', () => {
