@@ -1,6 +1,6 @@
 // The licences of the fonts and packages in the app. Each opens its notices.
 
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { useState } from 'react';
 
 import licenses from '../../config/licenses.json';

@@ -1,7 +1,7 @@
 // Bridge discovery on react-native-zeroconf.
 
 import { BRIDGE_SERVICE_TYPE } from '@nodkin/shared';
-import { maxBy } from 'es-toolkit/array';
+import { maxBy } from 'es-toolkit/array/maxBy';
 import Zeroconf, { type Service } from 'react-native-zeroconf';
 
 import type { BridgeDiscovery, DiscoveredBridge } from '../discovery';

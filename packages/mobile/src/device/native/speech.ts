@@ -1,7 +1,7 @@
 // Speech on react-native-tts. Ducking stays off: on iOS it would replace the
 // shared audio category, and on Android it would take audio focus.
 
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import Tts from 'react-native-tts';
 
 import type { Speech } from '../speech';

@@ -2,7 +2,7 @@
 // library's promise API resolves even when opening fails.
 
 import { Mutex } from 'async-mutex';
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import SQLite, {
   type Database,
   type ErrorCallback,

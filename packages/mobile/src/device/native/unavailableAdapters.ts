@@ -1,7 +1,7 @@
 // What replaces an adapter whose library failed to load: each operation reports
 // the failure in the way that its interface defines.
 
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 
 import type { Device } from '..';
 import type { KeyValueStore } from '../storage';

@@ -2,8 +2,9 @@
 // difference in one transaction. Writes run one at a time, in call order.
 
 import { Mutex } from 'async-mutex';
-import { difference, uniq } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { difference } from 'es-toolkit/array/difference';
+import { uniq } from 'es-toolkit/array/uniq';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { createNanoEvents } from 'nanoevents';
 
 import type { SqlStatement } from '../../device/sqlite';

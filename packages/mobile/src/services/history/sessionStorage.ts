@@ -1,7 +1,7 @@
 // Storage as the agent link and the Conversation screen use it. What the link
 // calls never rejects, so monitoring and approvals work without a database.
 
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { SESSION_SILENCE_LIMIT_MS } from '../../config/history';
 import type { Clock } from '../../device/clock';

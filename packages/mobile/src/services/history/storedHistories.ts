@@ -1,6 +1,7 @@
 // Loads the stored side of a merge.
 
-import { chunk, uniq } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { SESSIONS_PER_TRANSACTION } from '../../config/history';
 import type { HistoryDatabase } from './historyDatabase';

@@ -1,7 +1,7 @@
 // Reads and writes the user's settings. Each has its own key, so damage to one
 // costs no other, and saving one never overwrites another that was unreadable.
 
-import { attempt } from 'es-toolkit/util';
+import { attempt } from 'es-toolkit/util/attempt';
 
 import { createSettingsSchema, type Settings } from '../../config/settings';
 import type { KeyValueStore } from '../../device/storage';

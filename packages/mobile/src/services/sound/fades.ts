@@ -1,8 +1,8 @@
 // Fades as deadlines on the monotonic clock. A fade's level depends only on the
 // time, so it is correct however long the app was suspended.
 
-import { minBy } from 'es-toolkit/array';
-import { clamp } from 'es-toolkit/math';
+import { minBy } from 'es-toolkit/array/minBy';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { FADE_DURATIONS_MS, FADE_STEP_MS } from '../../config/sound';
 

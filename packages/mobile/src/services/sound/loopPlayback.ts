@@ -1,7 +1,7 @@
 // Loops the layers of one soundscape together. Its volume moves in short ramps,
 // so that starting, stopping and dragging the slider never click.
 
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import {
   SOUNDSCAPE_LOAD_TIMEOUT_MS,

@@ -1,6 +1,7 @@
 // Merges the change files that this device has not seen, one per transaction.
 
-import { chunk, partition } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
+import { partition } from 'es-toolkit/array/partition';
 
 import { SESSIONS_PER_TRANSACTION } from '../../config/history';
 import type { ChangeFile } from '../../device/cloud';

@@ -1,7 +1,7 @@
 // Connects the sound services to the settings, the pet, the drive and the
 // notices.
 
-import { once } from 'es-toolkit/function';
+import { once } from 'es-toolkit/function/once';
 
 import type { Unsubscribe } from '../../device/subscription';
 import { combineSubscriptions } from '../../helpers/combineSubscriptions';

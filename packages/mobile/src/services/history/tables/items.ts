@@ -1,6 +1,7 @@
 // Statements for the items table.
 
-import { chunk, uniq } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import type { SqlStatement } from '../../../device/sqlite';
 import type { HistoryDatabase } from '../historyDatabase';

@@ -1,6 +1,6 @@
 // Builds statements that take a variable number of parameters.
 
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 
 import type { SqlRow, SqlStatement } from '../../../device/sqlite';
 
