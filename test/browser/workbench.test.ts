@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { expect, it } from 'vitest';
 
 import { openScene } from './support/openScene';
@@ -54,8 +55,9 @@ it('drives by the arrow keys until the car is stopped', async () => {
 
 it('plays a recording from disk', async () => {
   const { page, app } = await openWorkbench();
+  const motionRows = range(500).map(index => `${index / 50},0,1,0,,,`);
   await chooseFiles(page, {
-    'motion.csv': 't,ax,ay,az,gx,gy,gz\n0,0,1,0,,,\n60,0,1,0,,,\n',
+    'motion.csv': ['t,ax,ay,az,gx,gy,gz', ...motionRows].join('\n'),
     'location.csv': 't,speed,heading,accuracy\n0.2,25,90,5\n',
   });
   await page.getByRole('button', { name: 'Replay' }).waitFor();
