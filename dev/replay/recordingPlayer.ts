@@ -38,6 +38,8 @@ export function createRecordingPlayer(
       sampleIndex += 1;
       sample = samples[sampleIndex];
     }
+    // Fixes go on through a gap in the samples, and end with the last sample.
+    if (sample !== undefined) emitFixesUntil(targetTimeMs - offsetMs);
   }
 
   return {

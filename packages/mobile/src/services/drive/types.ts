@@ -42,7 +42,7 @@ export interface DriveStatus {
   locked: boolean;
   /** Whether holding "Stopped?" may release the lock. */
   canUnlock: boolean;
-  /** After a return to the app: true until the first fix, or for 3 s. */
+  /** Once location starts: true until a fix gives a speed, or for 3 s. */
   awaitingFix: boolean;
 }
 
