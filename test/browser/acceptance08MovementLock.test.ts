@@ -23,6 +23,19 @@ it('acceptance check 8: at 30 km/h, a tap on Allow sends no decision', async () 
   // A screen reader's activation does not pass through the lock's overlay.
   await allowButton.dispatchEvent('click');
 
+  // Once the drive is confirmed, the banner leaves the speed uncovered.
+  await skipAhead(page, 10_500);
+  await expect.poll(() => allowButton.count()).toBe(0);
+  // Traffic on the link keeps the next skip within its silence timeout.
+  bridge.emitSession({ tokPerSec: 1 });
+  await expect
+    .poll(() =>
+      page.evaluate(
+        () => window.nodkin.runtime.store.getState().agents.sessions
+      )
+    )
+    .toMatchObject([{ tokPerSec: 1 }]);
+
   // Decisions arrive in order, so a Deny after stopping proves that none came.
   await feedSensors(page, { speedKmh: 0 });
   await skipAhead(page, 4000);

@@ -34,6 +34,8 @@ export const BULK_UPDATE_INTERVAL_MS = 1500;
 /** A long message becomes several list rows, so only the visible part renders. */
 export const TARGET_CHUNK_LENGTH = 1500;
 export const MAX_CHUNK_LENGTH = 6000;
+/** iOS draws a text view that is several thousand points tall as blank. */
+export const MAX_CHUNK_LINE_COUNT = 100;
 /** A chunk beyond either limit is shown as plain text. */
 export const MAX_MARKDOWN_DEPTH = 20;
 export const MAX_MARKDOWN_TOKEN_COUNT = 2000;

@@ -21,7 +21,6 @@ import { dismissRequest } from '../../store/agents/decisionThunks';
 import { selectIsLocked } from '../../store/drive/driveSlice';
 import { SPACE } from '../../theme/tokens';
 import { IconButton } from '../common/IconButton';
-import { DrivingReminder } from './approval/DrivingReminder';
 import { RequestCard } from './approval/RequestCard';
 import { SwipeToDismiss } from './approval/SwipeToDismiss';
 
@@ -105,8 +104,8 @@ export function ApprovalBanner({ onOpenConversation }: Props) {
     state => selectIsLocked(state) && state.drive.drivingConfirmed
   );
   const [request] = requests;
-  if (request === undefined) return null;
-  if (isDriving) return <DrivingReminder />;
+  // On the move it would cover the speed, so the pet's caption stands in for it.
+  if (request === undefined || isDriving) return null;
   return (
     <RequestBanner
       key={request.key}

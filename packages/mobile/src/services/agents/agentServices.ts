@@ -1,7 +1,7 @@
 // Creates the services that talk to bridges.
 
 import type { Decision } from '@nodkin/shared';
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import { createNanoEvents } from 'nanoevents';
 
 import type { Device } from '../../device';

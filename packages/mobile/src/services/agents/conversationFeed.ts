@@ -2,7 +2,8 @@
 // and new items as they are stored.
 
 import { Mutex } from 'async-mutex';
-import { sortBy, unionBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { unionBy } from 'es-toolkit/array/unionBy';
 
 import {
   BULK_UPDATE_INTERVAL_MS,

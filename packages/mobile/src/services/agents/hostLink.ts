@@ -2,7 +2,7 @@
 // with exponential back-off.
 
 import type { BridgeEvent, Decision, Welcome } from '@nodkin/shared';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import {
   FIRST_RETRY_DELAY_MS,

@@ -1,6 +1,6 @@
 // The paired hosts, their statuses, and one link to each while enabled.
 
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 
 import type { Device } from '../../device';
 import type { SessionStorage } from '../history/sessionStorage';

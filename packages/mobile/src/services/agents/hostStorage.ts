@@ -1,7 +1,7 @@
 // Stores each paired host in the settings store, and its pairToken in the
 // secure store, both under the same key.
 
-import { attempt } from 'es-toolkit/util';
+import { attempt } from 'es-toolkit/util/attempt';
 import { z } from 'zod';
 
 import type { Device } from '../../device';

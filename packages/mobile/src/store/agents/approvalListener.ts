@@ -1,8 +1,8 @@
 // Alerts the user to new requests, and denies the one that the banner shows when
 // the user leaves the app.
 
-import { uniq } from 'es-toolkit/array';
-import { noop } from 'es-toolkit/function';
+import { uniq } from 'es-toolkit/array/uniq';
+import { noop } from 'es-toolkit/function/noop';
 
 import { REQUEST_BURST_GAP_MS } from '../../config/agents';
 import type { Unsubscribe } from '../../device/subscription';
