@@ -71,6 +71,17 @@ it('returns to a held turn after a bump in the bend', async () => {
   ]);
 });
 
+it('keeps a gentle turn playing through a gentle bump', async () => {
+  const pet = await startCruising();
+  const events = [];
+  pet.services.drive.events.on('event', event => events.push(event));
+  pet.applyForce({ lateralG: 0.2 }, 1500);
+  pet.applyForce({ lateralG: 0.2, verticalG: 0.35 }, 60);
+  pet.applyForce({ lateralG: 0.2 }, 1500);
+  expect(events.at(-1)).toMatchObject({ kind: 'bump', level: 'gentle' });
+  expect(pet.presentations).toHaveLength(1);
+});
+
 it('makes one sound when a gentle turn grows into a full one', async () => {
   const pet = await startCruising();
   pet.applyForce({ lateralG: 0.2 }, 2000);
