@@ -17,6 +17,7 @@ import { ROAD_CLIPS } from '@nodkin/mobile/src/buddies/sharedClips/roadClips';
 import type { Buddy } from '@nodkin/mobile/src/buddies/types';
 
 import type { CatalogEntry } from './catalog';
+import { copySignals } from './copySignals';
 
 const FRAME_MS = 1000 / 60;
 const CRUISE_SPEED_MPS = 13;
@@ -33,7 +34,7 @@ export function recordFrames(
     compileClip(buddy, previous.clip, 'sustained', previous),
     1
   );
-  const frames: [Signals, ...Signals[]] = [{ ...animator.signals }];
+  const frames: [Signals, ...Signals[]] = [copySignals(animator.signals)];
 
   function recordPart(
     partClip: Clip,
@@ -56,7 +57,7 @@ export function recordFrames(
     const frameCount = Math.round(getClipDurationMs(partClip, part) / FRAME_MS);
     for (let index = 0; index < frameCount; index += 1) {
       advanceAnimator(animator, input, FRAME_MS);
-      frames.push({ ...animator.signals });
+      frames.push(copySignals(animator.signals));
     }
   }
 

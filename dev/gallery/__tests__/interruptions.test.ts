@@ -17,6 +17,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { GROUP_NAMES, listEntries } from '../catalog';
+import { copySignals } from '../copySignals';
 import { getStageOverflow, measureLayerTree } from './layerGeometry';
 
 const PROPERTY_OPTIONS = { seed: 2027, numRuns: 30 };
@@ -63,7 +64,7 @@ function playScenario(
     compileClip(buddy, REST_CLIPS.idle, 'sustained'),
     1
   );
-  const frames = [{ ...animator.signals }];
+  const frames = [copySignals(animator.signals)];
   for (const { clipIndex, options, forces, slowFrameCount } of segments) {
     const sequence = compileClip(buddy, clips[clipIndex], 'whole', options);
     const input = {
@@ -83,7 +84,7 @@ function playScenario(
         input,
         index === 0 ? firstFrameMs : 1000 / framesPerSecond
       );
-      frames.push({ ...animator.signals });
+      frames.push(copySignals(animator.signals));
     }
   }
   return frames;
