@@ -97,6 +97,14 @@ describe('bumps', () => {
     expect(drive.takeEvents()).toEqual(['bump']);
   });
 
+  it('finds a bump after which the mount rings sideways', () => {
+    const drive = startConfirmedDrive({ vibrationG: 0.03 });
+    drive.feedFor(0.02, { verticalG: 0.7 });
+    drive.feedFor(0.02, { verticalG: -0.35, lateralG: 0.6 });
+    drive.feedFor(1);
+    expect(drive.takeEvents()).toEqual(['bump']);
+  });
+
   it('fires once for two axles over one ridge', () => {
     const drive = startLearnedDrive();
     drive.followSegments(

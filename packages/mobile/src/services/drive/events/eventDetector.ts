@@ -22,7 +22,7 @@ const MIN_REST_MS = 800;
 const MAX_PULL_AWAY_DELAY_MS = 3 * SECOND_MS;
 const MAX_SLAM_DURATION_MS = 500;
 /** A smaller tilt takes too little off the vertical to pass for a bump. */
-const MIN_TIPPING_G = 0.5;
+const MIN_TIPPING_G = 0.35;
 
 const MANOEUVRES = [
   { kind: 'left', axis: 'lateralG', sign: 1, holdMs: TURN_HOLD_MS },
@@ -74,12 +74,14 @@ export function createEventDetector() {
     const isPothole = felt.timeMs - lastJoltMs < JOLT_DECAY_MS;
     // In a garage the speed is unknown, and a jolt out of rest is a door.
     const isSlam = car.speedKmh === null && sinceRestMs < MAX_SLAM_DURATION_MS;
+    // A mount rings sideways after a real bump, but only in the raw force.
+    const isTilt = isTipping(felt.rawForce) && isTipping(felt.force);
     return {
       left: canManoeuvre,
       right: canManoeuvre,
       brake: canManoeuvre && !isPothole,
       accel: canReact && (car.isMoving || canPullAway) && !isPothole,
-      bump: canReact && car.isMoving && !isSlam && !isTipping(felt.rawForce),
+      bump: canReact && car.isMoving && !isSlam && !isTilt,
     };
   }
 
