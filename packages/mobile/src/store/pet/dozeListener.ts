@@ -1,8 +1,6 @@
 // Times drowsiness, and the doze of a pet that is left alone. The drive engine
 // times the doze on the road.
 
-import { createStructuredSelector } from 'reselect';
-
 import { DOZE_DELAY_MS } from '../../config/drive';
 import { DROWSY_LEAD_MS, IDLE_DOZE_MS } from '../../config/pet';
 import type { Unsubscribe } from '../../device/subscription';
