@@ -28,6 +28,11 @@ describe.each(PLATFORMS)('the %s release bundle', platform => {
     expect(sourcePaths.filter(path => pattern.test(path))).toEqual([]);
   });
 
+  it('holds no es-toolkit index, which would bring unused functions', () => {
+    const pattern = /es-toolkit\/.*index\.m?js$/;
+    expect(sourcePaths.filter(path => pattern.test(path))).toEqual([]);
+  });
+
   it('holds one copy of React', () => {
     const pattern = /node_modules\/react\/index\.js$/;
     expect(sourcePaths.filter(path => pattern.test(path))).toHaveLength(1);
