@@ -1,11 +1,11 @@
 // Decides what the simulated car does next: a route's segment, or the controls.
 
-import { clamp } from '@nodkin/mobile/src/animation/math';
 import {
   GRAVITY_MPS2,
   KMH_PER_MPS,
   SECOND_MS,
 } from '@nodkin/mobile/src/config/units';
+import { clamp } from '@nodkin/mobile/src/helpers/math';
 import type { FixQuality } from '@nodkin/mobile/src/services/drive/types';
 
 import type { VehicleDemand } from './vehicle';

@@ -1,16 +1,16 @@
 // Turns the car's true motion into a mounted phone's raw, noisy samples.
 
-import { clamp } from '@nodkin/mobile/src/animation/math';
 import { SECOND_MS } from '@nodkin/mobile/src/config/units';
 import type { MotionSample, Vector3 } from '@nodkin/mobile/src/device/motion';
+import { clamp, lerp } from '@nodkin/mobile/src/helpers/math';
 import type { CarAxes } from '@nodkin/mobile/src/services/drive/types';
 import {
   addScaled,
-  cross,
+  getCrossProduct,
   ZERO_VECTOR,
 } from '@nodkin/mobile/src/services/drive/vector';
 
-import { getCarAxes, toPhoneVector, type Mount } from './mounts';
+import { getCarAxes, type Mount, toPhoneVector } from './mounts';
 import { createNoise } from './noise';
 import type { VehicleState } from './vehicle';
 
@@ -33,9 +33,9 @@ interface MotionModelOptions {
 
 function interpolateMount(from: Mount, to: Mount, fraction: number): Mount {
   return {
-    yawDeg: from.yawDeg + (to.yawDeg - from.yawDeg) * fraction,
-    tiltDeg: from.tiltDeg + (to.tiltDeg - from.tiltDeg) * fraction,
-    rollDeg: from.rollDeg + (to.rollDeg - from.rollDeg) * fraction,
+    yawDeg: lerp(from.yawDeg, to.yawDeg, fraction),
+    tiltDeg: lerp(from.tiltDeg, to.tiltDeg, fraction),
+    rollDeg: lerp(from.rollDeg, to.rollDeg, fraction),
   };
 }
 
@@ -43,7 +43,8 @@ function interpolateMount(from: Mount, to: Mount, fraction: number): Mount {
 function getRemountRate(from: CarAxes, to: CarAxes, stepMs: number): Vector3 {
   const factor = SECOND_MS / (2 * stepMs);
   return (['forward', 'left', 'up'] as const).reduce(
-    (sum, name) => addScaled(sum, cross(to[name], from[name]), factor),
+    (sum, name) =>
+      addScaled(sum, getCrossProduct(to[name], from[name]), factor),
     ZERO_VECTOR
   );
 }

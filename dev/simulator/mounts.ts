@@ -5,8 +5,8 @@ import type { Vector3 } from '@nodkin/mobile/src/device/motion';
 import type { CarAxes } from '@nodkin/mobile/src/services/drive/types';
 import {
   addScaled,
-  rotate,
-  scale,
+  rotateVector,
+  scaleVector,
 } from '@nodkin/mobile/src/services/drive/vector';
 
 /** All zero is upright in portrait, with the screen facing the cabin. */
@@ -36,13 +36,13 @@ const Z_AXIS = { x: 0, y: 0, z: 1 };
 
 export function getCarAxes({ yawDeg, tiltDeg, rollDeg }: Mount): CarAxes {
   function toPhoneAxes(vector: Vector3): Vector3 {
-    const yawed = rotate(vector, Y_AXIS, -yawDeg * RADIANS_PER_DEGREE);
-    const tilted = rotate(yawed, X_AXIS, tiltDeg * RADIANS_PER_DEGREE);
-    return rotate(tilted, Z_AXIS, -rollDeg * RADIANS_PER_DEGREE);
+    const yawed = rotateVector(vector, Y_AXIS, -yawDeg * RADIANS_PER_DEGREE);
+    const tilted = rotateVector(yawed, X_AXIS, tiltDeg * RADIANS_PER_DEGREE);
+    return rotateVector(tilted, Z_AXIS, -rollDeg * RADIANS_PER_DEGREE);
   }
   return {
-    forward: toPhoneAxes(scale(Z_AXIS, -1)),
-    left: toPhoneAxes(scale(X_AXIS, -1)),
+    forward: toPhoneAxes(scaleVector(Z_AXIS, -1)),
+    left: toPhoneAxes(scaleVector(X_AXIS, -1)),
     up: toPhoneAxes(Y_AXIS),
   };
 }
@@ -54,6 +54,10 @@ export function toPhoneVector(
   left: number,
   up: number
 ): Vector3 {
-  const horizontal = addScaled(scale(axes.forward, forward), axes.left, left);
+  const horizontal = addScaled(
+    scaleVector(axes.forward, forward),
+    axes.left,
+    left
+  );
   return addScaled(horizontal, axes.up, up);
 }

@@ -1,11 +1,11 @@
 // The simulated car's true motion. The app never sees these values.
 
-import { clamp } from '@nodkin/mobile/src/animation/math';
 import {
   GRAVITY_MPS2,
   RADIANS_PER_DEGREE,
   SECOND_MS,
 } from '@nodkin/mobile/src/config/units';
+import { clamp, lerp } from '@nodkin/mobile/src/helpers/math';
 import {
   getFilterGain,
   wrapHeadingDeg,
@@ -55,14 +55,13 @@ export function stepVehicle(
 ): VehicleState {
   const stepSec = stepMs / SECOND_MS;
   const gain = getFilterGain(stepMs, FORCE_RESPONSE_MS);
-  const longitudinalG =
-    state.longitudinalG + (demand.longitudinalG - state.longitudinalG) * gain;
+  const longitudinalG = lerp(state.longitudinalG, demand.longitudinalG, gain);
   const speedMps = state.speedMps + longitudinalG * GRAVITY_MPS2 * stepSec;
   const isRolling = Math.abs(speedMps) > 0.1;
 
   const maxLateralG = speedMps ** 2 / MIN_TURN_RADIUS_M / GRAVITY_MPS2;
   const lateralG = clamp(
-    state.lateralG + (demand.lateralG - state.lateralG) * gain,
+    lerp(state.lateralG, demand.lateralG, gain),
     -maxLateralG,
     maxLateralG
   );

@@ -1,6 +1,6 @@
 // The motion that never stops: breath, blinks and darts of the gaze.
 
-import { getSine, lerp, smoothstep } from './math';
+import { getSine, lerp, smoothstep } from '../helpers/math';
 import type { Point } from './stage';
 import type { ChannelStates, Physique } from './types';
 

@@ -2,20 +2,20 @@
 // result through springs. The step is fixed, so every frame rate moves alike.
 
 import { MOUTH_ENVELOPE_STEP_MS } from '../buddies/voiceTypes';
+import { clamp, lerp, smoothstep } from '../helpers/math';
 import {
+  type AmbientState,
   applyAmbientMotion,
   createAmbientState,
-  type AmbientState,
 } from './ambientMotion';
 import { CHANNEL_NAMES, CHANNELS } from './channels';
-import { clamp, lerp, smoothstep } from './math';
 import { applyRoadMotion } from './roadMotion';
 import {
   advanceTrack,
   getFirstPose,
   type SequenceTrack,
 } from './sequenceTrack';
-import { createSignals, updateDerivedSignals, type Signals } from './signals';
+import { createSignals, type Signals, updateDerivedSignals } from './signals';
 import type {
   AnimatorInput,
   ChannelState,

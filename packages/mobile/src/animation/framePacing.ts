@@ -1,7 +1,7 @@
 // Decides which frames are worth drawing.
 
+import { lerp } from '../helpers/math';
 import { advanceAnimator, type Animator } from './animator';
-import { lerp } from './math';
 import type { AnimatorInput } from './types';
 
 export const FRAME_MS = 1000 / 60;

@@ -1,7 +1,7 @@
 // Evaluates a layer's bindings and cycle into a view transform.
 
+import { clamp, quantize } from '../helpers/math';
 import type { Binding, Cycle, Layer, MotionProperty } from './layer';
-import { clamp, quantize } from './math';
 import type { Signal, Signals } from './signals';
 
 const DEFAULT_CYCLE_FRAMES_PER_SECOND = 30;

@@ -1,6 +1,6 @@
 // The continuous response to the car: lean, surge, jiggle, steering and wind.
 
-import { getSine, smoothstep } from './math';
+import { getSine, smoothstep } from '../helpers/math';
 import type { ChannelStates, Physique, RoadForces } from './types';
 
 /** Responses saturate, so 0.1 g is plain to see and 1 g stays on the stage. */

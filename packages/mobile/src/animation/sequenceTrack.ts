@@ -1,7 +1,7 @@
 // Plays a sequence of poses into the channels' keyed values.
 
-import { REST_POSE, type Pose } from './channels';
-import { smoothstep } from './math';
+import { smoothstep } from '../helpers/math';
+import { type Pose, REST_POSE } from './channels';
 import type { ChannelState, Sequence } from './types';
 
 export interface SequenceTrack {

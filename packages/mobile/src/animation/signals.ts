@@ -1,9 +1,9 @@
 // The values that layers bind to: the pose, and the positions derived from it.
 
 import { RADIANS_PER_DEGREE } from '../config/units';
+import { clamp, lerp, limitSoftly, smoothstep } from '../helpers/math';
 import type { Pose } from './channels';
-import { clamp, lerp, limitSoftly, smoothstep } from './math';
-import { CENTER_X, STAGE, WHEEL_CENTER, type Point } from './stage';
+import { CENTER_X, type Point, STAGE, WHEEL_CENTER } from './stage';
 import type { Physique } from './types';
 
 /** The right hand's position on the unturned wheel, from the wheel's centre. */

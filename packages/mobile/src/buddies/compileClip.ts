@@ -1,11 +1,11 @@
 // Resolves a clip's keyframes into whole poses for one buddy.
 
-import { REST_POSE, type Pose } from '../animation/channels';
-import { lerp } from '../animation/math';
+import { type Pose, REST_POSE } from '../animation/channels';
 import { CENTER_X, mirrorPoint, type Point } from '../animation/stage';
 import type { Sequence } from '../animation/types';
+import { lerp } from '../helpers/math';
 import type { Clip, HandPosition, Keyframe, PoseChanges } from './clipTypes';
-import { EXPRESSIONS, type ExpressionName } from './expressions';
+import { type ExpressionName, EXPRESSIONS } from './expressions';
 import type { Buddy } from './types';
 
 const SCALED_CHANNELS = [

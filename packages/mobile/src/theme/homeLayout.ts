@@ -1,5 +1,6 @@
 // Home's measurements for a given safe area.
 
+import { clamp } from '../helpers/math';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_TARGET, SPACE } from './tokens';
 
 interface SafeArea {
@@ -56,7 +57,7 @@ export function getHomeLayout({
     : Math.min(width - 2 * margin, MAX_COLUMN_WIDTH.portrait);
 
   const switcherWidth =
-    MIN_SWITCHER_WIDTH * Math.min(Math.max(fontScale, 1), MAX_BAR_FONT_SCALE);
+    MIN_SWITCHER_WIDTH * clamp(fontScale, 1, MAX_BAR_FONT_SCALE);
   const getRowWidth = (iconGap: number) =>
     switcherWidth + ICON_COUNT * (MIN_TOUCH_TARGET + iconGap);
   // Landscape has no height for a second row.

@@ -1,8 +1,8 @@
 // Draws both eyes and brows from the face channels.
 
+import { lerp, smoothstep } from '../../helpers/math';
 import type { Pose } from '../channels';
-import { lerp, smoothstep } from '../math';
-import { getEye, getOutlineVertex, projectOntoEye, type Eye } from './eyeShape';
+import { type Eye, getEye, getOutlineVertex, projectOntoEye } from './eyeShape';
 import type { FaceSet } from './faceSet';
 import { buildClosedCurve, EMPTY_PATH, formatVertex } from './pathData';
 

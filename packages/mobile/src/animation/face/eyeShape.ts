@@ -1,8 +1,8 @@
 // The shape of one eye. The lids squash and bend it instead of cutting it, so
 // its corners stay round, and it flattens into the line of a closed eye.
 
+import { clamp, lerp, smoothstep } from '../../helpers/math';
 import type { Pose } from '../channels';
-import { clamp, lerp, smoothstep } from '../math';
 import { CENTER_X } from '../stage';
 import type { FaceSet } from './faceSet';
 import type { Vertex } from './pathData';

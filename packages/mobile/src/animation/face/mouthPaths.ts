@@ -1,7 +1,7 @@
 // Draws lips or a beak from the mouth channels.
 
+import { clamp, lerp, smoothstep } from '../../helpers/math';
 import type { Pose } from '../channels';
-import { clamp, lerp, smoothstep } from '../math';
 import { CENTER_X } from '../stage';
 import type { FaceSet } from './faceSet';
 import { buildClosedCurve, EMPTY_PATH, formatVertex } from './pathData';

@@ -1,6 +1,5 @@
 // Maps forces and heading to the positions of the dashboard's parts.
 
-import { smoothstep } from '../../animation/math';
 import {
   BRAKE_LIGHT_FULL_G,
   BRAKE_LIGHT_START_G,
@@ -10,6 +9,7 @@ import {
   STEERING_SCALE_G,
   TILT_SCALE_G,
 } from '../../config/dashboard';
+import { smoothstep } from '../../helpers/math';
 
 /** In screen axes: x to the right, y down. */
 export interface Point {

@@ -4,14 +4,14 @@
 
 import { makeMutable } from 'react-native-reanimated';
 
-import { quantize } from '../../animation/math';
+import { quantize } from '../../helpers/math';
 import {
   COMPASS_POINTS,
   getBodyTilt,
   getSteeringDeg,
   type Point,
 } from './dashboardGeometry';
-import { INITIAL_MOTION, type DashboardMotion } from './dashboardMotion';
+import { type DashboardMotion, INITIAL_MOTION } from './dashboardMotion';
 import { formatSpeed, UNKNOWN_TEXT } from './dashboardReading';
 
 // On the largest dial, each step moves its part by half a point or less.

@@ -1,12 +1,12 @@
 // Makes the pet touchable, and names it and its activity for screen readers.
 
-import { useMemo, type ReactNode } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { type ReactNode, useMemo } from 'react';
+import { type AccessibilityActionEvent, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { clamp } from '../../animation/math';
 import { useRuntime } from '../../context/RuntimeContext';
+import { clamp } from '../../helpers/math';
 import { usePetPresentation } from '../../hooks/usePetPresentation';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsLocked } from '../../store/drive/driveSlice';

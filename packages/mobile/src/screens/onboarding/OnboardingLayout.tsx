@@ -12,10 +12,10 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 
-import { clamp } from '../../animation/math';
 import { AppText } from '../../components/common/AppText';
 import { BuddyPortrait } from '../../components/pet/BuddyPortrait';
 import { useTheme } from '../../context/ThemeContext';
+import { clamp } from '../../helpers/math';
 import { SPACE } from '../../theme/tokens';
 import type { OnboardingStep } from './onboardingSteps';
 

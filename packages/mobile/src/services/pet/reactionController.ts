@@ -1,7 +1,6 @@
 // Turns drive events into reactions: a hit, a hold for as long as the force
 // lasts, and a settle.
 
-import { clamp, lerp } from '../../animation/math';
 import { sumDurationsMs } from '../../buddies/compileClip';
 import type { ReactionKind } from '../../buddies/types';
 import {
@@ -14,6 +13,7 @@ import {
   REACTION_RELEASE_FRACTION,
   ROUGH_ROAD_VOICE_INTERVAL_MS,
 } from '../../config/pet';
+import { clamp, lerp } from '../../helpers/math';
 import { createRestartableTimer } from '../../helpers/restartableTimer';
 import type {
   DriveEvent,

@@ -2,9 +2,9 @@
 // time, so it is correct however long the app was suspended.
 
 import { minBy } from 'es-toolkit/array/minBy';
-import { clamp } from 'es-toolkit/math/clamp';
 
 import { FADE_DURATIONS_MS, FADE_STEP_MS } from '../../config/sound';
+import { clamp } from '../../helpers/math';
 
 export type FadeKind = keyof typeof FADE_DURATIONS_MS;
 

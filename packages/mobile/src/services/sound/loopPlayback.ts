@@ -1,8 +1,6 @@
 // Loops the layers of one soundscape together. Its volume moves in short ramps,
 // so that starting, stopping and dragging the slider never click.
 
-import { clamp } from 'es-toolkit/math/clamp';
-
 import {
   SOUNDSCAPE_LOAD_TIMEOUT_MS,
   VOLUME_RAMP_MS,
@@ -10,6 +8,7 @@ import {
 } from '../../config/sound';
 import type { Device } from '../../device';
 import type { AudioPlayer } from '../../device/audio';
+import { clamp } from '../../helpers/math';
 import { createRestartableTimer } from '../../helpers/restartableTimer';
 import { guardPlayer } from './guardedPlayer';
 

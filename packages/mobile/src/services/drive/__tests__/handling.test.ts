@@ -3,7 +3,7 @@ import {
   startLearnedDrive,
   startSimulatedDrive,
 } from '../../../../../../test/support/testDrive';
-import { addScaled, scale } from '../vector';
+import { addScaled, scaleVector } from '../vector';
 
 function getSine({ timeMs }, frequencyHz) {
   return Math.sin((2 * Math.PI * frequencyHz * timeMs) / 1000);
@@ -11,7 +11,10 @@ function getSine({ timeMs }, frequencyHz) {
 
 function addFootsteps(sample) {
   const factor = 1 + 0.6 * getSine(sample, 2);
-  return { ...sample, accelerationG: scale(sample.accelerationG, factor) };
+  return {
+    ...sample,
+    accelerationG: scaleVector(sample.accelerationG, factor),
+  };
 }
 
 function swingPhone(drive, amplitudeDeg, segment = {}) {
@@ -82,7 +85,7 @@ describe('fires nothing', () => {
     ]) {
       drive.mapSample = sample => ({
         ...sample,
-        accelerationG: scale(sample.accelerationG, factor),
+        accelerationG: scaleVector(sample.accelerationG, factor),
       });
       drive.followSegments({ durationSec });
     }

@@ -7,6 +7,7 @@ import {
   MAX_BUMP_DURATION_MS,
 } from '../../../config/drive';
 import { SECOND_MS } from '../../../config/units';
+import { lerp } from '../../../helpers/math';
 import type { FeltMotion } from '../motion/feltMotion';
 import { getFilterGain } from '../scalar';
 import type { DriveEvent, DriveEventLevel } from '../types';
@@ -66,8 +67,11 @@ export function createBumpDetector() {
       Math.min(measuredMs, SHAKE_TIME_CONSTANT_MS)
     );
     // Clipped, so that one deep pothole does not mask the next.
-    meanSquare +=
-      (Math.min(magnitudeG, EVENT_THRESHOLDS_G.bump) ** 2 - meanSquare) * gain;
+    meanSquare = lerp(
+      meanSquare,
+      Math.min(magnitudeG, EVENT_THRESHOLDS_G.bump) ** 2,
+      gain
+    );
     measuredMs += stepMs;
   }
 

@@ -2,6 +2,7 @@
 // step keeps its edges, and a rough road or a loose mount is smoothed.
 
 import { SECOND_MS } from '../../../config/units';
+import { lerp } from '../../../helpers/math';
 import { getFilterGain } from '../scalar';
 import type { CarForce } from '../types';
 import type { MotionFeatures } from './motionFeatures';
@@ -28,10 +29,9 @@ export const ZERO_FORCE: CarForce = {
 
 function lerpForce(from: CarForce, to: CarForce, fraction: number): CarForce {
   return {
-    longitudinalG:
-      from.longitudinalG + (to.longitudinalG - from.longitudinalG) * fraction,
-    lateralG: from.lateralG + (to.lateralG - from.lateralG) * fraction,
-    verticalG: from.verticalG + (to.verticalG - from.verticalG) * fraction,
+    longitudinalG: lerp(from.longitudinalG, to.longitudinalG, fraction),
+    lateralG: lerp(from.lateralG, to.lateralG, fraction),
+    verticalG: lerp(from.verticalG, to.verticalG, fraction),
   };
 }
 
@@ -49,7 +49,7 @@ export function createForceFilter() {
   ): number {
     const responseMs = shakeG > heldShakeG ? SHAKE_ATTACK_MS : SHAKE_RELEASE_MS;
     const targetG = Math.max(shakeG, MIN_SHAKE_G);
-    heldShakeG += (targetG - heldShakeG) * getFilterGain(stepMs, responseMs);
+    heldShakeG = lerp(heldShakeG, targetG, getFilterGain(stepMs, responseMs));
 
     fastForce = lerpForce(
       fastForce,

@@ -1,7 +1,6 @@
 // Detects motion that a mounted phone cannot have: it is in a hand or a pocket,
 // is falling, or its mount is being adjusted.
 
-import { clamp } from '../../../animation/math';
 import { LOCK_SPEED_KMH } from '../../../config/drive';
 import {
   KMH_PER_MPS,
@@ -9,15 +8,16 @@ import {
   SECOND_MS,
 } from '../../../config/units';
 import type { Vector3 } from '../../../device/motion';
+import { clamp, lerp } from '../../../helpers/math';
 import type { GyroscopeVerdict } from '../mount/gyroscopeCheck';
 import { getFilterGain, toForceG } from '../scalar';
 import {
-  cross,
-  dot,
+  getCrossProduct,
+  getDotProduct,
   getLength,
-  normalize,
+  normalizeVector,
   projectOnPlane,
-  subtract,
+  subtractVectors,
 } from '../vector';
 import type { CarState } from './feltMotion';
 import type { MotionFeatures } from './motionFeatures';
@@ -58,11 +58,13 @@ function getHandTiltRad(
   tiltRad: Vector3,
   gyroscope: GyroscopeVerdict
 ): number {
-  const shiftG = subtract(features.fastMeanG, features.slowMeanG);
+  const shiftG = subtractVectors(features.fastMeanG, features.slowMeanG);
   // An unproven gyroscope is believed only as far as gravity has moved with it.
   // That is doubled, because the car's own force may hide part of the shift.
   const maxRad =
-    gyroscope === 'reliable' ? Infinity : 2 * dot(shiftG, normalize(tiltRad));
+    gyroscope === 'reliable'
+      ? Infinity
+      : 2 * getDotProduct(shiftG, normalizeVector(tiltRad));
   return (
     Math.min(getLength(tiltRad), maxRad) -
     BODY_ROLL_RAD_PER_G * getLength(shiftG)
@@ -74,7 +76,7 @@ function isOverturned(
   { mediumMeanG, slowMeanG }: MotionFeatures,
   { up, gyroscope }: HandlingContext
 ): boolean {
-  if (dot(mediumMeanG, up) < MIN_UPRIGHT_G) return true;
+  if (getDotProduct(mediumMeanG, up) < MIN_UPRIGHT_G) return true;
   return (
     gyroscope === 'useless' &&
     getLength(projectOnPlane(slowMeanG, up)) > MIN_STEEP_TILT_G &&
@@ -87,7 +89,7 @@ function isSpinning(
   features: MotionFeatures,
   { up, car }: HandlingContext
 ): boolean {
-  const yawRate = Math.abs(dot(features.meanRotationRadPerSec, up));
+  const yawRate = Math.abs(getDotProduct(features.meanRotationRadPerSec, up));
   if (yawRate < MIN_SPIN_RAD_PER_SEC) return false;
   const fullLockSpeedKmh = yawRate * MIN_TURN_RADIUS_M * KMH_PER_MPS;
   // A stopped car is felt to pull away once it has gained the lock's speed.
@@ -119,11 +121,11 @@ export function createHandlingDetector() {
     features: MotionFeatures,
     { up, gyroscope }: HandlingContext
   ): boolean {
-    const tiltRad = cross(up, features.recentRotationRad);
+    const tiltRad = getCrossProduct(up, features.recentRotationRad);
     const isHandled = features.timeMs < settledAtMs;
     if (!isHandled) {
       const gain = getFilterGain(features.stepMs, USUAL_TILT_TIME_CONSTANT_MS);
-      usualTiltRad += (getLength(tiltRad) - usualTiltRad) * gain;
+      usualTiltRad = lerp(usualTiltRad, getLength(tiltRad), gain);
     }
     const limitRad = clamp(
       usualTiltRad * USUAL_TILT_FACTOR,

@@ -3,8 +3,15 @@
 
 import { SECOND_MS } from '../../../config/units';
 import type { MotionSample, Vector3 } from '../../../device/motion';
+import { lerp } from '../../../helpers/math';
 import { getFilterGain } from '../scalar';
-import { getLength, lerp, scale, subtract, ZERO_VECTOR } from '../vector';
+import {
+  getLength,
+  lerpVector,
+  scaleVector,
+  subtractVectors,
+  ZERO_VECTOR,
+} from '../vector';
 
 const FAST_MS = 60;
 const MEDIUM_MS = 300;
@@ -49,7 +56,7 @@ export function getMotionFeatures(
   // A plain mean at first, so that the first sample carries no extra weight.
   const getGain = (timeConstantMs: number) =>
     getFilterGain(stepMs, Math.min(timeConstantMs, last.ageMs));
-  const deviationG = getLength(subtract(accelerationG, last.fastMeanG));
+  const deviationG = getLength(subtractVectors(accelerationG, last.fastMeanG));
   return {
     timeMs,
     stepMs,
@@ -57,19 +64,23 @@ export function getMotionFeatures(
     accelerationG,
     hasGyroscope: rotation !== null,
     rotationRadPerSec,
-    fastMeanG: lerp(last.fastMeanG, accelerationG, getGain(FAST_MS)),
-    mediumMeanG: lerp(last.mediumMeanG, accelerationG, getGain(MEDIUM_MS)),
-    slowMeanG: lerp(last.slowMeanG, accelerationG, getGain(SLOW_MS)),
-    meanRotationRadPerSec: lerp(
+    fastMeanG: lerpVector(last.fastMeanG, accelerationG, getGain(FAST_MS)),
+    mediumMeanG: lerpVector(
+      last.mediumMeanG,
+      accelerationG,
+      getGain(MEDIUM_MS)
+    ),
+    slowMeanG: lerpVector(last.slowMeanG, accelerationG, getGain(SLOW_MS)),
+    meanRotationRadPerSec: lerpVector(
       last.meanRotationRadPerSec,
       rotationRadPerSec,
       getFilterGain(stepMs, MEDIUM_MS)
     ),
-    recentRotationRad: lerp(
+    recentRotationRad: lerpVector(
       last.recentRotationRad,
-      scale(rotationRadPerSec, SLOW_MS / SECOND_MS),
+      scaleVector(rotationRadPerSec, SLOW_MS / SECOND_MS),
       getFilterGain(stepMs, SLOW_MS)
     ),
-    shakeG: last.shakeG + (deviationG - last.shakeG) * getGain(SHAKE_MS),
+    shakeG: lerp(last.shakeG, deviationG, getGain(SHAKE_MS)),
   };
 }

@@ -4,7 +4,7 @@ import { SAMPLE_INTERVAL_MS } from '../../../config/drive';
 import type { MotionSample } from '../../../device/motion';
 import { isTiltSignature } from '../mount/mountChange';
 import { createMountTracker } from '../mount/mountTracker';
-import { dot } from '../vector';
+import { getDotProduct } from '../vector';
 import type { CarState, FeltMotion } from './feltMotion';
 import { createForceFilter, ZERO_FORCE } from './forceFilter';
 import { createHandlingDetector } from './handlingDetector';
@@ -55,7 +55,9 @@ export function createMotionPipeline() {
       horizontalG,
       gravityG: mount.getFit().gravityG,
       yawRadPerSec:
-        gyroscope === 'reliable' ? dot(features.meanRotationRadPerSec, up) : 0,
+        gyroscope === 'reliable'
+          ? getDotProduct(features.meanRotationRadPerSec, up)
+          : 0,
       locatedState: isMounted ? car.locatedState : null,
       isInCar,
     });

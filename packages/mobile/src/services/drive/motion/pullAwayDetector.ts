@@ -1,9 +1,9 @@
 // Feels a stopped car drive off: by the speed that its force adds up to, or, in
 // a very soft start with no fix, by the return of the road's shake.
 
-import { clamp } from '../../../animation/math';
 import { LOCK_SPEED_KMH } from '../../../config/drive';
 import { SECOND_MS } from '../../../config/units';
+import { clamp, lerp } from '../../../helpers/math';
 import { createConditionTimer } from '../conditionTimer';
 import { getFilterGain, KMH_PER_G_SEC } from '../scalar';
 import type { CarForce } from '../types';
@@ -26,7 +26,7 @@ function createAxisIntegrator() {
     isStill: boolean
   ): number {
     if (isStill) {
-      restG += (forceG - restG) * getFilterGain(stepMs, REST_TIME_CONSTANT_MS);
+      restG = lerp(restG, forceG, getFilterGain(stepMs, REST_TIME_CONSTANT_MS));
     }
     // `restG` is a slope, or else the tail of the braking that ended in this
     // stop. So any force between it and zero may be standing.

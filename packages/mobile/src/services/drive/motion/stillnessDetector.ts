@@ -2,8 +2,9 @@
 // more shake than it showed when the car last stood.
 
 import { SECOND_MS } from '../../../config/units';
+import { lerp } from '../../../helpers/math';
 import { getFilterGain } from '../scalar';
-import { getLength, lerp, subtract, ZERO_VECTOR } from '../vector';
+import { getLength, lerpVector, subtractVectors, ZERO_VECTOR } from '../vector';
 import type { CarState } from './feltMotion';
 import type { MotionFeatures } from './motionFeatures';
 
@@ -61,17 +62,21 @@ export function createStillnessDetector() {
   ): Stillness {
     function averageShake(meanG: number | null, timeConstantMs: number) {
       if (meanG === null) return shakeG;
-      return meanG + (shakeG - meanG) * getFilterGain(stepMs, timeConstantMs);
+      return lerp(meanG, shakeG, getFilterGain(stepMs, timeConstantMs));
     }
 
     const baselineMs = Math.min(BASELINE_TIME_CONSTANT_MS, ageMs - stepMs);
-    baselineG = lerp(baselineG, mediumMeanG, getFilterGain(stepMs, baselineMs));
+    baselineG = lerpVector(
+      baselineG,
+      mediumMeanG,
+      getFilterGain(stepMs, baselineMs)
+    );
     const hasSustainedForce =
       context.horizontalG > MIN_SUSTAINED_FORCE_G &&
       getLength(baselineG) >
         Math.hypot(context.gravityG, MIN_SUSTAINED_FORCE_G);
     const isSteady =
-      getLength(subtract(mediumMeanG, baselineG)) < MAX_FORCE_CHANGE_G &&
+      getLength(subtractVectors(mediumMeanG, baselineG)) < MAX_FORCE_CHANGE_G &&
       !hasSustainedForce &&
       Math.abs(context.yawRadPerSec) < MAX_YAW_RAD_PER_SEC;
 

@@ -1,6 +1,7 @@
 // Detects the steady bounce of footsteps, in any orientation.
 
 import { SECOND_MS } from '../../../config/units';
+import { lerp } from '../../../helpers/math';
 import { createConditionTimer } from '../conditionTimer';
 import { getFilterGain } from '../scalar';
 import { getLength } from '../vector';
@@ -27,7 +28,7 @@ export function createWalkDetector() {
     const gain = getFilterGain(stepMs, BOUNCE_TIME_CONSTANT_MS);
     const deviationG = getLength(fastMeanG) - meanMagnitudeG;
     meanMagnitudeG += deviationG * gain;
-    bounceG += (Math.abs(deviationG) - bounceG) * gain;
+    bounceG = lerp(bounceG, Math.abs(deviationG), gain);
     const isBouncing = bounceG > MIN_BOUNCE_G;
 
     // A rough road bounces as much, so leaving a car takes more evidence.

@@ -4,13 +4,13 @@ import { RADIANS_PER_DEGREE } from '../../../config/units';
 import type { Vector3 } from '../../../device/motion';
 import type { CarAxes } from '../types';
 import {
-  cross,
-  dot,
+  getCrossProduct,
+  getDotProduct,
   getLength,
-  normalize,
+  normalizeVector,
   projectOnPlane,
-  rotate,
-  scale,
+  rotateVector,
+  scaleVector,
 } from '../vector';
 
 const SAME_MOUNT_COSINE = Math.cos(20 * RADIANS_PER_DEGREE);
@@ -23,8 +23,8 @@ const BEHIND_SCREEN = { x: 0, y: 0, z: -1 };
 
 /** `up` is a unit vector. Only the horizontal part of `direction` counts. */
 export function createAxes(up: Vector3, direction: Vector3): CarAxes {
-  const forward = normalize(projectOnPlane(direction, up));
-  return { forward, left: cross(up, forward), up };
+  const forward = normalizeVector(projectOnPlane(direction, up));
+  return { forward, left: getCrossProduct(up, forward), up };
 }
 
 /** Where the car's axes lie after the phone has turned by `rotationRad`. */
@@ -32,11 +32,11 @@ export function rotateAxes(
   { forward, up }: CarAxes,
   rotationRad: Vector3
 ): CarAxes {
-  const axis = normalize(rotationRad);
+  const axis = normalizeVector(rotationRad);
   const angleRad = -getLength(rotationRad);
   return createAxes(
-    rotate(up, axis, angleRad),
-    rotate(forward, axis, angleRad)
+    rotateVector(up, axis, angleRad),
+    rotateVector(forward, axis, angleRad)
   );
 }
 
@@ -48,13 +48,13 @@ export function estimateGravity(
   meanG: Vector3,
   rotationRadPerSec: Vector3
 ): Vector3 {
-  const axis = normalize(rotationRadPerSec);
-  const alongAxisG = dot(meanG, axis);
+  const axis = normalizeVector(rotationRadPerSec);
+  const alongAxisG = getDotProduct(meanG, axis);
   const isCornering =
     getLength(meanG) > MIN_CORNERING_MAGNITUDE_G &&
     getLength(rotationRadPerSec) > MIN_CORNERING_RAD_PER_SEC &&
     Math.abs(alongAxisG) > MIN_GRAVITY_G;
-  return isCornering ? scale(axis, alongAxisG) : meanG;
+  return isCornering ? scaleVector(axis, alongAxisG) : meanG;
 }
 
 /** Takes the first of `knownAxes` that agrees with `up`, if one does. */
@@ -62,7 +62,9 @@ export function assumeForward(
   up: Vector3,
   knownAxes: readonly CarAxes[]
 ): Vector3 {
-  const match = knownAxes.find(axes => dot(axes.up, up) > SAME_MOUNT_COSINE);
+  const match = knownAxes.find(
+    axes => getDotProduct(axes.up, up) > SAME_MOUNT_COSINE
+  );
   if (match !== undefined) return match.forward;
   return Math.abs(up.z) > FLAT_COSINE ? TOP_EDGE : BEHIND_SCREEN;
 }

@@ -1,7 +1,7 @@
 // Removes the gravity that leaks into the horizontal axes when the car is not
 // level: on a slope, and as its body leans under a force.
 
-import { clamp } from '../../../animation/math';
+import { clamp } from '../../../helpers/math';
 import type { CarForce } from '../types';
 import { getLocatedForceG, type Observation } from './observation';
 

@@ -1,7 +1,12 @@
 // The last few seconds of motion, for comparison with fixes that arrive late.
 
 import type { Vector3 } from '../../../device/motion';
-import { addScaled, scale, subtract, ZERO_VECTOR } from '../vector';
+import {
+  addScaled,
+  scaleVector,
+  subtractVectors,
+  ZERO_VECTOR,
+} from '../vector';
 
 const ENTRY_INTERVAL_MS = 90;
 const MAX_ENTRY_COUNT = 100;
@@ -45,9 +50,9 @@ export function createMotionHistory() {
     const end = findEntry(endMs);
     if (start === undefined || end === undefined || start === end) return null;
     const durationMs = end.timeMs - start.timeMs;
-    const sum = subtract(end.accelerationSum, start.accelerationSum);
+    const sum = subtractVectors(end.accelerationSum, start.accelerationSum);
     return {
-      accelerationG: scale(sum, 1 / durationMs),
+      accelerationG: scaleVector(sum, 1 / durationMs),
       yawRadPerSec: (end.yawSum - start.yawSum) / durationMs,
     };
   }

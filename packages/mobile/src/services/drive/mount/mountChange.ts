@@ -2,7 +2,7 @@
 
 import { RADIANS_PER_DEGREE } from '../../../config/units';
 import type { CarAxes } from '../types';
-import { dot } from '../vector';
+import { getDotProduct } from '../vector';
 import { getVerticalG, type MountFit } from './mountFit';
 import {
   getExcessForceG,
@@ -56,8 +56,8 @@ export function isTurnedAboutVertical(
   let sineSum = 0;
   let energySum = 0;
   for (const { accelerationG, longitudinalG, lateralG } of manoeuvres) {
-    const forwardG = dot(accelerationG, axes.forward);
-    const leftG = dot(accelerationG, axes.left);
+    const forwardG = getDotProduct(accelerationG, axes.forward);
+    const leftG = getDotProduct(accelerationG, axes.left);
     cosineSum += longitudinalG * forwardG + lateralG * leftG;
     sineSum += longitudinalG * leftG - lateralG * forwardG;
     energySum +=

@@ -2,7 +2,7 @@
 
 import type { Vector3 } from '../../../device/motion';
 import type { CarAxes, CarForce } from '../types';
-import { dot } from '../vector';
+import { getDotProduct } from '../vector';
 import { createGravityLeak } from './gravityLeak';
 import {
   hasUnexplainedForce,
@@ -47,8 +47,8 @@ export function createMountEstimate(
   function projectOnAxes(accelerationG: Vector3): CarForce {
     const { forward, left } = fit.axes;
     return {
-      longitudinalG: dot(accelerationG, forward),
-      lateralG: dot(accelerationG, left),
+      longitudinalG: getDotProduct(accelerationG, forward),
+      lateralG: getDotProduct(accelerationG, left),
       verticalG: getVerticalG(accelerationG, fit),
     };
   }

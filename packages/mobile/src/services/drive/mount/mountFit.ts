@@ -1,17 +1,17 @@
 // Finds the rotation that best maps the located forces onto the felt ones:
 // acceleration = gravity + forward * longitudinalG + left * lateralG.
 
-import { smoothstep } from '../../../animation/math';
 import type { Vector3 } from '../../../device/motion';
+import { smoothstep } from '../../../helpers/math';
 import type { CarAxes } from '../types';
 import {
   addScaled,
-  cross,
-  dot,
+  getCrossProduct,
+  getDotProduct,
   getLength,
-  normalize,
+  normalizeVector,
   projectOnPlane,
-  scale,
+  scaleVector,
   ZERO_VECTOR,
 } from '../vector';
 import { assumeForward, createAxes } from './axes';
@@ -39,7 +39,7 @@ export interface MountFit {
 }
 
 export function getVerticalG(accelerationG: Vector3, fit: MountFit): number {
-  return dot(accelerationG, fit.axes.up) - fit.gravityG;
+  return getDotProduct(accelerationG, fit.axes.up) - fit.gravityG;
 }
 
 /** Near 1 when the two forces agree in size, and near 0 for a speed jump. */
@@ -68,7 +68,7 @@ function getMoments(observations: readonly Observation[], up: Vector3 | null) {
     longitudinalSum += weight * longitudinalG;
     lateralSum += weight * lateralG;
     locatedSquareSum += weight * (longitudinalG ** 2 + lateralG ** 2);
-    feltSquareSum += weight * dot(accelerationG, accelerationG);
+    feltSquareSum += weight * getDotProduct(accelerationG, accelerationG);
     sum = addScaled(sum, accelerationG, weight);
     byLongitudinal = addScaled(
       byLongitudinal,
@@ -77,10 +77,10 @@ function getMoments(observations: readonly Observation[], up: Vector3 | null) {
     );
     byLateral = addScaled(byLateral, accelerationG, weight * lateralG);
   }
-  const mean = scale(sum, 1 / weightSum);
+  const mean = scaleVector(sum, 1 / weightSum);
   const locatedSpread =
     locatedSquareSum - (longitudinalSum ** 2 + lateralSum ** 2) / weightSum;
-  const feltSpread = feltSquareSum - dot(sum, mean);
+  const feltSpread = feltSquareSum - getDotProduct(sum, mean);
   return {
     mean,
     /** The evidence that there would be if the two forces agreed exactly. */
@@ -101,16 +101,16 @@ function solveMount(
   let gravity = mean;
   let forward = ZERO_VECTOR;
   let evidence = ZERO_VECTOR;
-  const assumedForward = assumeForward(normalize(mean), knownAxes);
+  const assumedForward = assumeForward(normalizeVector(mean), knownAxes);
   for (let iteration = 0; iteration < SOLVER_ITERATION_COUNT; iteration++) {
-    const up = normalize(gravity);
+    const up = normalizeVector(gravity);
     const covariance = addScaled(
       projectOnPlane(moments.forwardEvidence, up),
-      cross(moments.leftEvidence, up),
+      getCrossProduct(moments.leftEvidence, up),
       1
     );
     const coherence = getLength(covariance) / moments.maxEvidence;
-    evidence = scale(
+    evidence = scaleVector(
       covariance,
       smoothstep(MIN_COHERENCE, FULL_COHERENCE, coherence)
     );
@@ -126,7 +126,7 @@ function solveMount(
     );
   }
   return {
-    axes: createAxes(normalize(gravity), forward),
+    axes: createAxes(normalizeVector(gravity), forward),
     gravityG: getLength(gravity),
     isForwardLearned: getLength(evidence) >= MIN_LEARNED_EVIDENCE,
   };

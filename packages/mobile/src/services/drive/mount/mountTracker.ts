@@ -6,7 +6,12 @@ import type { Vector3 } from '../../../device/motion';
 import type { GradedFix } from '../input/validation';
 import type { MotionFeatures } from '../motion/motionFeatures';
 import type { CarAxes } from '../types';
-import { dot, lerp, normalize, scale } from '../vector';
+import {
+  getDotProduct,
+  lerpVector,
+  normalizeVector,
+  scaleVector,
+} from '../vector';
 import { estimateGravity, rotateAxes } from './axes';
 import type { GyroscopeVerdict } from './gyroscopeCheck';
 import { createMountEstimate } from './mountEstimate';
@@ -65,7 +70,7 @@ export function createMountTracker() {
       return { name: 'handled', elapsedMs: 0, trackedAxes };
     }
     const elapsedMs = phase.elapsedMs + stepMs;
-    const rotationRad = scale(rotationRadPerSec, stepMs / SECOND_MS);
+    const rotationRad = scaleVector(rotationRadPerSec, stepMs / SECOND_MS);
     const trackedAxes =
       phase.trackedAxes !== null && elapsedMs <= MAX_TRACKED_HANDLING_MS
         ? rotateAxes(phase.trackedAxes, rotationRad)
@@ -79,8 +84,8 @@ export function createMountTracker() {
       return startLevelling(learnedAxes);
     }
     const isUnmoved =
-      dot(trackedAxes.up, axes.up) > UNMOVED_COSINE &&
-      dot(trackedAxes.forward, axes.forward) > UNMOVED_COSINE;
+      getDotProduct(trackedAxes.up, axes.up) > UNMOVED_COSINE &&
+      getDotProduct(trackedAxes.forward, axes.forward) > UNMOVED_COSINE;
     return isUnmoved
       ? { name: 'mounted' }
       : startLevelling([trackedAxes, ...learnedAxes]);
@@ -91,7 +96,11 @@ export function createMountTracker() {
     { timeMs, stepMs, accelerationG, meanRotationRadPerSec }: MotionFeatures
   ): MountPhase {
     const elapsedMs = levelling.elapsedMs + stepMs;
-    const meanG = lerp(levelling.meanG, accelerationG, stepMs / elapsedMs);
+    const meanG = lerpVector(
+      levelling.meanG,
+      accelerationG,
+      stepMs / elapsedMs
+    );
     estimate = createMountEstimate(
       estimateGravity(meanG, meanRotationRadPerSec),
       timeMs - elapsedMs,
@@ -110,7 +119,7 @@ export function createMountTracker() {
     const trackedAxes = phase.name === 'handled' ? phase.trackedAxes : null;
     return (
       trackedAxes?.up ??
-      normalize(estimateGravity(slowMeanG, meanRotationRadPerSec))
+      normalizeVector(estimateGravity(slowMeanG, meanRotationRadPerSec))
     );
   }
 

@@ -5,7 +5,7 @@ import type { Vector3 } from '../../../device/motion';
 import type { GradedFix } from '../input/validation';
 import type { MotionFeatures } from '../motion/motionFeatures';
 import { toForceG } from '../scalar';
-import { dot } from '../vector';
+import { getDotProduct } from '../vector';
 import { createFixIntervals, type FixInterval } from './fixIntervals';
 import { createGyroscopeCheck } from './gyroscopeCheck';
 import { createInertialClues } from './inertialClues';
@@ -43,7 +43,7 @@ export function createObservationSource() {
     hasGyroscope ||= features.hasGyroscope;
     const followsGap = features.ageMs === stepMs;
     if (followsGap) history = createMotionHistory();
-    const yawRadPerSec = dot(features.rotationRadPerSec, up);
+    const yawRadPerSec = getDotProduct(features.rotationRadPerSec, up);
     history.addMotion({ accelerationG, yawRadPerSec }, timeMs, stepMs);
   }
 

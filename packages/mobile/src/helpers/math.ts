@@ -1,4 +1,4 @@
-// Small numeric worklets.
+// Scalar arithmetic. Each function is a worklet, so either thread can call it.
 
 export function clamp(value: number, min: number, max: number): number {
   'worklet';
