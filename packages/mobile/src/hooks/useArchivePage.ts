@@ -9,7 +9,7 @@ import {
 } from '../config/history';
 import { useRuntime } from '../context/RuntimeContext';
 import { combineSubscriptions } from '../helpers/combineSubscriptions';
-import { createThrottle } from '../services/agents/throttle';
+import { createThrottle } from '../helpers/throttle';
 import type {
   ArchiveLimits,
   ArchivePage,

@@ -14,13 +14,13 @@ import {
 } from '../../config/agents';
 import type { Clock } from '../../device/clock';
 import type { Unsubscribe } from '../../device/subscription';
+import { createThrottle } from '../../helpers/throttle';
 import type { SessionStorage } from '../history/sessionStorage';
 import type {
   ConversationItem,
   SessionChange,
   StoredSession,
 } from '../history/types';
-import { createThrottle } from './throttle';
 
 export interface ConversationSnapshot {
   status: 'loading' | 'ready' | 'failed';

@@ -6,10 +6,10 @@ import type { Emitter } from 'nanoevents';
 
 import { SESSION_UPDATE_INTERVAL_MS } from '../../config/agents';
 import type { Clock } from '../../device/clock';
+import { createThrottle } from '../../helpers/throttle';
 import type { SessionStorage } from '../history/sessionStorage';
 import type { ConversationItem, StoredRequest } from '../history/types';
 import { createRequestTracker } from './requestTracker';
-import { createThrottle } from './throttle';
 import type { AgentEvents, PendingRequest, SessionActivity } from './types';
 
 const STATES_WITHOUT_TURN: readonly AgentState[] = ['idle', 'error', 'done'];

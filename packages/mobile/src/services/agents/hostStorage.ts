@@ -1,10 +1,10 @@
 // Stores each paired host in the settings store, and its pairToken in the
 // secure store, both under the same key.
 
-import { attempt } from 'es-toolkit/util/attempt';
 import { z } from 'zod';
 
 import type { Device } from '../../device';
+import { parseJson } from '../../helpers/parseJson';
 import type { StoredHost } from './types';
 
 const HOST_KEY_PREFIX = 'host.v1.';
@@ -17,11 +17,6 @@ const hostSchema = z.object({
   port: z.int().positive(),
   lastSeenAt: z.number(),
 }) satisfies z.ZodType<StoredHost>;
-
-function parseJson<Value>(schema: z.ZodType<Value>, json: string | null) {
-  const [, value] = attempt(() => schema.parse(JSON.parse(json ?? '')));
-  return value;
-}
 
 const isHostKey = (key: string) => key.startsWith(HOST_KEY_PREFIX);
 const getHostKey = (hostId: string) => HOST_KEY_PREFIX + hostId;

@@ -1,19 +1,14 @@
 // Reads and writes the user's settings. Each has its own key, so damage to one
 // costs no other, and saving one never overwrites another that was unreadable.
 
-import { attempt } from 'es-toolkit/util/attempt';
+import { z } from 'zod';
 
 import { createSettingsSchema, type Settings } from '../../config/settings';
 import type { KeyValueStore } from '../../device/storage';
+import { parseJson } from '../../helpers/parseJson';
 
 export function getSettingKey(name: string): string {
   return `settings.v1.${name}`;
-}
-
-/** Returns undefined, which selects the default, if `json` is absent or invalid. */
-function parseStoredValue(json: string | null): unknown {
-  const [error, value] = attempt((): unknown => JSON.parse(json ?? ''));
-  return error === null ? value : undefined;
 }
 
 export async function loadSettings(
@@ -24,7 +19,7 @@ export async function loadSettings(
   const entries = await Promise.all(
     Object.keys(schema.shape).map(async name => {
       const json = await storage.getItem(getSettingKey(name));
-      return [name, parseStoredValue(json)] as const;
+      return [name, parseJson(z.unknown(), json)] as const;
     })
   );
   return schema.parse(Object.fromEntries(entries));

@@ -5,6 +5,7 @@ import { AGENT_STATES, ITEM_KINDS, TOOL_STATUSES } from '@nodkin/shared';
 import { z } from 'zod';
 
 import { MAX_CHANGE_FILE_CHARS } from '../../config/history';
+import { parseJson } from '../../helpers/parseJson';
 
 const FORMAT_VERSION = 1;
 
@@ -69,9 +70,5 @@ export function serializeChange(change: Change): string {
 /** Returns null for a file that is damaged, too large or in a newer format. */
 export function parseChange(content: string): Change | null {
   if (content.length > MAX_CHANGE_FILE_CHARS) return null;
-  try {
-    return changeFileSchema.parse(JSON.parse(content)).change;
-  } catch {
-    return null;
-  }
+  return parseJson(changeFileSchema, content)?.change ?? null;
 }

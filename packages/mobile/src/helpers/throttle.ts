@@ -1,8 +1,8 @@
 // A throttle on the device's clock. Library throttles use the global timers,
 // which stop in the background on Android.
 
-import type { Clock } from '../../device/clock';
-import { createRestartableTimer } from '../../helpers/restartableTimer';
+import type { Clock } from '../device/clock';
+import { createRestartableTimer } from './restartableTimer';
 
 export function createThrottle(
   clock: Clock,
