@@ -1,5 +1,6 @@
 // A scrolling chart of the drive engine's forces, thresholds and events.
 
+import { EVENT_AXES } from '@nodkin/mobile/src/services/drive/eventAxes';
 import 'uplot/dist/uPlot.min.css';
 
 import { EVENT_THRESHOLDS_G } from '@nodkin/mobile/src/config/drive';
@@ -25,14 +26,6 @@ type ForceName = keyof typeof FORCE_SERIES;
 
 const FORCE_NAMES = Object.keys(FORCE_SERIES) as ForceName[];
 
-const EVENT_AXES = {
-  left: { forceName: 'lateralG', sign: 1 },
-  right: { forceName: 'lateralG', sign: -1 },
-  accel: { forceName: 'longitudinalG', sign: 1 },
-  brake: { forceName: 'longitudinalG', sign: -1 },
-  bump: { forceName: 'verticalG', sign: 1 },
-} as const satisfies Record<DriveEventKind, object>;
-
 const WINDOW_SEC = 20;
 const MIN_RANGE_G = 0.75;
 const PLOT_HEIGHT = 170;
@@ -52,12 +45,12 @@ function drawThresholds(plot: UPlot): void {
   ctx.save();
   ctx.lineWidth = UPlot.pxRatio;
   ctx.setLineDash([dashLength, 2 * dashLength]);
-  for (const [kind, { forceName, sign }] of Object.entries(EVENT_AXES)) {
+  for (const [kind, { axis, sign }] of Object.entries(EVENT_AXES)) {
     const thresholdG = EVENT_THRESHOLDS_G[kind as DriveEventKind];
     const y = Math.round(plot.valToPos(sign * thresholdG, 'y', true));
-    ctx.strokeStyle = FORCE_SERIES[forceName].color;
+    ctx.strokeStyle = FORCE_SERIES[axis].color;
     // Interleaves the dashes of two equal thresholds.
-    ctx.lineDashOffset = 1.5 * dashLength * FORCE_NAMES.indexOf(forceName);
+    ctx.lineDashOffset = 1.5 * dashLength * FORCE_NAMES.indexOf(axis);
     ctx.stroke(new Path2D(`M${bbox.left} ${y}h${bbox.width}`));
   }
   ctx.restore();
@@ -66,14 +59,14 @@ function drawThresholds(plot: UPlot): void {
 /** A full event is a labelled dot, and a gentle one is a ring. */
 function drawEvent(plot: UPlot, event: DriveEvent, offsetSec: number): void {
   const { ctx, bbox } = plot;
-  const { forceName, sign } = EVENT_AXES[event.kind];
+  const { axis, sign } = EVENT_AXES[event.kind];
   const x = plot.valToPos(offsetSec, 'x', true);
   const y = plot.valToPos(sign * event.forceG, 'y', true);
   ctx.save();
   ctx.beginPath();
   ctx.rect(bbox.left, 0, ctx.canvas.width, ctx.canvas.height);
   ctx.clip();
-  ctx.strokeStyle = FORCE_SERIES[forceName].color;
+  ctx.strokeStyle = FORCE_SERIES[axis].color;
   ctx.fillStyle = event.level === 'full' ? ctx.strokeStyle : 'white';
   ctx.lineWidth = 1.5 * UPlot.pxRatio;
   ctx.beginPath();

@@ -15,6 +15,7 @@ import {
 } from '../../config/pet';
 import { clamp, lerp } from '../../helpers/math';
 import { createRestartableTimer } from '../../helpers/restartableTimer';
+import { getEventForceG } from '../drive/eventAxes';
 import type {
   DriveEvent,
   DriveEventKind,
@@ -27,16 +28,13 @@ import type { Playback } from './types';
 
 const INTENSITY = { atThreshold: 0.9, atDoubleThreshold: 1.25 };
 
-const EVENT_TRAITS = {
-  left: { reactionKind: 'turn', axis: 'lateralG', sign: 1 },
-  right: { reactionKind: 'turn', axis: 'lateralG', sign: -1 },
-  brake: { reactionKind: 'brake', axis: 'longitudinalG', sign: -1 },
-  accel: { reactionKind: 'accel', axis: 'longitudinalG', sign: 1 },
-  bump: { reactionKind: 'bump', axis: 'verticalG', sign: 1 },
-} as const satisfies Record<
-  DriveEventKind,
-  { reactionKind: ReactionKind; axis: keyof DriveTelemetry; sign: number }
->;
+const REACTION_KINDS: Record<DriveEventKind, ReactionKind> = {
+  left: 'turn',
+  right: 'turn',
+  brake: 'brake',
+  accel: 'accel',
+  bump: 'bump',
+};
 
 function getThresholdG({ kind, level }: DriveEvent): number {
   return EVENT_THRESHOLDS_G[kind] * (level === 'gentle' ? GENTLE_FRACTION : 1);
@@ -53,8 +51,11 @@ export function createReactionController(
 ) {
   const { clock, player, picker, getContext, playVoice, updateBase } = tools;
   const murmurTimer = createRestartableTimer(clock);
-  let held: { event: DriveEvent; playback: Playback; hitEndMs: number } | null =
-    null;
+  let heldReaction: {
+    event: DriveEvent;
+    playback: Playback;
+    hitEndMs: number;
+  } | null = null;
   let nextMurmurMs = 0;
   let nextRoughRoadVoiceMs = 0;
 
@@ -74,12 +75,12 @@ export function createReactionController(
       if (isRough && timeMs < nextRoughRoadVoiceMs) return;
       nextRoughRoadVoiceMs = timeMs + ROUGH_ROAD_VOICE_INTERVAL_MS;
     }
-    playVoice(EVENT_TRAITS[kind].reactionKind);
+    playVoice(REACTION_KINDS[kind]);
   }
 
   function createPlayback(event: DriveEvent): Playback {
     const { buddy } = getContext();
-    const { reactionKind } = EVENT_TRAITS[event.kind];
+    const reactionKind = REACTION_KINDS[event.kind];
     return {
       clip: picker.pickVariant(buddy.reactions[event.level][reactionKind]),
       // A caption that changed with every gentle event would draw the eye.
@@ -90,17 +91,17 @@ export function createReactionController(
   }
 
   function canPlayGentle({ kind }: DriveEvent, isRough: boolean): boolean {
-    if (held?.event.level === 'full') return false;
+    if (heldReaction?.event.level === 'full') return false;
     // A small bump only jiggles a braced pose or a held reaction.
-    if (kind === 'bump' && (isRough || held !== null)) return false;
+    if (kind === 'bump' && (isRough || heldReaction !== null)) return false;
     const oneShot = player.getOneShot();
     if (oneShot === null || oneShot.isMinor) return true;
     // A new bend cuts a settle short, so that no caption names the wrong side.
-    return oneShot.part === 'end' && EVENT_TRAITS[kind].reactionKind === 'turn';
+    return oneShot.part === 'end' && REACTION_KINDS[kind] === 'turn';
   }
 
   return {
-    getPlayback: () => held?.playback,
+    getPlayback: () => heldReaction?.playback,
 
     handleEvent(event: DriveEvent): void {
       memory.recordEvent(event);
@@ -115,7 +116,7 @@ export function createReactionController(
       } else {
         const hitEndMs =
           clock.getMonotonicMs() + sumDurationsMs(playback.clip.start);
-        held = { event, playback, hitEndMs };
+        heldReaction = { event, playback, hitEndMs };
         updateBase();
         player.stopOneShot();
       }
@@ -124,16 +125,16 @@ export function createReactionController(
     },
 
     handleTelemetry(telemetry: DriveTelemetry): void {
-      if (held === null || clock.getMonotonicMs() < held.hitEndMs) return;
-      const { event, playback } = held;
-      const { axis, sign } = EVENT_TRAITS[event.kind];
       if (
-        sign * telemetry[axis] >
-        REACTION_RELEASE_FRACTION * getThresholdG(event)
+        heldReaction === null ||
+        clock.getMonotonicMs() < heldReaction.hitEndMs
       )
         return;
+      const { event, playback } = heldReaction;
+      const releaseG = REACTION_RELEASE_FRACTION * getThresholdG(event);
+      if (getEventForceG(event.kind, telemetry) > releaseG) return;
 
-      held = null;
+      heldReaction = null;
       const isGentle = event.level === 'gentle';
       if (isGentle) playMurmur();
       if (memory.consumeDizziness()) {
@@ -147,7 +148,7 @@ export function createReactionController(
     },
 
     cancelReaction(): void {
-      held = null;
+      heldReaction = null;
       murmurTimer.cancel();
     },
   };

@@ -7,6 +7,7 @@ import {
 } from '../../../config/drive';
 import { SECOND_MS } from '../../../config/units';
 import { createConditionTimer } from '../conditionTimer';
+import { getEventForceG } from '../eventAxes';
 import type { CarState, FeltMotion } from '../motion/feltMotion';
 import { isTiltSignature } from '../mount/mountChange';
 import type { CarForce, DriveEvent, DriveEventKind } from '../types';
@@ -25,20 +26,10 @@ const MAX_SLAM_DURATION_MS = 500;
 const MIN_TIPPING_G = 0.35;
 
 const MANOEUVRES = [
-  { kind: 'left', axis: 'lateralG', sign: 1, holdMs: TURN_HOLD_MS },
-  { kind: 'right', axis: 'lateralG', sign: -1, holdMs: TURN_HOLD_MS },
-  {
-    kind: 'brake',
-    axis: 'longitudinalG',
-    sign: -1,
-    holdMs: LONGITUDINAL_HOLD_MS,
-  },
-  {
-    kind: 'accel',
-    axis: 'longitudinalG',
-    sign: 1,
-    holdMs: LONGITUDINAL_HOLD_MS,
-  },
+  { kind: 'left', holdMs: TURN_HOLD_MS },
+  { kind: 'right', holdMs: TURN_HOLD_MS },
+  { kind: 'brake', holdMs: LONGITUDINAL_HOLD_MS },
+  { kind: 'accel', holdMs: LONGITUDINAL_HOLD_MS },
 ] as const;
 
 function isTipping({ longitudinalG, lateralG, verticalG }: CarForce): boolean {
@@ -93,8 +84,8 @@ export function createEventDetector() {
     const isPossible = getPossibleKinds(felt, car);
 
     const events: DriveEvent[] = [];
-    for (const { kind, axis, sign, detectLevel } of manoeuvres) {
-      const forceG = sign * force[axis];
+    for (const { kind, detectLevel } of manoeuvres) {
+      const forceG = getEventForceG(kind, force);
       const level = detectLevel(
         forceG,
         timeMs,
