@@ -1,10 +1,10 @@
 // The screens, then the sheets above them, then the approval banner above both.
 
 import {
+  type InitialState,
   NavigationContainer,
   StackActions,
   useNavigationContainerRef,
-  type InitialState,
 } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StatusBar } from 'react-native';
@@ -13,7 +13,7 @@ import { ApprovalBanner } from '../components/agents/ApprovalBanner';
 import { SheetHost } from '../components/common/SheetHost';
 import { ThemeProvider, useTheme } from '../context/ThemeContext';
 import { useAppSelector } from '../hooks/useStore';
-import { selectMustShowHome } from '../store/modes/modeSelectors';
+import { selectIsLockedOnDrive } from '../store/drive/driveSlice';
 import { NAVIGATION_THEMES } from './navigationTheme';
 import { RootStack } from './RootStack';
 import type { StackParams } from './routes';
@@ -26,9 +26,10 @@ export function RootNavigator({ initialState }: Props) {
   const navigation = useNavigationContainerRef<StackParams>();
   const { scheme } = useTheme();
   const isHomeFocused = useAppSelector(state => state.system.isHomeFocused);
-  const mustShowHome = useAppSelector(selectMustShowHome);
+  const mustShowHome = useAppSelector(selectIsLockedOnDrive);
   const screenScheme = isHomeFocused ? 'dark' : scheme;
 
+  // A screen that was opened at a red light closes when the car moves again.
   useEffect(() => {
     if (mustShowHome && navigation.canGoBack()) {
       navigation.dispatch(StackActions.popToTop());

@@ -18,7 +18,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { PendingRequest } from '../../services/agents/types';
 import { selectBannerRequests } from '../../store/agents/agentSelectors';
 import { dismissRequest } from '../../store/agents/decisionThunks';
-import { selectIsLocked } from '../../store/drive/driveSlice';
+import { selectIsLockedOnDrive } from '../../store/drive/driveSlice';
 import { SPACE } from '../../theme/tokens';
 import { IconButton } from '../common/IconButton';
 import { RequestCard } from './approval/RequestCard';
@@ -100,9 +100,7 @@ function RequestBanner({
 
 export function ApprovalBanner({ onOpenConversation }: Props) {
   const requests = useAppSelector(selectBannerRequests);
-  const isDriving = useAppSelector(
-    state => selectIsLocked(state) && state.drive.drivingConfirmed
-  );
+  const isDriving = useAppSelector(selectIsLockedOnDrive);
   const [request] = requests;
   // On the move it would cover the speed, so the pet's caption stands in for it.
   if (request === undefined || isDriving) return null;

@@ -4,7 +4,7 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useContext, useEffect, type ReactNode } from 'react';
+import { type ReactNode, useContext, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,8 +12,10 @@ import { ThemeProvider, useTheme } from '../../context/ThemeContext';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useSheetModal } from '../../hooks/useSheetModal';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectIsLocked } from '../../store/drive/driveSlice';
-import { selectMustShowHome } from '../../store/modes/modeSelectors';
+import {
+  selectIsLocked,
+  selectIsLockedOnDrive,
+} from '../../store/drive/driveSlice';
 import { MAX_CONTENT_WIDTH, SPACE } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -35,7 +37,7 @@ export function Sheet({ title, isOpen, onClose, children }: Props) {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const isLocked = useAppSelector(selectIsLocked);
-  const mustShowHome = useAppSelector(selectMustShowHome);
+  const mustShowHome = useAppSelector(selectIsLockedOnDrive);
   const isScreenFocused = useIsFocused();
   const registerOpenSheet = useContext(OpenSheetContext);
   const modalProps = useSheetModal(isOpen, onClose);

@@ -3,13 +3,9 @@
 import type { Decision } from '@nodkin/shared';
 
 import { selectIsLocked } from '../drive/driveSlice';
-import { selectServicePlan } from '../modes/modeSelectors';
-import type { AppThunk, RootState } from '../types';
+import { selectIsAwaitingFix } from '../modes/modeSelectors';
+import type { AppThunk } from '../types';
 import { markRequestDismissed } from './agentsSlice';
-
-/** Just after a return to the app, the car may be moving with no fix yet. */
-export const selectIsAwaitingFix = (state: RootState): boolean =>
-  selectServicePlan(state).drive.mode === 'auto' && state.drive.awaitingFix;
 
 /** Returns whether the decision was sent. */
 export function sendDecision(

@@ -2,7 +2,7 @@
 
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { IDLE_STATUS, type DriveStatus } from '../../services/drive/types';
+import { type DriveStatus, IDLE_STATUS } from '../../services/drive/types';
 
 export const driveSlice = createSlice({
   name: 'drive',
@@ -13,8 +13,10 @@ export const driveSlice = createSlice({
   },
   selectors: {
     selectIsLocked: state => state.locked,
+    /** True while a confirmed drive is under the lock, so false at each stop. */
+    selectIsLockedOnDrive: state => state.drivingConfirmed && state.locked,
   },
 });
 
 export const { setDriveStatus } = driveSlice.actions;
-export const { selectIsLocked } = driveSlice.selectors;
+export const { selectIsLocked, selectIsLockedOnDrive } = driveSlice.selectors;

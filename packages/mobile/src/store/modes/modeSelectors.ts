@@ -37,9 +37,6 @@ export const selectIsAwaitingConfirmation = (state: RootState) =>
   state.drive.moving &&
   !state.drive.drivingConfirmed;
 
-/**
- * True while a confirmed drive is under the lock. It becomes true again after
- * each stop, so a screen opened at a red light also gives way to Home.
- */
-export const selectMustShowHome = (state: RootState) =>
-  state.drive.drivingConfirmed && state.drive.locked;
+/** Just after a return to the app, the car may be moving with no fix yet. */
+export const selectIsAwaitingFix = (state: RootState) =>
+  selectServicePlan(state).drive.mode === 'auto' && state.drive.awaitingFix;

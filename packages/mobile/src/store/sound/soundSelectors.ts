@@ -1,6 +1,6 @@
 // What the soundscape means for the pet, and the pet and the drive for it.
 
-import { selectIsLocked } from '../drive/driveSlice';
+import { selectIsLockedOnDrive } from '../drive/driveSlice';
 import { selectIsPetDozing } from '../pet/petSlice';
 import type { RootState } from '../types';
 import { selectSoundscapeSession } from './soundSlice';
@@ -24,8 +24,6 @@ export function selectIsDozeFadeDue(state: RootState): boolean {
 /** True when a soundscape that was started at a stop would play into the drive. */
 export function selectIsPlayingUnderDriveLock(state: RootState): boolean {
   return (
-    state.drive.drivingConfirmed &&
-    selectIsLocked(state) &&
-    selectSoundscapeSession(state) !== null
+    selectIsLockedOnDrive(state) && selectSoundscapeSession(state) !== null
   );
 }

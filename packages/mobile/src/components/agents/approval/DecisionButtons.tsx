@@ -7,10 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { ALLOW_GUARD_MS } from '../../../config/agents';
 import { useRuntime } from '../../../context/RuntimeContext';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import {
-  selectIsAwaitingFix,
-  sendDecision,
-} from '../../../store/agents/decisionThunks';
+import { sendDecision } from '../../../store/agents/decisionThunks';
+import { selectIsAwaitingFix } from '../../../store/modes/modeSelectors';
 import { MAX_BAR_FONT_SCALE, SPACE } from '../../../theme/tokens';
 import { Button } from '../../common/Button';
 

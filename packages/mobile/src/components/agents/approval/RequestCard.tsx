@@ -12,8 +12,8 @@ import {
   selectHost,
   selectSession,
 } from '../../../store/agents/agentSelectors';
-import { selectIsAwaitingFix } from '../../../store/agents/decisionThunks';
 import { selectIsLocked } from '../../../store/drive/driveSlice';
+import { selectIsAwaitingFix } from '../../../store/modes/modeSelectors';
 import type { RootState } from '../../../store/types';
 import { MAX_BAR_FONT_SCALE, RADIUS, SPACE } from '../../../theme/tokens';
 import { AppText } from '../../common/AppText';
