@@ -1,12 +1,13 @@
 // The current colours: the system's light or dark palette, and the buddy's
 // accent.
 
-import { createContext, useContext, useMemo, type ReactNode } from 'react';
+import { createContext, type ReactNode, useContext, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { BUDDIES } from '../buddies';
 import { useAppSelector } from '../hooks/useStore';
-import { PALETTES, type ColorScheme, type Palette } from '../theme/tokens';
+import { getTint } from '../theme/tint';
+import { type ColorScheme, type Palette, PALETTES } from '../theme/tokens';
 
 export interface ThemeColors extends Palette {
   /** For fills, under `onAccent`. */
@@ -28,9 +29,6 @@ interface Props {
   children: ReactNode;
 }
 
-/** 16% opacity, as the last two digits of a hex colour. */
-const TINT_ALPHA = '29';
-
 const ThemeContext = createContext<Theme | null>(null);
 
 export function ThemeProvider({ scheme: forcedScheme, children }: Props) {
@@ -40,7 +38,7 @@ export function ThemeProvider({ scheme: forcedScheme, children }: Props) {
   const theme = useMemo(() => {
     const { accent, accentOnLight } = BUDDIES[buddyId];
     const accentText = scheme === 'dark' ? accent : accentOnLight;
-    const accentTint = accent + TINT_ALPHA;
+    const accentTint = getTint(accent);
     return {
       scheme,
       colors: { ...PALETTES[scheme], accent, accentText, accentTint },

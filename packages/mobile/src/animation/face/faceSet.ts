@@ -29,3 +29,6 @@ export interface FaceSet {
   starColor: string;
   cheeks: { offsetX: number; y: number; color: string };
 }
+
+/** The whites and the highlights, in every face. */
+export const EYE_WHITE_COLOR = '#FFFFFF';

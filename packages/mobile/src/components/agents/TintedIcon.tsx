@@ -3,7 +3,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme, type ThemeColors } from '../../context/ThemeContext';
+import { type ThemeColors, useTheme } from '../../context/ThemeContext';
+import { getTint } from '../../theme/tint';
 import { RADIUS } from '../../theme/tokens';
 
 interface Props {
@@ -12,14 +13,12 @@ interface Props {
 }
 
 const DISC_SIZE = 36;
-/** 16% opacity, appended to a six-digit hex colour. */
-const DISC_ALPHA_HEX = '29';
 
 export function TintedIcon({ icon: Icon, color }: Props) {
-  const tint = useTheme().colors[color];
+  const iconColor = useTheme().colors[color];
   return (
-    <View style={[styles.disc, { backgroundColor: tint + DISC_ALPHA_HEX }]}>
-      <Icon size={18} color={tint} />
+    <View style={[styles.disc, { backgroundColor: getTint(iconColor) }]}>
+      <Icon size={18} color={iconColor} />
     </View>
   );
 }

@@ -6,6 +6,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
 import { useAppSelector } from '../../hooks/useStore';
 import type { FixQuality } from '../../services/drive/types';
+import { getTint } from '../../theme/tint';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { BADGE_SIZE } from './dashboardLayout';
@@ -18,8 +19,6 @@ const BADGES = {
 
 const BAR_HEIGHTS = [6, 10, 14];
 const ICON_SIZE = 14;
-/** Appended to a hex colour: 13% opacity. */
-const TINT_ALPHA_HEX = '22';
 
 export function FixBadge() {
   const { colors } = useTheme();
@@ -33,7 +32,7 @@ export function FixBadge() {
       testID="fix-badge"
       style={[
         styles.badge,
-        { backgroundColor: colors[color] + TINT_ALPHA_HEX },
+        { backgroundColor: getTint(colors[color], 'faint') },
       ]}
     >
       <Svg aria-hidden width={ICON_SIZE} height={ICON_SIZE}>

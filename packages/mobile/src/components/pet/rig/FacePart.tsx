@@ -1,11 +1,12 @@
 // The eyes or the mouth: the only pictures of a buddy whose paths change.
 
 import Animated, {
-  useAnimatedProps,
   type SharedValue,
+  useAnimatedProps,
 } from 'react-native-reanimated';
 import Svg, { Path, type PathProps } from 'react-native-svg';
 
+import { EYE_WHITE_COLOR } from '../../../animation/face/faceSet';
 import { PATH_SCALE } from '../../../animation/face/pathData';
 import type { Bounds } from '../../../animation/stage';
 import type { FaceValues } from './faceValues';
@@ -21,7 +22,6 @@ interface MorphingPathProps<Name extends string> extends PathProps {
   pathName: NoInfer<Name>;
 }
 
-const EYE_WHITE = '#FFFFFF';
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 function MorphingPath<Name extends string>({
@@ -51,10 +51,14 @@ function Eyes({ face }: Pick<Props, 'face'>) {
       <MorphingPath paths={paths} pathName="outline" fill={lineColor} />
       {eyes.irisColor !== null && (
         <>
-          <MorphingPath paths={paths} pathName="white" fill={EYE_WHITE} />
+          <MorphingPath paths={paths} pathName="white" fill={EYE_WHITE_COLOR} />
           <MorphingPath paths={paths} pathName="pupil" fill={lineColor} />
           <MorphingPath paths={paths} pathName="iris" fill={eyes.irisColor} />
-          <MorphingPath paths={paths} pathName="highlight" fill={EYE_WHITE} />
+          <MorphingPath
+            paths={paths}
+            pathName="highlight"
+            fill={EYE_WHITE_COLOR}
+          />
         </>
       )}
       <MorphingPath
