@@ -48,5 +48,3 @@ export function createRecordingPlayer(
     isFinished: () => sampleIndex === samples.length,
   };
 }
-
-export type RecordingPlayer = ReturnType<typeof createRecordingPlayer>;

@@ -7,16 +7,16 @@ import type { MotionSample } from '@nodkin/mobile/src/device/motion';
 import type { FixQuality } from '@nodkin/mobile/src/services/drive/types';
 
 import {
-  getDemand,
-  STOP_SEGMENT,
-  toSegment,
   type CarControls,
+  getDemand,
   type Route,
   type RouteSegment,
+  STOP_SEGMENT,
+  toSegment,
 } from './driver';
 import { createLocationModel } from './locationModel';
 import { createMotionModel, type GyroscopeQuality } from './motionModel';
-import { MOUNTS, type Mount } from './mounts';
+import { type Mount, MOUNTS } from './mounts';
 import { createNoise } from './noise';
 import { createVehicleState, stepVehicle } from './vehicle';
 
@@ -135,5 +135,3 @@ export function createSimulatedCar({
     }),
   };
 }
-
-export type SimulatedCar = ReturnType<typeof createSimulatedCar>;

@@ -5,15 +5,15 @@ import ts from 'typescript';
 
 import type { TargetResolver } from './callTargets';
 import {
+  type FunctionNode,
   getCalleeName,
   getReceivingCall,
   isFunctionNode,
   isInside,
   runsOnUiThread,
-  type FunctionNode,
 } from './syntax';
 
-export interface RuleContext {
+interface RuleContext {
   checker: ts.TypeChecker;
   resolveTargets: TargetResolver;
   /** The outermost worklet around the node. */
@@ -21,10 +21,7 @@ export interface RuleContext {
 }
 
 /** Returns the problem with `node`, or null. */
-export type WorkletRule = (
-  node: ts.Node,
-  context: RuleContext
-) => string | null;
+type WorkletRule = (node: ts.Node, context: RuleContext) => string | null;
 
 /** Files that declare what the UI runtime has: the language, and the libraries. */
 const UI_RUNTIME_FILE_PATTERN =

@@ -1,7 +1,7 @@
 // The numbers that describe a pose. A spring drives each one toward its target,
 // so any pose blends into any other, from any frame.
 
-export type SpringGroup =
+type SpringGroup =
   'face' | 'gaze' | 'body' | 'loose' | 'hand' | 'fade' | 'slow';
 
 export interface ChannelSpec {

@@ -3,7 +3,7 @@
 import type { Channel, ChannelSpec, Pose } from './channels';
 import type { Point } from './stage';
 
-export interface SpringConstants {
+interface SpringConstants {
   frequencyHz: number;
   /** 1 settles without overshoot. Lower values wobble for longer. */
   dampingRatio: number;
@@ -34,7 +34,7 @@ export interface Physique {
   breath: { periodMs: number; stretch: number; lift: number };
 }
 
-export interface SequenceStep {
+interface SequenceStep {
   pose: Pose;
   /** Time to ease into `pose`. */
   easeMs: number;

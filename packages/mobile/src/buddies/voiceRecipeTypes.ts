@@ -29,7 +29,7 @@ export interface Syllable {
   gain?: number;
 }
 
-export interface Rest {
+interface Rest {
   restMs: number;
 }
 

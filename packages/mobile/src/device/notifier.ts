@@ -1,6 +1,6 @@
 // Local notifications. They carry no action buttons.
 
-export interface LocalNotification {
+interface LocalNotification {
   id: string;
   title: string;
   body: string;

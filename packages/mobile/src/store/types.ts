@@ -13,7 +13,7 @@ import type { rootReducer } from './rootReducer';
 
 export type RootState = ReturnType<typeof rootReducer>;
 
-export interface ThunkContext {
+interface ThunkContext {
   device: Device;
   services: Services;
 }

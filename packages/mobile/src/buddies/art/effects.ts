@@ -14,7 +14,7 @@ import {
 } from './svgParts';
 
 /** Where one buddy's effects go, so that they clear its ears or fins. */
-export interface EffectAnchors {
+interface EffectAnchors {
   /** The point that the shock lines radiate from, and their clockwise angle from up. */
   shock: { origin: Point; angleDeg: number };
   /** In both lists the largest comes first. */

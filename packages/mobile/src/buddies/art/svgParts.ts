@@ -1,7 +1,7 @@
 // SVG fragments and layer helpers that several pictures use.
 
 import type { Layer } from '../../animation/layer';
-import { CENTER_X, type Bounds, type Point } from '../../animation/stage';
+import { type Bounds, CENTER_X, type Point } from '../../animation/stage';
 
 /** A four-pointed star and a heart, each 20 units across, about the origin. */
 export const STAR_PATH = 'M0-10Q2-2 10 0Q2 2 0 10Q-2 2-10 0Q-2-2 0-10Z';
@@ -26,7 +26,7 @@ export function defineGlow(color: string, opacity: number) {
   </radialGradient></defs>`;
 }
 
-export function getSquareBounds([x, y]: Point, radius: number): Bounds {
+function getSquareBounds([x, y]: Point, radius: number): Bounds {
   return [x - radius, y - radius, 2 * radius, 2 * radius];
 }
 

@@ -1,4 +1,4 @@
-// Displays and announces the store's latest error or confirmation.
+// Displays and announces the store's latest error.
 
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
@@ -8,10 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppSelector } from '../../hooks/useStore';
 import { PALETTES, RADIUS, TEXT_VARIANTS } from '../../theme/tokens';
 
-const NOTICE_STYLES = {
-  error: { backgroundColor: PALETTES.dark.dangerFill, duration: 7000 },
-  confirmation: { backgroundColor: PALETTES.dark.fill, duration: 3000 },
-} as const;
+const NOTICE_DURATION_MS = 7000;
 
 export function NoticeHost() {
   const notice = useAppSelector(state => state.notices.latest);
@@ -21,7 +18,8 @@ export function NoticeHost() {
     showMessage({
       message: notice.text,
       color: PALETTES.dark.onDanger,
-      ...NOTICE_STYLES[notice.tone],
+      backgroundColor: PALETTES.dark.dangerFill,
+      duration: NOTICE_DURATION_MS,
     });
     AccessibilityInfo.announceForAccessibility(notice.text);
   }, [notice]);

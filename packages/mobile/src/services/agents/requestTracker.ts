@@ -18,8 +18,6 @@ const STATE_BY_OUTCOME = {
 const getRequestKey = (hostId: string, requestId: string) =>
   JSON.stringify([hostId, requestId]);
 
-export type RequestTracker = ReturnType<typeof createRequestTracker>;
-
 /** Each method that changes a request's state returns the records to store. */
 export function createRequestTracker(clock: Clock) {
   const requests = new Map<string, PendingRequest>();

@@ -17,7 +17,7 @@ export interface StoredHost extends BridgeEndpoint {
 }
 
 export type ConnectionFailure = ChannelFailure | 'unreachable';
-export type HostStatus = 'connected' | 'connecting' | 'offline';
+type HostStatus = 'connected' | 'connecting' | 'offline';
 
 export interface Host extends StoredHost {
   status: HostStatus;

@@ -98,5 +98,3 @@ export function createSessionArchive(
       }),
   };
 }
-
-export type SessionArchive = ReturnType<typeof createSessionArchive>;

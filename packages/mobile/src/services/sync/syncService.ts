@@ -83,5 +83,3 @@ export function createSyncService(context: Omit<SyncContext, 'isCancelled'>) {
     subscribe: (listener: StatusListener) => events.on('status', listener),
   };
 }
-
-export type SyncService = ReturnType<typeof createSyncService>;

@@ -1,9 +1,10 @@
-// The latest transient message for the user. NoticeHost displays it.
+// The latest error message for the user. NoticeHost displays it.
 
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 interface NoticesState {
-  latest: { tone: 'error' | 'confirmation'; text: string } | null;
+  /** A new object each time, so that a repeated error is shown again. */
+  latest: { text: string } | null;
 }
 
 const initialState: NoticesState = { latest: null };
@@ -13,12 +14,9 @@ export const noticesSlice = createSlice({
   initialState,
   reducers: {
     showError(state, action: PayloadAction<string>) {
-      state.latest = { tone: 'error', text: action.payload };
-    },
-    showConfirmation(state, action: PayloadAction<string>) {
-      state.latest = { tone: 'confirmation', text: action.payload };
+      state.latest = { text: action.payload };
     },
   },
 });
 
-export const { showError, showConfirmation } = noticesSlice.actions;
+export const { showError } = noticesSlice.actions;
