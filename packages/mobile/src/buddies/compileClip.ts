@@ -1,5 +1,7 @@
 // Resolves a clip's keyframes into whole poses for one buddy.
 
+import { sumBy } from 'es-toolkit/math/sumBy';
+
 import { type Pose, REST_POSE } from '../animation/channels';
 import { CENTER_X, mirrorPoint, type Point } from '../animation/stage';
 import type { Sequence } from '../animation/types';
@@ -91,7 +93,7 @@ function getKeyframes(clip: Clip, part: ClipPart): readonly Keyframe[] {
 }
 
 export function sumDurationsMs(keyframes: readonly Keyframe[] = []): number {
-  return keyframes.reduce((sum, { ms, holdMs = 0 }) => sum + ms + holdMs, 0);
+  return sumBy(keyframes, ({ ms, holdMs = 0 }) => ms + holdMs);
 }
 
 export function getClipDurationMs(clip: Clip, part: ClipPart): number {

@@ -3,6 +3,7 @@
 // destroying the activity.
 
 import { configureStore } from '@reduxjs/toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { Device } from '../device';
 import type { Unsubscribe } from '../device/subscription';
@@ -39,20 +40,18 @@ const FEATURE_LISTENERS = [
 ];
 
 async function startListeners(context: ListenerContext): Promise<Unsubscribe> {
-  const loaders = await Promise.all([
+  const startupSubscriptions = await Promise.all([
     startSettingsListener(context),
     startSystemListener(context),
   ]);
+  const featureSubscriptions = FEATURE_LISTENERS.map(startListener =>
+    runWithErrorNotice(context.store, 'Part of Nodkin could not start.', () =>
+      startListener(context)
+    )
+  );
   return combineSubscriptions([
-    ...loaders,
-    ...FEATURE_LISTENERS.flatMap(
-      startListener =>
-        runWithErrorNotice(
-          context.store,
-          'Part of Nodkin could not start.',
-          () => startListener(context)
-        ) ?? []
-    ),
+    ...startupSubscriptions,
+    ...compact(featureSubscriptions),
   ]);
 }
 

@@ -1,5 +1,7 @@
 // The pet's short memory of the road: winding, rough or smooth.
 
+import { sumBy } from 'es-toolkit/math/sumBy';
+
 import {
   DIZZY_BEND_COUNT,
   DIZZY_WINDOW_MS,
@@ -49,10 +51,7 @@ export function createRoadMemory() {
 
     /** True once for each run of bends. */
     consumeDizziness(): boolean {
-      const bendCount = bends.reduce(
-        (sum, bend) => sum + BEND_WEIGHTS[bend.level],
-        0
-      );
+      const bendCount = sumBy(bends, bend => BEND_WEIGHTS[bend.level]);
       if (bendCount < DIZZY_BEND_COUNT) return false;
       bends = [];
       return true;

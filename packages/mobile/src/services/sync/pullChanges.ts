@@ -7,7 +7,7 @@ import { SESSIONS_PER_TRANSACTION } from '../../config/history';
 import type { ChangeFile } from '../../device/cloud';
 import type { HistoryWrite } from '../history/historyWriter';
 import { createRemoval, createSessionHistory } from '../history/mergeHistory';
-import { parseChange, type Change } from './changeFormat';
+import { type Change, parseChange } from './changeFormat';
 import {
   buildFileRecord,
   buildFileRecordRemoval,
@@ -48,7 +48,11 @@ async function listNewFiles({ cloud, database, writer }: SyncContext) {
     await writer.commitWrite({ statements: ids.map(buildFileRecordRemoval) });
   }
   // Tombstones first, so that a deleted session does not appear for a moment.
-  return partition(newFiles, file => file.kind === 'tombstones').flat();
+  const [tombstoneFiles, historyFiles] = partition(
+    newFiles,
+    file => file.kind === 'tombstones'
+  );
+  return [...tombstoneFiles, ...historyFiles];
 }
 
 export async function pullChanges(context: SyncContext): Promise<PullResult> {

@@ -1,5 +1,7 @@
 // Loads the stored settings, then saves each one that changes.
 
+import { pickBy } from 'es-toolkit/object/pickBy';
+
 import { createSettingsSchema, type Settings } from '../../config/settings';
 import { STARTUP_QUERY_TIMEOUT_MS } from '../../config/startup';
 import type { Unsubscribe } from '../../device/subscription';
@@ -14,11 +16,7 @@ import type { ListenerContext } from '../types';
 import { selectSettings, updateSettings } from './settingsSlice';
 
 function getChanges(current: Settings, previous: Settings): Partial<Settings> {
-  return Object.fromEntries(
-    Object.entries(current).filter(
-      ([name, value]) => value !== previous[name as keyof Settings]
-    )
-  );
+  return pickBy(current, (value, name) => value !== previous[name]);
 }
 
 async function loadSettingsOrDefaults({

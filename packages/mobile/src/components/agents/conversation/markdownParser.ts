@@ -10,11 +10,14 @@ import {
 
 function exceedsLimits(blockTokens: StateCore['tokens']): boolean {
   const tokens = blockTokens.flatMap(token => token.children ?? token);
+  if (tokens.length > MAX_MARKDOWN_TOKEN_COUNT) return true;
+
   let depth = 0;
-  return (
-    tokens.length > MAX_MARKDOWN_TOKEN_COUNT ||
-    tokens.some(token => (depth += token.nesting) >= MAX_MARKDOWN_DEPTH)
-  );
+  for (const token of tokens) {
+    depth += token.nesting;
+    if (depth >= MAX_MARKDOWN_DEPTH) return true;
+  }
+  return false;
 }
 
 /** The renderer recurses for each level, and mounts a view for each token. */

@@ -1,7 +1,7 @@
 // The address and code fields, and the button that pairs.
 
 import { useEffect, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
+import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
 
 import { useRuntime } from '../../../context/RuntimeContext';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
@@ -57,10 +57,9 @@ export function PairingForm({ onPaired }: Props) {
     const address = parseEndpoint(addressText);
     const code = parsePairingCode(codeText);
     setErrors({
-      ...('error' in address && {
-        address: ADDRESS_ERROR_TEXTS[address.error],
-      }),
-      ...(code === null && { code: INVALID_CODE_TEXT }),
+      address:
+        'error' in address ? ADDRESS_ERROR_TEXTS[address.error] : undefined,
+      code: code === null ? INVALID_CODE_TEXT : undefined,
     });
     if ('error' in address || code === null) return;
     Keyboard.dismiss();
@@ -73,8 +72,11 @@ export function PairingForm({ onPaired }: Props) {
   }
 
   const canSubmit = isLinkEnabled && !isPairing;
-  const handleSubmit = () => void (canSubmit && submitForm());
   const focusCodeField = () => codeFieldRef.current?.focus();
+
+  function handleSubmit() {
+    if (canSubmit) void submitForm();
+  }
 
   return (
     <View style={styles.form}>

@@ -1,6 +1,8 @@
 // The index of the change files that this device has pushed or merged. It tells
 // which files are new, and which hold something that should leave the cloud.
 
+import { sumBy } from 'es-toolkit/math/sumBy';
+
 import {
   CHANGE_FILE_TARGET_CHARS,
   FILE_IDS_PER_QUERY,
@@ -29,10 +31,7 @@ function summarizeHistory({
     last_seq: Math.max(-1, ...seqs),
     oldest_at: Math.min(Number.MAX_SAFE_INTEGER, ...times),
     updated_at: session?.updatedAt ?? -1,
-    size_chars: items.reduce(
-      (total, item) => total + item.text.length + ITEM_OVERHEAD_CHARS,
-      0
-    ),
+    size_chars: sumBy(items, item => item.text.length + ITEM_OVERHEAD_CHARS),
   };
 }
 
