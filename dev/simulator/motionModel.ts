@@ -22,8 +22,8 @@ const GYROSCOPE_BIAS_RAD_PER_SEC = 0.004;
 const GYROSCOPE_NOISE_RAD_PER_SEC_PER_G = 0.4;
 const USELESS_GYROSCOPE_NOISE_RAD_PER_SEC = 0.3;
 
-/** A `useless` gyroscope reports noise alone, like some emulated ones. */
-export type GyroscopeQuality = 'good' | 'useless' | 'none';
+/** An `unusable` gyroscope reports noise alone, like some emulated ones. */
+export type GyroscopeQuality = 'good' | 'unusable' | 'none';
 
 interface MotionModelOptions {
   seed: number;
@@ -82,7 +82,7 @@ export function createMotionModel(options: MotionModelOptions) {
     switch (options.gyroscope) {
       case 'none':
         return null;
-      case 'useless':
+      case 'unusable':
         return addScaled(
           gyroscopeBias,
           unitNoise,

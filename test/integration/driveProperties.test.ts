@@ -31,7 +31,7 @@ const mountArbitrary = fc.record({
 const phoneArbitrary = fc.record({
   seed: fc.nat(),
   mount: mountArbitrary,
-  gyroscope: fc.constantFrom('good', 'useless', 'none'),
+  gyroscope: fc.constantFrom('good', 'unusable', 'none'),
   locationLagMs: fc.integer({ min: 300, max: 2100 }),
 });
 

@@ -28,7 +28,7 @@ export const CONFIRM_DURATION_MS = 10 * SECOND_MS;
 export const CONFIRM_MAX_FIX_AGE_MS = 1500;
 export const DRIVE_END_STOP_MS = 5 * MINUTE_MS;
 /** A drive and its mount survive this long in the background. */
-export const MAX_ABSENCE_MS = 5 * MINUTE_MS;
+export const BACKGROUND_TIMEOUT_MS = 5 * MINUTE_MS;
 
 export const DOZE_SPEED_KMH = 3;
 export const DOZE_DELAY_MS = 60 * SECOND_MS;

@@ -1,5 +1,5 @@
 // The mirror car's heading. Fixes alone would turn it late and in 1 Hz steps, so
-// it follows the felt turn rate, and the fixes correct it.
+// it follows the sensed turn rate, and the fixes correct it.
 
 import {
   HEADING_AGE_MS,

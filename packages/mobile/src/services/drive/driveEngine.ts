@@ -1,19 +1,19 @@
 // The drive engine: raw samples and fixes in; forces, events and status out.
 // It has no timer and no subscription, so time passes only with its inputs.
 
-import { MAX_ABSENCE_MS } from '../../config/drive';
+import { BACKGROUND_TIMEOUT_MS } from '../../config/drive';
 import { KMH_PER_MPS } from '../../config/units';
 import type { LocationFix } from '../../device/location';
 import type { MotionSample } from '../../device/motion';
 import { createEventDetector } from './events/eventDetector';
 import { createTimeline } from './input/timeline';
 import { gradeFix, validateSample } from './input/validation';
-import type { FeltMotion } from './motion/feltMotion';
 import { ZERO_FORCE } from './motion/forceFilter';
 import {
   createMotionPipeline,
   MAX_SAMPLE_STEP_MS,
 } from './motion/motionPipeline';
+import type { SensedMotion } from './motion/sensedMotion';
 import { createStatusTracker } from './status/statusTracker';
 import type { DriveEvent, DriveTelemetry } from './types';
 
@@ -23,20 +23,20 @@ export function createDriveEngine(startMs: number) {
   let motion = createMotionPipeline();
   let status = createStatusTracker(startMs, false);
   let detectEvents = createEventDetector();
-  let latestFelt: FeltMotion | null = null;
+  let latestSensed: SensedMotion | null = null;
 
   /** Returns the events that this sample completes. */
   function addSample(rawSample: MotionSample): DriveEvent[] {
     const timeMs = timeline.convertTime(rawSample.timeMs);
     const sample = timeMs === null ? null : validateSample(rawSample, timeMs);
     const car = status.getCarState(getLatestMs());
-    const felt = sample && motion.addSample(sample, car);
-    if (felt !== null) {
-      latestFelt = felt;
-      status.addMotion(felt);
+    const sensed = sample && motion.addSample(sample, car);
+    if (sensed !== null) {
+      latestSensed = sensed;
+      status.addMotion(sensed);
     }
     status.advanceTo(getLatestMs());
-    return felt === null ? [] : detectEvents(felt, car);
+    return sensed === null ? [] : detectEvents(sensed, car);
   }
 
   function addFix(rawFix: LocationFix): void {
@@ -59,7 +59,7 @@ export function createDriveEngine(startMs: number) {
     const pausedAtMs = getLatestMs();
     timeline.convertTime(nowMs);
     detectEvents = createEventDetector();
-    if (getLatestMs() - pausedAtMs > MAX_ABSENCE_MS) {
+    if (getLatestMs() - pausedAtMs > BACKGROUND_TIMEOUT_MS) {
       motion = createMotionPipeline();
       status = createStatusTracker(
         getLatestMs(),
@@ -73,16 +73,16 @@ export function createDriveEngine(startMs: number) {
 
   function getTelemetry(): DriveTelemetry {
     const isFresh =
-      latestFelt !== null &&
-      getLatestMs() - latestFelt.timeMs <= MAX_SAMPLE_STEP_MS;
-    const felt = isFresh ? latestFelt : null;
-    const { longitudinalG, lateralG } = felt?.force ?? ZERO_FORCE;
+      latestSensed !== null &&
+      getLatestMs() - latestSensed.timeMs <= MAX_SAMPLE_STEP_MS;
+    const sensed = isFresh ? latestSensed : null;
+    const { longitudinalG, lateralG } = sensed?.force ?? ZERO_FORCE;
     const speedKmh = status.getSpeedKmh();
     return {
       longitudinalG,
       lateralG,
       // Unfiltered, because the pet jiggles with the road.
-      verticalG: felt?.rawForce.verticalG ?? 0,
+      verticalG: sensed?.rawForce.verticalG ?? 0,
       speedMps: speedKmh === null ? null : speedKmh / KMH_PER_MPS,
       headingDeg: status.getHeadingDeg(),
     };

@@ -118,7 +118,7 @@ describe('bumps', () => {
     ['smooth', 0.02, ['gentle-bump']],
     ['rough', 0.13, []],
   ])(
-    'judges a small jolt against a %s road’s own shake',
+    'judges a small jolt against a %s road’s own vibration',
     (_, vibrationG, expected) => {
       const drive = startConfirmedDrive({ vibrationG });
       drive.feedFor(0.02, { verticalG: 0.32 });

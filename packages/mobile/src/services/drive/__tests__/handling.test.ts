@@ -113,7 +113,7 @@ describe('on a mount that rattles', () => {
     expect(startRattlingDrive(frequencyHz).takeEvents()).toEqual([]);
   });
 
-  it('still feels a turn', () => {
+  it('still senses a turn', () => {
     const drive = startRattlingDrive(9);
     drive.followSegments({ durationSec: 3, lateralG: -0.42 });
     expect(drive.takeEvents()).toContain('right');

@@ -163,7 +163,7 @@ describe('with no fix', () => {
   }
 
   it.each([0.008, 0.08])(
-    'keeps the wheel and the lock through a tunnel that shakes by %d g',
+    'keeps the wheel and the lock through a tunnel that vibrates by %d g',
     vibrationG => {
       const drive = startTunnelDrive({ vibrationG });
       drive.followSegments({ durationSec: 90 });
@@ -201,7 +201,7 @@ describe('with no fix', () => {
     }
   );
 
-  it('counts as stopped in a car whose idle shakes more than another’s cruise', () => {
+  it('counts as stopped in a car whose idle vibrates more than another’s cruise', () => {
     const drive = startInjectedDrive({ vibrationG: 0.04 });
     drive.feedFor(8);
     drive.feedFor(12, { speedKmh: 30 });

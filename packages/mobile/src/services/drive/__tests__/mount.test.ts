@@ -38,7 +38,7 @@ describe('learning the mount', () => {
     }
   );
 
-  it.each(['good', 'useless', 'none'])(
+  it.each(['good', 'unusable', 'none'])(
     'learns a reversed mount with gyroscope: %s',
     gyroscope => {
       const drive = startSimulatedDrive({ mount: MOUNTS.reversed, gyroscope });
@@ -179,7 +179,7 @@ describe('gravity', () => {
     }
   );
 
-  it('feels no acceleration on a steep hill', () => {
+  it('senses no acceleration on a steep hill', () => {
     const drive = startLearnedDrive();
     drive.followSegments({ durationSec: 30, gradePercent: 18 });
     expect(drive.getTelemetry().longitudinalG).toBeCloseTo(0, 1);

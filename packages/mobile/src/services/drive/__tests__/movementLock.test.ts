@@ -28,7 +28,7 @@ describe('engaging', () => {
     expect(drive.getStatus().locked).toBe(true);
   });
 
-  it('engages on a felt pull-away, before the fixes show it', () => {
+  it('engages on a sensed pull-away, before the fixes show it', () => {
     const drive = startLearnedDrive({ locationLagMs: 2000 });
     drive.followSegments({ durationSec: 25, speedKmh: 0 });
     expect(drive.getStatus().locked).toBe(false);
@@ -88,7 +88,7 @@ describe('unlocking by hand', () => {
     expect(isLockedAfterRequest(drive)).toBe(false);
   });
 
-  it('is refused while driving is felt', () => {
+  it('is refused while driving is sensed', () => {
     const drive = startLearnedDrive();
     drive.car.setSignal('none');
     drive.followSegments({ durationSec: 20 });

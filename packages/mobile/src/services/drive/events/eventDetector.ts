@@ -8,7 +8,7 @@ import {
 import { SECOND_MS } from '../../../config/units';
 import { createConditionTimer } from '../conditionTimer';
 import { getEventForceG } from '../eventAxes';
-import type { CarState, FeltMotion } from '../motion/feltMotion';
+import type { CarState, SensedMotion } from '../motion/sensedMotion';
 import { isTiltSignature } from '../mount/mountChange';
 import type { CarForce, DriveEvent, DriveEventKind } from '../types';
 import { createBumpDetector } from './bumpDetector';
@@ -16,7 +16,7 @@ import { createManoeuvreDetector } from './manoeuvreDetector';
 
 /** Longer than a knock on the mount, and still too short to see as a delay. */
 const LONGITUDINAL_HOLD_MS = 180;
-const JOLT_DECAY_MS = 200;
+const SPIKE_DECAY_MS = 200;
 /** A swinging hand is still for a moment too, at each end of its swing. */
 const MIN_REST_MS = 800;
 /** Outside a drive, a pull-away must begin this soon after a rest. */
@@ -45,28 +45,29 @@ export function createEventDetector() {
       manoeuvre.holdMs
     ),
   }));
-  const { detectBump, isJolting } = createBumpDetector();
+  const { detectBump, hasVerticalSpike } = createBumpDetector();
   const restTimer = createConditionTimer();
   let lastRestMs = -Infinity;
-  let lastJoltMs = -Infinity;
+  let lastSpikeMs = -Infinity;
 
   function getPossibleKinds(
-    felt: FeltMotion,
+    sensed: SensedMotion,
     car: CarState
   ): Record<DriveEventKind, boolean> {
-    const sinceRestMs = felt.timeMs - lastRestMs;
-    const canReact = felt.isMounted && !car.isDozing;
+    const sinceRestMs = sensed.timeMs - lastRestMs;
+    const canReact = sensed.isMounted && !car.isDozing;
     const canPullAway = car.isInCar || sinceRestMs < MAX_PULL_AWAY_DELAY_MS;
-    // In an unusual mount, the first pull-away feels like a brake or a turn.
+    // In an unusual mount, the first pull-away resembles a brake or a turn.
     const isDirectionKnown =
-      felt.isForwardLearned || (car.speedKmh ?? Infinity) >= CONFIRM_SPEED_KMH;
+      sensed.isForwardLearned ||
+      (car.speedKmh ?? Infinity) >= CONFIRM_SPEED_KMH;
     const canManoeuvre = canReact && car.isMoving && isDirectionKnown;
     // A pothole jolts the car lengthwise too.
-    const isPothole = felt.timeMs - lastJoltMs < JOLT_DECAY_MS;
+    const isPothole = sensed.timeMs - lastSpikeMs < SPIKE_DECAY_MS;
     // In a garage the speed is unknown, and a jolt out of rest is a door.
     const isSlam = car.speedKmh === null && sinceRestMs < MAX_SLAM_DURATION_MS;
     // A mount rings sideways after a real bump, but only in the raw force.
-    const isTilt = isTipping(felt.rawForce) && isTipping(felt.force);
+    const isTilt = isTipping(sensed.rawForce) && isTipping(sensed.force);
     return {
       left: canManoeuvre,
       right: canManoeuvre,
@@ -76,12 +77,15 @@ export function createEventDetector() {
     };
   }
 
-  return function detectEvents(felt: FeltMotion, car: CarState): DriveEvent[] {
-    const { timeMs, force, isForceDoubtful } = felt;
-    restTimer.update(felt.isStill, timeMs);
+  return function detectEvents(
+    sensed: SensedMotion,
+    car: CarState
+  ): DriveEvent[] {
+    const { timeMs, force, isForceUncertain } = sensed;
+    restTimer.update(sensed.isStill, timeMs);
     if (restTimer.hasHeldFor(MIN_REST_MS, timeMs)) lastRestMs = timeMs;
-    if (isJolting(felt)) lastJoltMs = timeMs;
-    const isPossible = getPossibleKinds(felt, car);
+    if (hasVerticalSpike(sensed)) lastSpikeMs = timeMs;
+    const isPossible = getPossibleKinds(sensed, car);
 
     const events: DriveEvent[] = [];
     for (const { kind, detectLevel } of manoeuvres) {
@@ -90,11 +94,11 @@ export function createEventDetector() {
         forceG,
         timeMs,
         isPossible[kind],
-        isForceDoubtful
+        isForceUncertain
       );
       if (level !== null) events.push({ kind, level, forceG, timeMs });
     }
-    const bump = detectBump(felt, isPossible.bump);
+    const bump = detectBump(sensed, isPossible.bump);
     if (bump !== null) events.push(bump);
     return events;
   };

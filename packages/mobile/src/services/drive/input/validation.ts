@@ -23,7 +23,7 @@ function keepInRange(value: number | null, max: number): number | null {
   return value !== null && value >= 0 && value <= max ? value : null;
 }
 
-/** Rounded, so that a speed of exactly 5 km/h is not a hair above the limit. */
+/** Rounded, so that a speed of exactly 5 km/h does not exceed that limit. */
 function toKmh(speedMps: number): number {
   return Number((speedMps * KMH_PER_MPS).toFixed(3));
 }

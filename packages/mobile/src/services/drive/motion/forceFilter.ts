@@ -8,18 +8,18 @@ import type { CarForce } from '../types';
 import type { MotionFeatures } from './motionFeatures';
 
 const MAX_TIME_CONSTANT_MS = 160;
-/** Time constants for each g of shake: for a steady force, and at an edge. */
+/** Time constants for each g of vibration: for a steady force, and at an edge. */
 const STEADY_MS_PER_G = 3000;
 const EDGE_MS_PER_G = 350;
 /** Slow enough that a step does not pass for vibration while it lasts. */
-const SHAKE_ATTACK_MS = SECOND_MS;
-/** The road's shake is remembered through a short stop. */
-const SHAKE_RELEASE_MS = 15 * SECOND_MS;
-const MIN_SHAKE_G = 0.001;
+const VIBRATION_ATTACK_MS = SECOND_MS;
+/** The vibration level is held through a short stop. */
+const VIBRATION_RELEASE_MS = 15 * SECOND_MS;
+const MIN_VIBRATION_G = 0.001;
 const FAST_TIME_CONSTANT_MS = 50;
 const EDGE_RELEASE_MS = 200;
-/** A change of this many times the shake halves the time constant. */
-const EDGE_SHAKE_FACTOR = 1.5;
+/** A change of this many times the vibration halves the time constant. */
+const EDGE_VIBRATION_FACTOR = 1.5;
 
 export const ZERO_FORCE: CarForce = {
   longitudinalG: 0,
@@ -40,16 +40,21 @@ export function createForceFilter() {
   let fastForce = ZERO_FORCE;
   let firstStage = ZERO_FORCE;
   let secondStage = ZERO_FORCE;
-  let heldShakeG = MIN_SHAKE_G;
+  let heldVibrationG = MIN_VIBRATION_G;
   let edgeG = 0;
 
   function getTimeConstantMs(
     force: CarForce,
-    { stepMs, shakeG }: MotionFeatures
+    { stepMs, vibrationG }: MotionFeatures
   ): number {
-    const responseMs = shakeG > heldShakeG ? SHAKE_ATTACK_MS : SHAKE_RELEASE_MS;
-    const targetG = Math.max(shakeG, MIN_SHAKE_G);
-    heldShakeG = lerp(heldShakeG, targetG, getFilterGain(stepMs, responseMs));
+    const responseMs =
+      vibrationG > heldVibrationG ? VIBRATION_ATTACK_MS : VIBRATION_RELEASE_MS;
+    const targetG = Math.max(vibrationG, MIN_VIBRATION_G);
+    heldVibrationG = lerp(
+      heldVibrationG,
+      targetG,
+      getFilterGain(stepMs, responseMs)
+    );
 
     fastForce = lerpForce(
       fastForce,
@@ -66,13 +71,13 @@ export function createForceFilter() {
     );
 
     const smoothingMs = Math.min(
-      heldShakeG * STEADY_MS_PER_G,
+      heldVibrationG * STEADY_MS_PER_G,
       MAX_TIME_CONSTANT_MS
     );
-    const edgeRatio = edgeG / (heldShakeG * EDGE_SHAKE_FACTOR);
+    const edgeRatio = edgeG / (heldVibrationG * EDGE_VIBRATION_FACTOR);
     return Math.max(
       smoothingMs / (1 + edgeRatio ** 4),
-      heldShakeG * EDGE_MS_PER_G
+      heldVibrationG * EDGE_MS_PER_G
     );
   }
 

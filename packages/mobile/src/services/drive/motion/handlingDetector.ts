@@ -9,7 +9,7 @@ import {
 } from '../../../config/units';
 import type { Vector3 } from '../../../device/motion';
 import { clamp, lerp } from '../../../helpers/math';
-import type { GyroscopeVerdict } from '../mount/gyroscopeCheck';
+import type { GyroscopeStatus } from '../mount/gyroscopeCheck';
 import { getFilterGain, toForceG } from '../scalar';
 import {
   getCrossProduct,
@@ -19,15 +19,15 @@ import {
   projectOnPlane,
   subtractVectors,
 } from '../vector';
-import type { CarState } from './feltMotion';
 import type { MotionFeatures } from './motionFeatures';
+import type { CarState } from './sensedMotion';
 
 /** The limit rises with the gyroscope's usual noise. */
 const MIN_TILT_LIMIT_RAD = 4 * RADIANS_PER_DEGREE;
 const MAX_TILT_LIMIT_RAD = 7 * RADIANS_PER_DEGREE;
-const MAX_UNPROVEN_TILT_LIMIT_RAD = 11 * RADIANS_PER_DEGREE;
-const USUAL_TILT_FACTOR = 9;
-const USUAL_TILT_TIME_CONSTANT_MS = 10 * SECOND_MS;
+const MAX_UNVERIFIED_TILT_LIMIT_RAD = 11 * RADIANS_PER_DEGREE;
+const MEAN_TILT_FACTOR = 9;
+const MEAN_TILT_TIME_CONSTANT_MS = 10 * SECOND_MS;
 /** While handled, a smaller tilt shows that the hand is still there. */
 const HANDLED_LIMIT_FACTOR = 0.5;
 const BODY_ROLL_RAD_PER_G = 0.1;
@@ -49,17 +49,17 @@ const SETTLE_MS = SECOND_MS;
 interface HandlingContext {
   up: Vector3;
   car: CarState;
-  gyroscope: GyroscopeVerdict;
+  gyroscope: GyroscopeStatus;
 }
 
 /** The part of `tiltRad` that the car's own body roll does not explain. */
 function getHandTiltRad(
   features: MotionFeatures,
   tiltRad: Vector3,
-  gyroscope: GyroscopeVerdict
+  gyroscope: GyroscopeStatus
 ): number {
   const shiftG = subtractVectors(features.fastMeanG, features.slowMeanG);
-  // An unproven gyroscope is believed only as far as gravity has moved with it.
+  // An unverified gyroscope's tilt is limited to the shift in gravity.
   // That is doubled, because the car's own force may hide part of the shift.
   const maxRad =
     gyroscope === 'reliable'
@@ -78,7 +78,7 @@ function isOverturned(
 ): boolean {
   if (getDotProduct(mediumMeanG, up) < MIN_UPRIGHT_G) return true;
   return (
-    gyroscope === 'useless' &&
+    gyroscope === 'unusable' &&
     getLength(projectOnPlane(slowMeanG, up)) > MIN_STEEP_TILT_G &&
     getLength(slowMeanG) < MAX_GRAVITY_G
   );
@@ -92,7 +92,7 @@ function isSpinning(
   const yawRate = Math.abs(getDotProduct(features.meanRotationRadPerSec, up));
   if (yawRate < MIN_SPIN_RAD_PER_SEC) return false;
   const fullLockSpeedKmh = yawRate * MIN_TURN_RADIUS_M * KMH_PER_MPS;
-  // A stopped car is felt to pull away once it has gained the lock's speed.
+  // A pull-away is detected once a stopped car has gained LOCK_SPEED_KMH.
   const maxSpeedKmh =
     car.isMoving || car.speedKmh === null
       ? Infinity
@@ -104,18 +104,19 @@ function isSpinning(
     fullLockSpeedKmh
   );
   // Between two opposite bends, each mean passes through zero at its own time.
-  const feltG = Math.max(
+  const sensedG = Math.max(
     getLength(projectOnPlane(features.fastMeanG, up)),
     getLength(projectOnPlane(features.slowMeanG, up))
   );
   return (
-    toForceG(minSpeedKmh * yawRate) > feltG * SPIN_MARGIN_FACTOR + SPIN_MARGIN_G
+    toForceG(minSpeedKmh * yawRate) >
+    sensedG * SPIN_MARGIN_FACTOR + SPIN_MARGIN_G
   );
 }
 
 export function createHandlingDetector() {
   let settledAtMs = -Infinity;
-  let usualTiltRad = 0;
+  let meanTiltRad = 0;
 
   function isTilting(
     features: MotionFeatures,
@@ -124,15 +125,15 @@ export function createHandlingDetector() {
     const tiltRad = getCrossProduct(up, features.recentRotationRad);
     const isHandled = features.timeMs < settledAtMs;
     if (!isHandled) {
-      const gain = getFilterGain(features.stepMs, USUAL_TILT_TIME_CONSTANT_MS);
-      usualTiltRad = lerp(usualTiltRad, getLength(tiltRad), gain);
+      const gain = getFilterGain(features.stepMs, MEAN_TILT_TIME_CONSTANT_MS);
+      meanTiltRad = lerp(meanTiltRad, getLength(tiltRad), gain);
     }
     const limitRad = clamp(
-      usualTiltRad * USUAL_TILT_FACTOR,
+      meanTiltRad * MEAN_TILT_FACTOR,
       MIN_TILT_LIMIT_RAD,
       gyroscope === 'reliable'
         ? MAX_TILT_LIMIT_RAD
-        : MAX_UNPROVEN_TILT_LIMIT_RAD
+        : MAX_UNVERIFIED_TILT_LIMIT_RAD
     );
     const factor = isHandled ? HANDLED_LIMIT_FACTOR : 1;
     return getHandTiltRad(features, tiltRad, gyroscope) > limitRad * factor;
@@ -144,7 +145,7 @@ export function createHandlingDetector() {
   ): boolean {
     const { timeMs, fastMeanG } = features;
     const isRotating =
-      context.gyroscope !== 'useless' &&
+      context.gyroscope !== 'unusable' &&
       (isTilting(features, context) || isSpinning(features, context));
     const isFalling = getLength(fastMeanG) < MAX_FREE_FALL_G;
     if (isRotating || isFalling || isOverturned(features, context)) {

@@ -16,7 +16,7 @@ import {
 const FAST_MS = 60;
 const MEDIUM_MS = 300;
 const SLOW_MS = 800;
-const SHAKE_MS = 700;
+const VIBRATION_MS = 700;
 
 export interface MotionFeatures {
   timeMs: number;
@@ -34,7 +34,7 @@ export interface MotionFeatures {
   /** The rotation by which `slowMeanG` trails the phone. */
   recentRotationRad: Vector3;
   /** Mean size of the vibration. */
-  shakeG: number;
+  vibrationG: number;
 }
 
 /** `previous` is null for the first sample, and after a gap. */
@@ -51,7 +51,7 @@ export function getMotionFeatures(
     slowMeanG: accelerationG,
     meanRotationRadPerSec: ZERO_VECTOR,
     recentRotationRad: ZERO_VECTOR,
-    shakeG: 0,
+    vibrationG: 0,
   };
   // A plain mean at first, so that the first sample carries no extra weight.
   const getGain = (timeConstantMs: number) =>
@@ -81,6 +81,6 @@ export function getMotionFeatures(
       scaleVector(rotationRadPerSec, SLOW_MS / SECOND_MS),
       getFilterGain(stepMs, SLOW_MS)
     ),
-    shakeG: lerp(last.shakeG, deviationG, getGain(SHAKE_MS)),
+    vibrationG: lerp(last.vibrationG, deviationG, getGain(VIBRATION_MS)),
   };
 }

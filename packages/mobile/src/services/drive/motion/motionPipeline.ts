@@ -1,21 +1,21 @@
-// Runs each sample through the motion stages, and reports what the phone feels.
+// Runs each sample through the motion stages, to produce its SensedMotion.
 
 import { SAMPLE_INTERVAL_MS } from '../../../config/drive';
 import type { MotionSample } from '../../../device/motion';
 import { isTiltSignature } from '../mount/mountChange';
 import { createMountTracker } from '../mount/mountTracker';
 import { getDotProduct } from '../vector';
-import type { CarState, FeltMotion } from './feltMotion';
 import { createForceFilter, ZERO_FORCE } from './forceFilter';
 import { createHandlingDetector } from './handlingDetector';
 import { getMotionFeatures, type MotionFeatures } from './motionFeatures';
 import { createPullAwayDetector } from './pullAwayDetector';
+import type { CarState, SensedMotion } from './sensedMotion';
 import { createStillnessDetector } from './stillnessDetector';
 import { createWalkDetector } from './walkDetector';
 
 /** A longer step is a gap, and nothing is known about the motion during it. */
 export const MAX_SAMPLE_STEP_MS = 1500;
-const MIN_ROAD_SHAKE_G = 0.03;
+const MIN_ROAD_VIBRATION_G = 0.03;
 /** On the road, the car's heave hides the signature of a smaller tilt. */
 const MIN_ROAD_TILT_G = 0.25;
 
@@ -29,10 +29,10 @@ export function createMotionPipeline() {
   let previous: MotionFeatures | null = null;
   let isStill = false;
 
-  function feelMotion(features: MotionFeatures, car: CarState): FeltMotion {
-    const { timeMs, stepMs, accelerationG, shakeG } = features;
+  function runStages(features: MotionFeatures, car: CarState): SensedMotion {
+    const { timeMs, stepMs, accelerationG, vibrationG } = features;
     const { isMoving, isInCar } = car;
-    const gyroscope = mountTracker.getGyroscopeVerdict();
+    const gyroscope = mountTracker.getGyroscopeStatus();
     const up = mountTracker.getUp(features);
     const isInHand = detectHandling(features, { up, car, gyroscope });
     const isCarriedOnFoot = detectWalk(features, car, isInHand);
@@ -45,7 +45,7 @@ export function createMotionPipeline() {
     const rawForce = isMounted ? mount.toCarForce(accelerationG) : ZERO_FORCE;
     const force = filterForce(rawForce, features);
     const horizontalG = Math.hypot(force.longitudinalG, force.lateralG);
-    const isOnRoad = shakeG > MIN_ROAD_SHAKE_G;
+    const isOnRoad = vibrationG > MIN_ROAD_VIBRATION_G;
     const resemblesTilt =
       (!isOnRoad || horizontalG > MIN_ROAD_TILT_G) &&
       isTiltSignature(horizontalG, force.verticalG);
@@ -78,26 +78,27 @@ export function createMotionPipeline() {
       force,
       isMounted,
       isForwardLearned: mount.getFit().isForwardLearned,
-      isForceDoubtful: resemblesTilt || (isOnRoad && mount.isUnchecked(timeMs)),
+      isForceUncertain:
+        resemblesTilt || (isOnRoad && mount.isUnchecked(timeMs)),
       isStill,
       resemblesDriving:
         isMounted &&
         !isCarriedOnFoot &&
-        (!stillness.isSteady || stillness.shake === 'road'),
+        (!stillness.isSteady || stillness.vibration === 'road'),
       isPullingAway,
       isCarriedOnFoot,
     };
   }
 
   /** Returns null for a sample that is no newer than the previous one. */
-  function addSample(sample: MotionSample, car: CarState): FeltMotion | null {
+  function addSample(sample: MotionSample, car: CarState): SensedMotion | null {
     const stepMs = sample.timeMs - (previous?.timeMs ?? -Infinity);
     if (stepMs <= 0) return null;
     previous =
       stepMs > MAX_SAMPLE_STEP_MS
         ? getMotionFeatures(null, sample, SAMPLE_INTERVAL_MS)
         : getMotionFeatures(previous, sample, stepMs);
-    return feelMotion(previous, car);
+    return runStages(previous, car);
   }
 
   return { addSample, addFix: mountTracker.addFix };

@@ -1,5 +1,5 @@
-// Feels a stopped car drive off: by the speed that its force adds up to, or, in
-// a very soft start with no fix, by the return of the road's shake.
+// Detects that a stopped car pulls away: from the integral of its force or, in
+// a very soft start with no fix, from the return of road vibration.
 
 import { LOCK_SPEED_KMH } from '../../../config/drive';
 import { SECOND_MS } from '../../../config/units';
@@ -7,14 +7,14 @@ import { clamp, lerp } from '../../../helpers/math';
 import { createConditionTimer } from '../conditionTimer';
 import { getFilterGain, KMH_PER_G_SEC } from '../scalar';
 import type { CarForce } from '../types';
-import type { CarState } from './feltMotion';
 import type { MotionFeatures } from './motionFeatures';
+import type { CarState } from './sensedMotion';
 import type { Stillness } from './stillnessDetector';
 
 const REST_TIME_CONSTANT_MS = 2 * SECOND_MS;
 /** The integral leaks, so that a sensor's offset never adds up to a speed. */
 const LEAK_TIME_CONSTANT_MS = 10 * SECOND_MS;
-const MIN_ROAD_SHAKE_MS = 5 * SECOND_MS;
+const MIN_ROAD_VIBRATION_MS = 5 * SECOND_MS;
 
 function createAxisIntegrator() {
   let restG = 0;
@@ -42,13 +42,13 @@ function createAxisIntegrator() {
 export function createPullAwayDetector() {
   const integrateForward = createAxisIntegrator();
   const integrateLeft = createAxisIntegrator();
-  const roadShakeTimer = createConditionTimer();
+  const roadVibrationTimer = createConditionTimer();
   let hasStood = false;
 
   return function detectPullAway(
     { timeMs, stepMs }: MotionFeatures,
     { longitudinalG, lateralG }: CarForce,
-    { isStill, shake }: Stillness,
+    { isStill, vibration }: Stillness,
     { isInCar, hasFreshSpeed }: CarState
   ): boolean {
     hasStood ||= isStill;
@@ -60,12 +60,13 @@ export function createPullAwayDetector() {
       integrateLeft(leftG, stepMs, isStill)
     );
     const hasGainedSpeed = speedKmh > LOCK_SPEED_KMH;
-    roadShakeTimer.update(shake === 'road' && !hasFreshSpeed, timeMs);
+    roadVibrationTimer.update(vibration === 'road' && !hasFreshSpeed, timeMs);
 
-    // A phone that is nudged on a desk shows a force too, but no shake.
-    if (!isInCar) return hasGainedSpeed && hasStood && shake !== 'standing';
+    // A phone that is nudged on a desk shows a force too, but no vibration.
+    if (!isInCar) return hasGainedSpeed && hasStood && vibration !== 'standing';
     return (
-      hasGainedSpeed || roadShakeTimer.hasHeldFor(MIN_ROAD_SHAKE_MS, timeMs)
+      hasGainedSpeed ||
+      roadVibrationTimer.hasHeldFor(MIN_ROAD_VIBRATION_MS, timeMs)
     );
   };
 }

@@ -1,12 +1,12 @@
 // Decides whether the phone is still: no sustained force, no turning, and no
-// more shake than it showed when the car last stood.
+// more vibration than it showed when the car last stood.
 
 import { SECOND_MS } from '../../../config/units';
 import { lerp } from '../../../helpers/math';
 import { getFilterGain } from '../scalar';
 import { getLength, lerpVector, subtractVectors, ZERO_VECTOR } from '../vector';
-import type { CarState } from './feltMotion';
 import type { MotionFeatures } from './motionFeatures';
+import type { CarState } from './sensedMotion';
 
 const BASELINE_TIME_CONSTANT_MS = 1.5 * SECOND_MS;
 const MAX_FORCE_CHANGE_G = 0.035;
@@ -15,14 +15,14 @@ const MIN_SUSTAINED_FORCE_G = 0.15;
 const MAX_YAW_RAD_PER_SEC = 0.05;
 const STANDING_TIME_CONSTANT_MS = 2 * SECOND_MS;
 const CRUISING_TIME_CONSTANT_MS = 10 * SECOND_MS;
-const STANDING_SHAKE_FACTOR = 1.5;
-const SHAKE_MARGIN_G = 0.002;
-/** The limit's share of the cruising shake, while the car has not yet stood. */
-const CRUISING_SHAKE_FACTOR = 0.35;
-/** This share of the cruising shake feels like the road. */
-const ROAD_SHAKE_FACTOR = 0.5;
-/** Outside a drive, this much is always allowed: typing shakes a desk. */
-const DESK_SHAKE_G = 0.02;
+const STANDING_VIBRATION_FACTOR = 1.5;
+const VIBRATION_MARGIN_G = 0.002;
+/** The limit's share of the cruising vibration, while the car has not yet stood. */
+const CRUISING_VIBRATION_FACTOR = 0.35;
+/** This share of the cruising vibration is graded as `road`. */
+const ROAD_VIBRATION_FACTOR = 0.5;
+/** Outside a drive, this much is always allowed: typing vibrates a desk. */
+const DESK_VIBRATION_G = 0.02;
 
 interface StillnessContext extends Pick<CarState, 'locatedState' | 'isInCar'> {
   isHandled: boolean;
@@ -36,33 +36,36 @@ export interface Stillness {
   /** No sustained force and no turning. */
   isSteady: boolean;
   /** `raised` lies between the two, like a rougher idle than at the last stop. */
-  shake: 'standing' | 'raised' | 'road';
+  vibration: 'standing' | 'raised' | 'road';
 }
 
 export function createStillnessDetector() {
   let baselineG = ZERO_VECTOR;
-  let standingShakeG: number | null = null;
-  let cruisingShakeG: number | null = null;
+  let standingVibrationG: number | null = null;
+  let cruisingVibrationG: number | null = null;
 
-  function gradeShake(shakeG: number, isInCar: boolean): Stillness['shake'] {
+  function gradeVibration(
+    vibrationG: number,
+    isInCar: boolean
+  ): Stillness['vibration'] {
     const standingLimitG =
-      standingShakeG === null
-        ? (cruisingShakeG ?? 0) * CRUISING_SHAKE_FACTOR
-        : standingShakeG * STANDING_SHAKE_FACTOR + SHAKE_MARGIN_G;
-    const isDeskShake = !isInCar && shakeG < DESK_SHAKE_G;
-    if (shakeG < standingLimitG || isDeskShake) return 'standing';
-    const roadShakeG =
-      (cruisingShakeG ?? 0) * ROAD_SHAKE_FACTOR + SHAKE_MARGIN_G;
-    return shakeG > roadShakeG ? 'road' : 'raised';
+      standingVibrationG === null
+        ? (cruisingVibrationG ?? 0) * CRUISING_VIBRATION_FACTOR
+        : standingVibrationG * STANDING_VIBRATION_FACTOR + VIBRATION_MARGIN_G;
+    const isDeskVibration = !isInCar && vibrationG < DESK_VIBRATION_G;
+    if (vibrationG < standingLimitG || isDeskVibration) return 'standing';
+    const roadVibrationG =
+      (cruisingVibrationG ?? 0) * ROAD_VIBRATION_FACTOR + VIBRATION_MARGIN_G;
+    return vibrationG > roadVibrationG ? 'road' : 'raised';
   }
 
   return function detectStillness(
-    { stepMs, ageMs, mediumMeanG, shakeG }: MotionFeatures,
+    { stepMs, ageMs, mediumMeanG, vibrationG }: MotionFeatures,
     context: StillnessContext
   ): Stillness {
-    function averageShake(meanG: number | null, timeConstantMs: number) {
-      if (meanG === null) return shakeG;
-      return lerp(meanG, shakeG, getFilterGain(stepMs, timeConstantMs));
+    function averageVibration(meanG: number | null, timeConstantMs: number) {
+      if (meanG === null) return vibrationG;
+      return lerp(meanG, vibrationG, getFilterGain(stepMs, timeConstantMs));
     }
 
     const baselineMs = Math.min(BASELINE_TIME_CONSTANT_MS, ageMs - stepMs);
@@ -81,15 +84,21 @@ export function createStillnessDetector() {
       Math.abs(context.yawRadPerSec) < MAX_YAW_RAD_PER_SEC;
 
     if (context.locatedState === 'standing' && isSteady) {
-      standingShakeG = averageShake(standingShakeG, STANDING_TIME_CONSTANT_MS);
+      standingVibrationG = averageVibration(
+        standingVibrationG,
+        STANDING_TIME_CONSTANT_MS
+      );
     } else if (context.locatedState === 'cruising') {
-      cruisingShakeG = averageShake(cruisingShakeG, CRUISING_TIME_CONSTANT_MS);
+      cruisingVibrationG = averageVibration(
+        cruisingVibrationG,
+        CRUISING_TIME_CONSTANT_MS
+      );
     }
-    const shake = gradeShake(shakeG, context.isInCar);
+    const vibration = gradeVibration(vibrationG, context.isInCar);
     return {
-      isStill: isSteady && shake === 'standing' && !context.isHandled,
+      isStill: isSteady && vibration === 'standing' && !context.isHandled,
       isSteady,
-      shake,
+      vibration,
     };
   };
 }

@@ -5,8 +5,8 @@ import { lerp } from '../../../helpers/math';
 import { createConditionTimer } from '../conditionTimer';
 import { getFilterGain } from '../scalar';
 import { getLength } from '../vector';
-import type { CarState } from './feltMotion';
 import type { MotionFeatures } from './motionFeatures';
+import type { CarState } from './sensedMotion';
 
 const BOUNCE_TIME_CONSTANT_MS = SECOND_MS;
 const MIN_BOUNCE_G = 0.07;

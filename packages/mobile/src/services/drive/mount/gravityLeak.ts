@@ -10,7 +10,7 @@ const SLOPE_GAIN = 0.2;
 const MAX_SLOPE_ERROR_G = 0.05;
 const MIN_LEAN_FORCE_G = 0.1;
 const MAX_LEAN_FACTOR = 1.2;
-/** Limits one observation's ratio of felt to located force, around 1. */
+/** Limits one observation's ratio of sensed to located force, around 1. */
 const MAX_RATIO_ERROR = 0.35;
 const LEAN_RETENTION = 0.99;
 /** How much located force the initial factor of 1 is worth, in g·s. */
@@ -19,7 +19,7 @@ const INITIAL_LEAN_EVIDENCE = 1;
 export function createGravityLeak() {
   let gradeG = 0;
   let camberG = 0;
-  let feltSum = INITIAL_LEAN_EVIDENCE;
+  let sensedSum = INITIAL_LEAN_EVIDENCE;
   let locatedSum = INITIAL_LEAN_EVIDENCE;
   let leanFactor = 1;
 
@@ -36,8 +36,8 @@ export function createGravityLeak() {
   }
 
   /** A steady force that location does not show is the road's slope. */
-  function trackSlope(felt: CarForce, located: Observation): void {
-    const { longitudinalG, lateralG } = removeLeak(felt);
+  function trackSlope(sensed: CarForce, located: Observation): void {
+    const { longitudinalG, lateralG } = removeLeak(sensed);
     const getCorrectionG = (errorG: number) =>
       SLOPE_GAIN * clamp(errorG, -MAX_SLOPE_ERROR_G, MAX_SLOPE_ERROR_G);
     gradeG += getCorrectionG(longitudinalG - located.longitudinalG);
@@ -46,32 +46,32 @@ export function createGravityLeak() {
     }
   }
 
-  /** Soft springs make every force feel up to a fifth stronger than it is. */
-  function trackLean(felt: CarForce, located: Observation): void {
+  /** Soft springs overstate every sensed force by up to a fifth. */
+  function trackLean(sensed: CarForce, located: Observation): void {
     const locatedG = getLocatedForceG(located);
-    const feltG = Math.hypot(
-      felt.longitudinalG - gradeG,
-      felt.lateralG - camberG
+    const sensedG = Math.hypot(
+      sensed.longitudinalG - gradeG,
+      sensed.lateralG - camberG
     );
     if (
       !located.isLateralKnown ||
-      Math.min(locatedG, feltG) < MIN_LEAN_FORCE_G
+      Math.min(locatedG, sensedG) < MIN_LEAN_FORCE_G
     ) {
       return;
     }
     const ratio = clamp(
-      feltG / locatedG,
+      sensedG / locatedG,
       1 - MAX_RATIO_ERROR,
       1 + MAX_RATIO_ERROR
     );
-    feltSum = feltSum * LEAN_RETENTION + locatedG * ratio;
+    sensedSum = sensedSum * LEAN_RETENTION + locatedG * ratio;
     locatedSum = locatedSum * LEAN_RETENTION + locatedG;
-    leanFactor = clamp(feltSum / locatedSum, 1, MAX_LEAN_FACTOR);
+    leanFactor = clamp(sensedSum / locatedSum, 1, MAX_LEAN_FACTOR);
   }
 
-  function addObservation(felt: CarForce, located: Observation): void {
-    trackLean(felt, located);
-    trackSlope(felt, located);
+  function addObservation(sensed: CarForce, located: Observation): void {
+    trackLean(sensed, located);
+    trackSlope(sensed, located);
   }
 
   return { removeLeak, addObservation };

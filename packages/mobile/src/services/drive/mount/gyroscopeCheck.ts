@@ -10,8 +10,8 @@ const MIN_RELIABLE_AGREEMENT = 0.75;
 const MAX_USELESS_AGREEMENT = 0.5;
 const RETENTION = 0.98;
 
-/** A missing gyroscope is `useless` too. */
-export type GyroscopeVerdict = 'unproven' | 'reliable' | 'useless';
+/** A missing gyroscope is `unusable` too. */
+export type GyroscopeStatus = 'unverified' | 'reliable' | 'unusable';
 
 export function createGyroscopeCheck() {
   let agreementSum = 0;
@@ -31,12 +31,12 @@ export function createGyroscopeCheck() {
     evidence = evidence * RETENTION + turnRate;
   }
 
-  function getVerdict(): GyroscopeVerdict {
-    if (evidence < MIN_EVIDENCE) return 'unproven';
+  function getStatus(): GyroscopeStatus {
+    if (evidence < MIN_EVIDENCE) return 'unverified';
     const agreement = agreementSum / evidence;
     if (agreement >= MIN_RELIABLE_AGREEMENT) return 'reliable';
-    return agreement <= MAX_USELESS_AGREEMENT ? 'useless' : 'unproven';
+    return agreement <= MAX_USELESS_AGREEMENT ? 'unusable' : 'unverified';
   }
 
-  return { compareYawRates, getVerdict };
+  return { compareYawRates, getStatus };
 }

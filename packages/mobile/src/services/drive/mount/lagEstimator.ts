@@ -1,5 +1,5 @@
 // Estimates how late this phone's fixes are. It compares only the magnitudes of
-// the felt and the located force, so it works before forward is known.
+// the sensed and the located force, so it works before forward is known.
 
 import type { Vector3 } from '../../../device/motion';
 import { toForceG } from '../scalar';
@@ -9,7 +9,7 @@ import type { MotionHistory } from './motionHistory';
 
 const CANDIDATE_LAGS_MS = [0, 400, 800, 1200, 1600, 2200, 3000, 4000];
 const TYPICAL_LAG_MS = 800;
-/** The typical lag's head start, for each millisecond of distance from it. */
+/** A candidate's initial cost, per millisecond from TYPICAL_LAG_MS. */
 const PRIOR_COST_PER_MS = 0.0001;
 const MIN_FORCE_G = 0.05;
 /** Caps the cost of a speed jump, which no lag explains. */
@@ -36,8 +36,8 @@ export function createLagEstimator() {
       const { lagMs, cost } = candidate;
       const mean = history.getMean(startMs - lagMs, endMs - lagMs);
       if (mean === null) return;
-      const feltG = getLength(projectOnPlane(mean.accelerationG, up));
-      const errorG = Math.min(Math.abs(feltG - locatedG), MAX_ERROR_G);
+      const sensedG = getLength(projectOnPlane(mean.accelerationG, up));
+      const errorG = Math.min(Math.abs(sensedG - locatedG), MAX_ERROR_G);
       candidate.cost = cost * COST_RETENTION + errorG;
     }
   }

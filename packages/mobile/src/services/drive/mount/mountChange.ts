@@ -47,7 +47,7 @@ export function isTilted(observation: Observation, fit: MountFit): boolean {
   );
 }
 
-/** True when every felt force is turned from the located one by one angle. */
+/** True when every sensed force is turned from the located one by one angle. */
 export function isTurnedAboutVertical(
   manoeuvres: readonly Observation[],
   axes: CarAxes

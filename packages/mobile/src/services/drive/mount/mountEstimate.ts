@@ -25,7 +25,7 @@ const MAX_CAR_FORCE_G = 1.4;
 const MAX_UNLOCATED_FORCE_G = 0.07;
 const TILTED_OBSERVATION_COUNT = 3;
 const TURNED_OBSERVATION_COUNT = 6;
-/** Until then, a disagreement is more likely the fit's fault than the data's. */
+/** With fewer located observations, the fit is too rough to reject outliers. */
 const MIN_LOCATED_COUNT = 6;
 
 /** `knownAxes` are earlier mounts, which the phone may be in again. */
@@ -53,7 +53,7 @@ export function createMountEstimate(
     };
   }
 
-  function learnFrom(observation: Observation): void {
+  function updateFit(observation: Observation): void {
     const isLocated = observation.source !== 'unlocated';
     if (isLocated) locatedCount += 1;
     const isFitTrusted = isLocated && locatedCount > MIN_LOCATED_COUNT;
@@ -84,7 +84,7 @@ export function createMountEstimate(
     if (observation.startMs < mountedAtMs) return;
     if (getLocatedForceG(observation) > MAX_CAR_FORCE_G) return;
     tiltedCount = isTilted(observation, fit) ? tiltedCount + 1 : 0;
-    releaseObservations(observation).forEach(learnFrom);
+    releaseObservations(observation).forEach(updateFit);
   }
 
   return {

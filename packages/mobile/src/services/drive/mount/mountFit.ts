@@ -1,4 +1,4 @@
-// Finds the rotation that best maps the located forces onto the felt ones:
+// Finds the rotation that best maps the located forces onto the sensed ones:
 // acceleration = gravity + forward * longitudinalG + left * lateralG.
 
 import type { Vector3 } from '../../../device/motion';
@@ -24,7 +24,7 @@ import {
 /** In g²·s, like all evidence here. One second at 0.1 g gives 0.01. */
 const ASSUMPTION_EVIDENCE = 0.004;
 const MIN_LEARNED_EVIDENCE = 0.02;
-/** Noisy fixes yield evidence too, but it hardly agrees with what was felt. */
+/** Noisy fixes yield evidence too, but it hardly agrees with the sensors. */
 const MIN_COHERENCE = 0.3;
 const FULL_COHERENCE = 0.65;
 const OUTLIER_SCALE_G = 0.08;
@@ -56,7 +56,7 @@ function getMoments(observations: readonly Observation[], up: Vector3 | null) {
   let longitudinalSum = 0;
   let lateralSum = 0;
   let locatedSquareSum = 0;
-  let feltSquareSum = 0;
+  let sensedSquareSum = 0;
   let sum = ZERO_VECTOR;
   let byLongitudinal = ZERO_VECTOR;
   let byLateral = ZERO_VECTOR;
@@ -68,7 +68,7 @@ function getMoments(observations: readonly Observation[], up: Vector3 | null) {
     longitudinalSum += weight * longitudinalG;
     lateralSum += weight * lateralG;
     locatedSquareSum += weight * (longitudinalG ** 2 + lateralG ** 2);
-    feltSquareSum += weight * getDotProduct(accelerationG, accelerationG);
+    sensedSquareSum += weight * getDotProduct(accelerationG, accelerationG);
     sum = addScaled(sum, accelerationG, weight);
     byLongitudinal = addScaled(
       byLongitudinal,
@@ -80,11 +80,11 @@ function getMoments(observations: readonly Observation[], up: Vector3 | null) {
   const mean = scaleVector(sum, 1 / weightSum);
   const locatedSpread =
     locatedSquareSum - (longitudinalSum ** 2 + lateralSum ** 2) / weightSum;
-  const feltSpread = feltSquareSum - getDotProduct(sum, mean);
+  const sensedSpread = sensedSquareSum - getDotProduct(sum, mean);
   return {
     mean,
     /** The evidence that there would be if the two forces agreed exactly. */
-    maxEvidence: Math.max((locatedSpread + feltSpread) / 2, Number.EPSILON),
+    maxEvidence: Math.max((locatedSpread + sensedSpread) / 2, Number.EPSILON),
     meanLongitudinalG: longitudinalSum / weightSum,
     meanLateralG: lateralSum / weightSum,
     forwardEvidence: addScaled(byLongitudinal, mean, -longitudinalSum),

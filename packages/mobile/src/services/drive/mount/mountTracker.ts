@@ -1,5 +1,5 @@
 // Keeps a mount estimate for wherever the phone is now: it pauses learning
-// while the phone is handled, and starts afresh once it has moved.
+// while the phone is handled, and resets once it has moved.
 
 import { RADIANS_PER_DEGREE, SECOND_MS } from '../../../config/units';
 import type { Vector3 } from '../../../device/motion';
@@ -13,7 +13,7 @@ import {
   scaleVector,
 } from '../vector';
 import { estimateGravity, rotateAxes } from './axes';
-import type { GyroscopeVerdict } from './gyroscopeCheck';
+import type { GyroscopeStatus } from './gyroscopeCheck';
 import { createMountEstimate } from './mountEstimate';
 import { createObservationSource } from './observationSource';
 
@@ -43,7 +43,7 @@ type MountPhase = LevellingPhase | HandledPhase | { name: 'mounted' };
 interface MountContext {
   isHandled: boolean;
   isStanding: boolean;
-  gyroscope: GyroscopeVerdict;
+  gyroscope: GyroscopeStatus;
 }
 
 function startLevelling(knownAxes: CarAxes[]): MountPhase {
@@ -126,7 +126,7 @@ export function createMountTracker() {
   function addSample(features: MotionFeatures, context: MountContext): void {
     observations.addSample(features, getUp(features));
     if (context.isHandled) {
-      phase = trackHandling(features, context.gyroscope !== 'useless');
+      phase = trackHandling(features, context.gyroscope !== 'unusable');
     } else if (phase.name === 'handled') {
       phase = finishHandling(phase);
     } else if (phase.name === 'levelling') {
@@ -155,7 +155,7 @@ export function createMountTracker() {
     addSample,
     addFix,
     getUp,
-    getGyroscopeVerdict: observations.getGyroscopeVerdict,
+    getGyroscopeStatus: observations.getGyroscopeStatus,
     getEstimate: () => estimate,
     isMounted: () => phase.name === 'mounted',
   };

@@ -1,4 +1,4 @@
-// One comparison of the felt force with the force derived from location.
+// One comparison of the sensed force with the force derived from location.
 
 import type { Vector3 } from '../../../device/motion';
 import { getLength, projectOnPlane } from '../vector';
@@ -40,8 +40,8 @@ export function getLocatedForceG(observation: Observation): number {
   return Math.hypot(observation.longitudinalG, observation.lateralG);
 }
 
-/** Felt minus located horizontal force. It does not depend on forward. */
+/** Sensed minus located horizontal force. It does not depend on forward. */
 export function getExcessForceG(observation: Observation, up: Vector3): number {
-  const feltG = getLength(projectOnPlane(observation.accelerationG, up));
-  return feltG - getLocatedForceG(observation);
+  const sensedG = getLength(projectOnPlane(observation.accelerationG, up));
+  return sensedG - getLocatedForceG(observation);
 }

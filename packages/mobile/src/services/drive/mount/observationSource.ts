@@ -1,5 +1,5 @@
-// Pairs what the phone felt with what location says that the car did meanwhile,
-// about once a second.
+// Pairs the sensed force with the force derived from location over the same
+// interval, about once a second.
 
 import type { Vector3 } from '../../../device/motion';
 import type { GradedFix } from '../input/validation';
@@ -7,8 +7,8 @@ import type { MotionFeatures } from '../motion/motionFeatures';
 import { toForceG } from '../scalar';
 import { getDotProduct } from '../vector';
 import { createFixIntervals, type FixInterval } from './fixIntervals';
+import { createForceClassifier } from './forceClassifier';
 import { createGyroscopeCheck } from './gyroscopeCheck';
-import { createInertialClues } from './inertialClues';
 import { createLagEstimator } from './lagEstimator';
 import { createMotionHistory, type MeanMotion } from './motionHistory';
 import type { MountFit } from './mountFit';
@@ -23,20 +23,20 @@ const LOCATED_TIMEOUT_MS = 3500;
 const MAX_STANDING_SPEED_KMH = 1.5;
 const MAX_GYROSCOPE_BIAS_RAD_PER_SEC = 0.025;
 /** As a fraction of the lateral force that the heading implies. */
-const MAX_FELT_TURN_ERROR = 0.4;
+const MAX_SENSED_TURN_ERROR = 0.4;
 const WEAK_FIX_WEIGHT = 0.5;
 
 export function createObservationSource() {
   const fixIntervals = createFixIntervals();
   const lagEstimator = createLagEstimator();
   const gyroscopeCheck = createGyroscopeCheck();
-  const interpretForce = createInertialClues();
+  const classifyForce = createForceClassifier();
   let history = createMotionHistory();
   let nextUnlocatedMs = -Infinity;
   let hasGyroscope = false;
 
-  const getGyroscopeVerdict = () =>
-    hasGyroscope ? gyroscopeCheck.getVerdict() : 'useless';
+  const getGyroscopeStatus = () =>
+    hasGyroscope ? gyroscopeCheck.getStatus() : 'unusable';
 
   function addSample(features: MotionFeatures, up: Vector3): void {
     const { timeMs, stepMs, accelerationG } = features;
@@ -69,21 +69,21 @@ export function createObservationSource() {
         isAccurate: true,
       });
     }
-    return interpretForce(
+    return classifyForce(
       createRestObservation(mean.accelerationG, startMs, isStanding),
-      getGyroscopeVerdict() === 'useless' ? 0 : mean.yawRadPerSec,
+      getGyroscopeStatus() === 'unusable' ? 0 : mean.yawRadPerSec,
       fit
     );
   }
 
-  /** Takes the lateral force from the heading, unless the gyroscope knows better. */
+  /** Takes the lateral force from the heading, unless the gyroscope fits better. */
   function observeMovement(
     interval: FixInterval,
     mean: MeanMotion,
     startMs: number,
     up: Vector3
   ): Observation {
-    const observeWith = (yawRadPerSec: number | null): Observation => ({
+    const createObservation = (yawRadPerSec: number | null): Observation => ({
       source: 'moving',
       startMs,
       accelerationG: mean.accelerationG,
@@ -93,23 +93,23 @@ export function createObservationSource() {
       endSpeedKmh: interval.endSpeedKmh,
       weight: interval.isAccurate ? 1 : WEAK_FIX_WEIGHT,
     });
-    const byHeading = observeWith(interval.yawRadPerSec);
-    const byGyroscope = observeWith(mean.yawRadPerSec);
+    const byHeading = createObservation(interval.yawRadPerSec);
+    const byGyroscope = createObservation(mean.yawRadPerSec);
     const headingErrorG = Math.abs(getExcessForceG(byHeading, up));
     const gyroscopeErrorG = Math.abs(getExcessForceG(byGyroscope, up));
 
-    const isTurnFelt =
-      headingErrorG < Math.abs(byHeading.lateralG) * MAX_FELT_TURN_ERROR;
-    if (isTurnFelt && interval.yawRadPerSec !== null) {
+    const isTurnSensed =
+      headingErrorG < Math.abs(byHeading.lateralG) * MAX_SENSED_TURN_ERROR;
+    if (isTurnSensed && interval.yawRadPerSec !== null) {
       gyroscopeCheck.compareYawRates(mean.yawRadPerSec, interval.yawRadPerSec);
     }
-    const verdict = getGyroscopeVerdict();
+    const gyroscopeStatus = getGyroscopeStatus();
     const isDisputed =
       Math.abs(mean.yawRadPerSec - (interval.yawRadPerSec ?? Infinity)) >
       MAX_GYROSCOPE_BIAS_RAD_PER_SEC;
     const isGyroscopeBetter =
-      verdict === 'reliable' ||
-      (verdict === 'unproven' && gyroscopeErrorG < headingErrorG);
+      gyroscopeStatus === 'reliable' ||
+      (gyroscopeStatus === 'unverified' && gyroscopeErrorG < headingErrorG);
     return isDisputed && isGyroscopeBetter ? byGyroscope : byHeading;
   }
 
@@ -131,6 +131,6 @@ export function createObservationSource() {
     addSample,
     addFix,
     pollUnlocated,
-    getGyroscopeVerdict,
+    getGyroscopeStatus,
   };
 }

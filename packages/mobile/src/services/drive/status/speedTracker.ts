@@ -11,12 +11,12 @@ import {
 } from '../../../config/drive';
 import { SECOND_MS } from '../../../config/units';
 import type { GradedFix } from '../input/validation';
-import type { CarState } from '../motion/feltMotion';
+import type { CarState } from '../motion/sensedMotion';
 
-/** A receiver at rest reads up to this, however much the phone shakes. */
+/** A receiver at rest reads up to this, however much the phone vibrates. */
 const NOISE_FLOOR_KMH = 1.5;
 /** How long after fixes cease at a stop the car is surely still standing. */
-const SILENT_STANDING_MS = 8 * SECOND_MS;
+const STANDING_TIMEOUT_MS = 8 * SECOND_MS;
 /** Fixes lag, so they go on reading zero for this long after a pull-away. */
 const PULL_AWAY_GRACE_MS = 3500;
 
@@ -29,7 +29,7 @@ export function createSpeedTracker() {
   let pullAwayAtMs = -Infinity;
 
   const hasFreshSpeed = (nowMs: number) => nowMs - reportedAtMs <= FIX_STALE_MS;
-  const hasBeenSilentFor = (durationMs: number, nowMs: number) =>
+  const hasNoSpeedFor = (durationMs: number, nowMs: number) =>
     nowMs - reportedAtMs >= durationMs;
   const isPullingAway = (nowMs: number) =>
     nowMs - pullAwayAtMs < PULL_AWAY_GRACE_MS;
@@ -77,10 +77,11 @@ export function createSpeedTracker() {
   /** Applies the rules for fixes that have ceased. */
   function advanceTo(nowMs: number): void {
     if (speedKmh === null) return;
-    const isSilent = hasBeenSilentFor(LOCK_RELEASE_MS, nowMs);
+    const hasFixTimedOut = hasNoSpeedFor(LOCK_RELEASE_MS, nowMs);
     const hasPulledAway = isMoving && isPullingAway(reportedAtMs);
     // Some phones send no fixes while the car stands.
-    if (isSilent && speedKmh <= LOCK_SPEED_KMH && !hasPulledAway) markStopped();
+    if (hasFixTimedOut && speedKmh <= LOCK_SPEED_KMH && !hasPulledAway)
+      markStopped();
     else if (!hasFreshSpeed(nowMs)) speedKmh = null;
   }
 
@@ -91,7 +92,7 @@ export function createSpeedTracker() {
       speedKmh === 0 &&
       !isMoving &&
       (reportedKmh < DOZE_SPEED_KMH || !hasFreshSpeed(nowMs)) &&
-      !hasBeenSilentFor(SILENT_STANDING_MS, nowMs);
+      !hasNoSpeedFor(STANDING_TIMEOUT_MS, nowMs);
     return isStanding ? 'standing' : null;
   }
 
@@ -106,7 +107,7 @@ export function createSpeedTracker() {
       reportedAtMs = -Infinity;
     },
     hasFreshSpeed,
-    hasBeenSilentFor,
+    hasNoSpeedFor,
     isPullingAway,
     getLocatedState,
     getSpeedKmh: () => speedKmh,

@@ -1,9 +1,9 @@
-// Combines fixes, felt motion and elapsed time into the drive's status.
+// Combines fixes, sensed motion and elapsed time into the drive's status.
 
 import { AWAIT_FIX_TIMEOUT_MS, STILL_STOP_MS } from '../../../config/drive';
 import { SECOND_MS } from '../../../config/units';
 import type { GradedFix } from '../input/validation';
-import type { CarState, FeltMotion } from '../motion/feltMotion';
+import type { CarState, SensedMotion } from '../motion/sensedMotion';
 import type { DriveStatus } from '../types';
 import { createFixBadge } from './fixBadge';
 import { createMovementLock } from './movementLock';
@@ -33,12 +33,12 @@ export function createStatusTracker(
     if (fix.speedKmh !== null) awaitFixUntilMs = -Infinity;
   }
 
-  function addMotion(felt: FeltMotion): void {
-    stillness.addMotion(felt);
-    trip.addMotion(felt);
-    if (felt.isPullingAway) speed.markPullAway(felt.timeMs);
-    // Outside a drive, what felt like a pull-away was the phone being lifted.
-    if (!felt.isMounted && !trip.isUnderWay()) speed.cancelPullAway();
+  function addMotion(sensed: SensedMotion): void {
+    stillness.addMotion(sensed);
+    trip.addMotion(sensed);
+    if (sensed.isPullingAway) speed.markPullAway(sensed.timeMs);
+    // Outside a drive, an apparent pull-away was the phone being lifted.
+    if (!sensed.isMounted && !trip.isUnderWay()) speed.cancelPullAway();
   }
 
   function advanceTo(nowMs: number): void {
@@ -48,7 +48,7 @@ export function createStatusTracker(
     if (!speed.hasFreshSpeed(nowMs)) {
       if (
         stillness.hasBeenStillFor(STILL_STOP_MS, nowMs) &&
-        speed.hasBeenSilentFor(STILL_STOP_MS, nowMs)
+        speed.hasNoSpeedFor(STILL_STOP_MS, nowMs)
       ) {
         speed.markStopped();
         trip.markStoppedSince(nowMs - STILL_STOP_MS);
@@ -61,7 +61,9 @@ export function createStatusTracker(
   function canUnlock(nowMs: number): boolean {
     const hasGoodSpeed =
       badge.getQuality(nowMs) === 'good' && speed.hasFreshSpeed(nowMs);
-    return lock.isLocked() && !hasGoodSpeed && !stillness.isDrivingFelt(nowMs);
+    return (
+      lock.isLocked() && !hasGoodSpeed && !stillness.isDrivingSensed(nowMs)
+    );
   }
 
   return {

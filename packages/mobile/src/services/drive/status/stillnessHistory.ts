@@ -1,12 +1,12 @@
-// How long the phone has been still, or has felt driving. Without samples it
+// How long the phone has been still, or has sensed driving. Without samples it
 // reports neither.
 
 import { SECOND_MS } from '../../../config/units';
 import { createConditionTimer } from '../conditionTimer';
-import type { FeltMotion } from '../motion/feltMotion';
 import { MAX_SAMPLE_STEP_MS } from '../motion/motionPipeline';
+import type { SensedMotion } from '../motion/sensedMotion';
 
-/** Longer than a finger shakes the phone while it holds "Stopped?". */
+/** Longer than a finger vibrates the phone while it holds "Stopped?". */
 const DRIVING_START_MS = 5 * SECOND_MS;
 const DRIVING_END_MS = 2 * SECOND_MS;
 
@@ -16,22 +16,22 @@ export function createStillnessHistory(startMs: number) {
   // A cached fix can arrive before the first sample, and must not lock a desk.
   let isStill = true;
   let lastSampleMs = startMs;
-  let isDrivingFelt = true;
+  let isDrivingSensed = true;
 
   const hasSamples = (nowMs: number) =>
     nowMs - lastSampleMs <= MAX_SAMPLE_STEP_MS;
 
-  function addMotion(felt: FeltMotion): void {
-    const { timeMs, resemblesDriving } = felt;
+  function addMotion(sensed: SensedMotion): void {
+    const { timeMs, resemblesDriving } = sensed;
     if (!hasSamples(timeMs)) stillTimer.reset();
     lastSampleMs = timeMs;
-    isStill = felt.isStill;
+    isStill = sensed.isStill;
     stillTimer.update(isStill, timeMs);
 
-    changeTimer.update(resemblesDriving !== isDrivingFelt, timeMs);
-    const delayMs = isDrivingFelt ? DRIVING_END_MS : DRIVING_START_MS;
-    if (felt.isPullingAway || changeTimer.hasHeldFor(delayMs, timeMs)) {
-      isDrivingFelt = resemblesDriving;
+    changeTimer.update(resemblesDriving !== isDrivingSensed, timeMs);
+    const delayMs = isDrivingSensed ? DRIVING_END_MS : DRIVING_START_MS;
+    if (sensed.isPullingAway || changeTimer.hasHeldFor(delayMs, timeMs)) {
+      isDrivingSensed = resemblesDriving;
       changeTimer.reset();
     }
   }
@@ -41,6 +41,6 @@ export function createStillnessHistory(startMs: number) {
     isStill: (nowMs: number) => hasSamples(nowMs) && isStill,
     hasBeenStillFor: (durationMs: number, nowMs: number) =>
       hasSamples(nowMs) && stillTimer.hasHeldFor(durationMs, nowMs),
-    isDrivingFelt: (nowMs: number) => hasSamples(nowMs) && isDrivingFelt,
+    isDrivingSensed: (nowMs: number) => hasSamples(nowMs) && isDrivingSensed,
   };
 }

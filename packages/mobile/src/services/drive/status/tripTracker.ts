@@ -8,7 +8,7 @@ import {
   WAKE_SPEED_KMH,
 } from '../../../config/drive';
 import { createConditionTimer } from '../conditionTimer';
-import type { FeltMotion } from '../motion/feltMotion';
+import type { SensedMotion } from '../motion/sensedMotion';
 import { createDriveConfirmation } from './driveConfirmation';
 
 /**
@@ -25,11 +25,11 @@ export function createTripTracker() {
 
   const isUnderWay = () => phase === 'unconfirmed' || phase === 'confirmed';
 
-  function addMotion(felt: FeltMotion): void {
-    if (felt.isCarriedOnFoot) phase = 'none';
+  function addMotion(sensed: SensedMotion): void {
+    if (sensed.isCarriedOnFoot) phase = 'none';
     if (phase !== 'parked') return;
-    if (!felt.isMounted) phase = 'none';
-    if (felt.isPullingAway) phase = 'unconfirmed';
+    if (!sensed.isMounted) phase = 'none';
+    if (sensed.isPullingAway) phase = 'unconfirmed';
   }
 
   function advanceTo(

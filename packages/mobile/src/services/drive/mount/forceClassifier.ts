@@ -9,37 +9,43 @@ import { getExcessForceG, type Observation } from './observation';
 
 const MIN_TURN_RAD_PER_SEC = 0.12;
 const MIN_FORCE_G = 0.12;
-const CLUE_WEIGHT = 0.5;
+const INFERRED_FORCE_WEIGHT = 0.5;
 
-export function createInertialClues() {
+export function createForceClassifier() {
   /** Null once the pull-away is over. */
   let pullAwayKmh: number | null = null;
 
-  /** Takes one second without fixes, and names its force where it can. */
-  return function interpretForce(
+  /** Takes one second without fixes, and assigns its force to an axis. */
+  return function classifyForce(
     observation: Observation,
     yawRadPerSec: number,
     fit: MountFit
   ): Observation {
-    const feltG = getExcessForceG(observation, fit.axes.up);
+    const sensedG = getExcessForceG(observation, fit.axes.up);
     const isCarForce =
-      feltG > MIN_FORCE_G &&
-      !isTiltSignature(feltG, getVerticalG(observation.accelerationG, fit));
+      sensedG > MIN_FORCE_G &&
+      !isTiltSignature(sensedG, getVerticalG(observation.accelerationG, fit));
     if (observation.source === 'standing') {
       pullAwayKmh = 0;
     } else if (pullAwayKmh !== null) {
       // Its first second may be mostly standing.
-      const continues = isCarForce || pullAwayKmh === 0;
-      pullAwayKmh = continues ? pullAwayKmh + feltG * KMH_PER_G_SEC : null;
+      const isPullingAway = isCarForce || pullAwayKmh === 0;
+      pullAwayKmh = isPullingAway
+        ? pullAwayKmh + sensedG * KMH_PER_G_SEC
+        : null;
     }
 
     if (!isCarForce || fit.isForwardLearned) return observation;
     if (Math.abs(yawRadPerSec) > MIN_TURN_RAD_PER_SEC) {
-      const lateralG = Math.sign(yawRadPerSec) * feltG;
-      return { ...observation, lateralG, weight: CLUE_WEIGHT };
+      const lateralG = Math.sign(yawRadPerSec) * sensedG;
+      return { ...observation, lateralG, weight: INFERRED_FORCE_WEIGHT };
     }
     return (pullAwayKmh ?? 0) >= CONFIRM_SPEED_KMH
-      ? { ...observation, longitudinalG: feltG, weight: CLUE_WEIGHT }
+      ? {
+          ...observation,
+          longitudinalG: sensedG,
+          weight: INFERRED_FORCE_WEIGHT,
+        }
       : observation;
   };
 }

@@ -1,5 +1,4 @@
-// What the engine's two halves tell each other: status about the car, and
-// motion about what the phone feels.
+// The input of the motion stages, CarState, and their output, SensedMotion.
 
 import type { CarForce } from '../types';
 
@@ -10,11 +9,11 @@ export interface CarState {
   isDozing: boolean;
   /** True from driving speed on, until the phone leaves the parked car. */
   isInCar: boolean;
-  /** What location is sure of, if anything. */
+  /** Null unless the fixes are conclusive. */
   locatedState: 'standing' | 'cruising' | null;
 }
 
-export interface FeltMotion {
+export interface SensedMotion {
   timeMs: number;
   stepMs: number;
   /** Both forces go to zero while the phone is not mounted. */
@@ -23,7 +22,7 @@ export interface FeltMotion {
   isMounted: boolean;
   isForwardLearned: boolean;
   /** The force may be a tilt, or an error in a first measure of gravity. */
-  isForceDoubtful: boolean;
+  isForceUncertain: boolean;
   isStill: boolean;
   resemblesDriving: boolean;
   isPullingAway: boolean;
