@@ -6,12 +6,12 @@ import {
   type TemporaryHome,
 } from '../../packages/bridge/testing';
 import {
+  type AgentScript,
   CART_SCRIPT,
   createRequestScript,
   FAILURE_SCRIPT,
   TASK_SCRIPT,
   WEBHOOK_SCRIPT,
-  type AgentScript,
 } from './agentScripts';
 import type { ControlName, ControlResponses } from './controlProtocol';
 import { createScriptedAgent } from './scriptedAgent';
@@ -40,7 +40,7 @@ export async function startDevBridge(home: TemporaryHome) {
       signal.addEventListener('abort', session.writeInterrupt);
       await script.runTurn(agent);
       while (isRepeating) {
-        await agent.waitFor(TURN_GAP_MS);
+        await agent.waitForDuration(TURN_GAP_MS);
         await script.runTurn(agent);
       }
       signal.removeEventListener('abort', session.writeInterrupt);

@@ -17,19 +17,20 @@ export function createScriptedAgent(
   session: ScriptedSession,
   signal: AbortSignal
 ) {
-  const waitFor = (durationMs: number) => sleep(durationMs, null, { signal });
+  const waitForDuration = (durationMs: number) =>
+    sleep(durationMs, null, { signal });
 
   async function startTool(name: string, input: Record<string, string>) {
-    await waitFor(RESPONSE_DURATION_MS);
+    await waitForDuration(RESPONSE_DURATION_MS);
     return session.writeToolCall(name, input, generateUsage());
   }
 
   return {
     session,
-    waitFor,
+    waitForDuration,
 
     async writeReply(text: string) {
-      await waitFor(RESPONSE_DURATION_MS);
+      await waitForDuration(RESPONSE_DURATION_MS);
       session.writeReply(text, generateUsage());
     },
 
@@ -39,7 +40,7 @@ export function createScriptedAgent(
       { hasFailed = false } = {}
     ) {
       const callId = await startTool(name, input);
-      await waitFor(TOOL_DURATION_MS);
+      await waitForDuration(TOOL_DURATION_MS);
       session.writeToolResult(callId, hasFailed);
     },
 
@@ -52,7 +53,7 @@ export function createScriptedAgent(
       const { stdout } = await session.callHook('PermissionRequest', call)
         .result;
       const isAllowed = stdout.includes('"allow"');
-      await waitFor(TOOL_DURATION_MS);
+      await waitForDuration(TOOL_DURATION_MS);
       session.writeToolResult(callId, !isAllowed);
       return isAllowed;
     },

@@ -111,9 +111,9 @@ function startProbe() {
 /** Counts while `passTime` runs, on the real clock or on a paused one. */
 export async function countRendering(
   page: Page,
-  passTime: () => Promise<void>
+  advanceTime: () => Promise<void>
 ): Promise<RenderCounts> {
   const probe = await page.evaluateHandle(startProbe);
-  await passTime();
+  await advanceTime();
   return probe.evaluate(activeProbe => activeProbe.stop());
 }

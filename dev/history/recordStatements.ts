@@ -45,7 +45,7 @@ export async function recordStatements(): Promise<string[]> {
   await storage.expirePendingRequests();
   await storage.loadCursor(batch.hostId);
   await storage.loadLiveSessions();
-  await archive.archiveSilentSessions();
+  await archive.archiveInactiveSessions();
   await syncOrThrow();
 
   await archive.countExpiredSessions(7);

@@ -1,13 +1,13 @@
 // A CloudStore in memory, which the workbench can sign out or fill up.
 
 import {
-  CloudError,
   type ChangeFile,
-  type CloudProblem,
+  CloudError,
+  type CloudErrorCode,
   type CloudStore,
 } from '@nodkin/mobile/src/device/cloud';
 
-export type CloudCondition = 'available' | CloudProblem;
+export type CloudCondition = 'available' | CloudErrorCode;
 
 /** Stores that share `files` are devices signed in to the same account. */
 export function createMemoryCloud(
@@ -15,8 +15,10 @@ export function createMemoryCloud(
 ) {
   let condition: CloudCondition = 'available';
 
-  const rejectWith = (problem: CloudProblem) =>
-    Promise.reject(new CloudError(problem, `Cloud condition is ${problem}`));
+  const rejectWith = (errorCode: CloudErrorCode) =>
+    Promise.reject(
+      new CloudError(errorCode, `Cloud condition is ${errorCode}`)
+    );
 
   const runUpload = (upload: () => void) =>
     condition === 'available'

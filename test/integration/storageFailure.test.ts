@@ -10,7 +10,7 @@ describe('with a database that cannot be opened', () => {
     const bridge = await startBridge();
     const phone = await startPhone('code', createTestDevice({ sqlite }));
     await phone.pairWith(bridge);
-    expect(phone.store.getState().history.storageProblem).toBe('damaged');
+    expect(phone.store.getState().history.storageErrorCode).toBe('damaged');
     return { bridge, phone };
   }
 

@@ -31,7 +31,7 @@ const commandArbitrary = fc.record({
   ),
   deviceIndex: fc.nat(2),
   sessionId: fc.constantFrom(...SESSION_IDS),
-  number: fc.nat(255),
+  randomValue: fc.nat(255),
 });
 
 const clockOffsetsArbitrary = fc.array(

@@ -72,7 +72,7 @@ export function createSyncSimulation(clockOffsetsMs, retentionDays) {
   }
 
   async function maintainDevice(device) {
-    await device.archive.archiveSilentSessions();
+    await device.archive.archiveInactiveSessions();
     if (retentionDays === null) return;
     const expiryMs = device.clock.getEpochMs() - retentionDays * DAY_MS;
     for (const sessionId of await listArchivedIds(device)) {
@@ -92,7 +92,7 @@ export function createSyncSimulation(clockOffsetsMs, retentionDays) {
 
   const commands = {
     /** The agent finishes its running tool and starts another. */
-    async runAgent({ sessionId, number, ...command }) {
+    async runAgent({ sessionId, randomValue, ...command }) {
       nowMs += 1;
       const items = (computer.get(sessionId)?.items ?? []).map(item => ({
         ...item,
@@ -103,20 +103,20 @@ export function createSyncSimulation(clockOffsetsMs, retentionDays) {
           sessionId,
           createdAt: nowMs,
           // Long items spread a session over several change files.
-          text: 'x'.repeat(number % 3 === 0 ? 30_000 : 5),
+          text: 'x'.repeat(randomValue % 3 === 0 ? 30_000 : 5),
         })
       );
-      const state = number % 4 === 0 ? 'typing' : 'done';
+      const state = randomValue % 4 === 0 ? 'typing' : 'done';
       const session = createSession({ id: sessionId, state, updatedAt: nowMs });
       computer.set(sessionId, { session, items });
-      await commands.receiveEvents({ sessionId, number, ...command });
+      await commands.receiveEvents({ sessionId, randomValue, ...command });
     },
 
     /** The bridge sends, or sends again, the session and its newest items. */
-    async receiveEvents({ device, sessionId, number }) {
+    async receiveEvents({ device, sessionId, randomValue }) {
       if (!computer.has(sessionId)) return;
       const { session, items: allItems } = computer.get(sessionId);
-      const items = allItems.slice(-1 - (number % 7));
+      const items = allItems.slice(-1 - (randomValue % 7));
       const sessions = [{ ...session, ageMs: nowMs - session.updatedAt }];
       await device.storage.saveBatch({ hostId: 'host-1', sessions, items });
       items.forEach(item => receivedItems.set(sessionId + item.id, item));
@@ -139,32 +139,32 @@ export function createSyncSimulation(clockOffsetsMs, retentionDays) {
       await syncOnce(device);
     },
 
-    async interruptSync({ device, number }) {
-      device.interruptAfter(number % 5);
+    async interruptSync({ device, randomValue }) {
+      device.interruptAfter(randomValue % 5);
       await syncOnce(device);
     },
 
-    setOutage({ device, number }) {
+    setOutage({ device, randomValue }) {
       const conditions = ['available', 'available', 'signedOut', 'full'];
-      device.cloud.setCondition(conditions[number % conditions.length]);
+      device.cloud.setCondition(conditions[randomValue % conditions.length]);
     },
 
     /** Brings a subset of the files up to date, newest first. */
-    deliverFiles({ device, number }) {
+    deliverFiles({ device, randomValue }) {
       server.pushedFiles
-        .filter((_file, index) => (number >> (index % 8)) & 1)
+        .filter((_file, index) => (randomValue >> (index % 8)) & 1)
         .reverse()
         .forEach(file => deliverFile(device, file));
     },
 
     /** Delivers a file again, even one that has been removed since. */
-    repeatDelivery({ device, number }) {
-      const file = server.pushedFiles[number % server.pushedFiles.length];
+    repeatDelivery({ device, randomValue }) {
+      const file = server.pushedFiles[randomValue % server.pushedFiles.length];
       if (file) device.cloud.files.set(file.id, file);
     },
 
-    async advanceHours({ number }) {
-      const durationMs = (number + 1) * HOUR_MS;
+    async advanceHours({ randomValue }) {
+      const durationMs = (randomValue + 1) * HOUR_MS;
       for (const device of devices) {
         const outageMs = nowMs + durationMs - device.caughtUpAt;
         if (outageMs > MAX_OUTAGE_MS) await catchUpDevice(device);
@@ -185,7 +185,7 @@ export function createSyncSimulation(clockOffsetsMs, retentionDays) {
 
     /** Lets every session end, and every device exchange all that it has. */
     async settleDevices() {
-      await commands.advanceHours({ number: 0 });
+      await commands.advanceHours({ randomValue: 0 });
       for (const device of [...devices, ...devices])
         await catchUpDevice(device);
     },

@@ -5,7 +5,7 @@ import { DAY_MS, MINUTE_MS, SECOND_MS } from './units';
 export const HISTORY_DATABASE_NAME = 'history.db';
 
 /** A session with no event for this long is archived. */
-export const SESSION_SILENCE_LIMIT_MS = 30 * MINUTE_MS;
+export const SESSION_INACTIVITY_TIMEOUT_MS = 30 * MINUTE_MS;
 export const ARCHIVE_CHECK_INTERVAL_MS = MINUTE_MS;
 export const PURGE_INTERVAL_MS = DAY_MS;
 export const UNDO_DELETE_WINDOW_MS = 6 * SECOND_MS;

@@ -18,7 +18,7 @@ export const CRUISE_FIDGET_INTERVAL_MS = {
 };
 
 /** An agent's state is acted for at least this long. */
-export const MIN_WORK_ACTING_MS = SECOND_MS;
+export const MIN_WORK_STATE_DURATION_MS = SECOND_MS;
 
 export const MURMUR_INTERVAL_MS = MINUTE_MS;
 export const ROUGH_ROAD_VOICE_INTERVAL_MS = 20 * SECOND_MS;

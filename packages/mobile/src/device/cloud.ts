@@ -9,14 +9,14 @@ export interface ChangeFile {
   id: string;
 }
 
-export type CloudProblem = 'signedOut' | 'full' | 'unavailable';
+export type CloudErrorCode = 'signedOut' | 'full' | 'unavailable';
 
 export class CloudError extends Error {
-  readonly problem: CloudProblem;
+  readonly errorCode: CloudErrorCode;
 
-  constructor(problem: CloudProblem, message: string) {
+  constructor(errorCode: CloudErrorCode, message: string) {
     super(message);
-    this.problem = problem;
+    this.errorCode = errorCode;
   }
 }
 

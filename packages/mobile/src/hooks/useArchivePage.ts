@@ -17,12 +17,12 @@ import type {
 import { toStorageError } from '../services/history/storageError';
 import type {
   ArchivedProject,
-  StorageProblem,
+  StorageErrorCode,
 } from '../services/history/types';
 
 export type ArchiveState =
   | { phase: 'loading' }
-  | { phase: 'failed'; problem: StorageProblem }
+  | { phase: 'failed'; errorCode: StorageErrorCode }
   | { phase: 'loaded'; page: ArchivePage };
 
 const INITIAL_LIMITS: ArchiveLimits = { projectLimit: PROJECTS_PER_PAGE };
@@ -39,7 +39,10 @@ export function useArchivePage() {
       archive.loadPage(limits).then(
         page => setState({ phase: 'loaded', page }),
         (error: unknown) =>
-          setState({ phase: 'failed', problem: toStorageError(error).problem })
+          setState({
+            phase: 'failed',
+            errorCode: toStorageError(error).errorCode,
+          })
       );
     }
     const reload = createThrottle(

@@ -6,9 +6,9 @@ import { BUDDIES } from '../buddies';
 import { SECOND_MS } from '../config/units';
 import { useRuntime } from '../context/RuntimeContext';
 import {
+  type Fade,
   findStoppingFade,
   replaceFade,
-  type Fade,
 } from '../services/sound/fades';
 import { selectIdleDozeAtMs } from '../store/pet/petSlice';
 import { selectSettings } from '../store/settings/settingsSlice';
@@ -16,7 +16,7 @@ import { selectSoundscapeSession } from '../store/sound/soundSlice';
 import { selectIsForeground } from '../store/system/systemSlice';
 import { useAppSelector } from './useStore';
 
-export interface SoundscapeForecast {
+export interface SoundscapeSchedule {
   /** The fade that will stop the sound, or would if it were played now. */
   fade: Fade | undefined;
   nowMs: number;
@@ -28,7 +28,7 @@ export interface SoundscapeForecast {
 
 /** Polls each second, and renders only if the result of `formatText` changed. */
 export function useSoundscapeText<Text extends string | null>(
-  formatText: (forecast: SoundscapeForecast) => Text
+  formatText: (schedule: SoundscapeSchedule) => Text
 ): Text {
   const { device, services } = useRuntime();
   const { clock } = device;

@@ -26,7 +26,7 @@ export function HistoryPlaceholder({ state, onRetry }: Props) {
       {state.phase === 'failed' && (
         <EmptyState
           title="History cannot be opened"
-          message={STORAGE_MESSAGES[state.problem]}
+          message={STORAGE_MESSAGES[state.errorCode]}
           expression="worried"
         >
           <Button label="Try again" onPress={onRetry} style={styles.button} />

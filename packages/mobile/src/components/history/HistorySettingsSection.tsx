@@ -1,12 +1,12 @@
-// The History section of Settings: retention, sync, and their problems.
+// The History section of Settings: retention, sync, and their errors.
 
 import Cloud from 'lucide-react-native/icons/cloud';
 
 import { useRuntime } from '../../context/RuntimeContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { SyncProblem, SyncStatus } from '../../services/sync/types';
+import type { SyncErrorCode, SyncStatus } from '../../services/sync/types';
 import {
-  selectStorageProblem,
+  selectStorageErrorCode,
   selectSyncStatus,
 } from '../../store/history/historySlice';
 import { STORAGE_MESSAGES } from '../../store/history/storageMessages';
@@ -14,8 +14,8 @@ import { updateSettings } from '../../store/settings/settingsSlice';
 import { IconTile } from '../common/IconTile';
 import { Section } from '../common/Section';
 import { SwitchRow } from '../common/SwitchRow';
+import { ErrorText } from './ErrorText';
 import { formatDateTime } from './historyText';
-import { ProblemText } from './ProblemText';
 import { RetentionRow } from './RetentionRow';
 
 const SYNC_DESCRIPTION =
@@ -31,12 +31,12 @@ const SYNC_MESSAGES = {
   unreadable:
     'Some history in iCloud could not be read. Updating Nodkin may help.',
   storage: 'Sync has stopped until history can be saved again.',
-} as const satisfies Record<SyncProblem, string>;
+} as const satisfies Record<SyncErrorCode, string>;
 
-function describeSyncProblem(problem: SyncProblem): string {
-  return problem === 'storage'
+function describeSyncError(errorCode: SyncErrorCode): string {
+  return errorCode === 'storage'
     ? SYNC_MESSAGES.storage
-    : `${SYNC_MESSAGES[problem]} History is still saved on this phone.`;
+    : `${SYNC_MESSAGES[errorCode]} History is still saved on this phone.`;
 }
 
 function describeSyncProgress(status: SyncStatus, nowMs: number) {
@@ -57,7 +57,7 @@ export function HistorySettingsSection() {
   const dispatch = useAppDispatch();
   const isSyncEnabled = useAppSelector(state => state.settings.syncEnabled);
   const syncStatus = useAppSelector(selectSyncStatus);
-  const storageProblem = useAppSelector(selectStorageProblem);
+  const storageErrorCode = useAppSelector(selectStorageErrorCode);
   const hasCloud = services.history.sync !== null;
   const progress = describeSyncProgress(syncStatus, device.clock.getEpochMs());
   return (
@@ -65,8 +65,8 @@ export function HistorySettingsSection() {
       title="History"
       footer={hasCloud ? SYNC_DESCRIPTION : UNSUPPORTED_DESCRIPTION}
     >
-      {storageProblem && (
-        <ProblemText>{STORAGE_MESSAGES[storageProblem]}</ProblemText>
+      {storageErrorCode && (
+        <ErrorText>{STORAGE_MESSAGES[storageErrorCode]}</ErrorText>
       )}
       <RetentionRow />
       <SwitchRow
@@ -78,7 +78,7 @@ export function HistorySettingsSection() {
         onChange={syncEnabled => dispatch(updateSettings({ syncEnabled }))}
       />
       {syncStatus.phase === 'failed' && (
-        <ProblemText>{describeSyncProblem(syncStatus.problem)}</ProblemText>
+        <ErrorText>{describeSyncError(syncStatus.errorCode)}</ErrorText>
       )}
     </Section>
   );

@@ -18,7 +18,7 @@ import { formatSessionCount } from './historyText';
 
 type RetentionDays = Settings['retentionDays'];
 
-interface Proposal {
+interface PendingChange {
   retentionDays: NonNullable<RetentionDays>;
   expiredCount: number;
 }
@@ -32,7 +32,7 @@ const OPTIONS = [
   { value: null, label: 'Forever' },
 ];
 
-function describeProposal({ retentionDays, expiredCount }: Proposal) {
+function describeChange({ retentionDays, expiredCount }: PendingChange) {
   const title = `Keep only ${retentionDays} days?`;
   const rule = `From now on, sessions are deleted from this phone ${retentionDays} days after they end.`;
   const sessions = formatSessionCount(expiredCount);
@@ -53,7 +53,7 @@ export function RetentionRow() {
   const { archive } = useRuntime().services.history;
   const dispatch = useAppDispatch();
   const currentDays = useAppSelector(state => state.settings.retentionDays);
-  const [proposal, setProposal] = useState<Proposal>();
+  const [pendingChange, setPendingChange] = useState<PendingChange>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function applyRetention(retentionDays: RetentionDays) {
@@ -67,7 +67,7 @@ export function RetentionRow() {
     }
     try {
       const expiredCount = await archive.countExpiredSessions(retentionDays);
-      setProposal({ retentionDays, expiredCount });
+      setPendingChange({ retentionDays, expiredCount });
       setIsSheetOpen(true);
     } catch {
       dispatch(showError('History could not be read, so nothing was changed.'));
@@ -87,12 +87,12 @@ export function RetentionRow() {
           onChange={retentionDays => void chooseRetention(retentionDays)}
         />
       </View>
-      {proposal && (
+      {pendingChange && (
         <ConfirmSheet
-          {...describeProposal(proposal)}
+          {...describeChange(pendingChange)}
           isOpen={isSheetOpen}
           onClose={() => setIsSheetOpen(false)}
-          onConfirm={() => applyRetention(proposal.retentionDays)}
+          onConfirm={() => applyRetention(pendingChange.retentionDays)}
         />
       )}
     </View>

@@ -1,7 +1,7 @@
 // The sentences that say how long a soundscape will play.
 
 import { MINUTE_MS } from '../../config/units';
-import type { SoundscapeForecast } from '../../hooks/useSoundscapeText';
+import type { SoundscapeSchedule } from '../../hooks/useSoundscapeText';
 import { getFadeEndMs } from '../../services/sound/fades';
 
 /** The part of Home's line after the name, or null if nothing will stop it. */
@@ -10,7 +10,7 @@ export function formatTimeLeft({
   nowMs,
   fadeWithDoze,
   buddyName,
-}: SoundscapeForecast): string | null {
+}: SoundscapeSchedule): string | null {
   if (fade && fade.startMs <= nowMs) return 'fading out';
   if (fade?.kind === 'sleepTimer') {
     return `${Math.ceil(Math.round(fade.startMs - nowMs) / MINUTE_MS)} min left`;
@@ -26,7 +26,7 @@ export function formatStopTime({
   isStarted,
   fadeWithDoze,
   buddyName,
-}: SoundscapeForecast): string {
+}: SoundscapeSchedule): string {
   const dozeClause = `after ${buddyName} dozes off`;
   if (fade === undefined) {
     return fadeWithDoze ? `Stops ${dozeClause}.` : 'Plays until you stop it.';

@@ -12,8 +12,8 @@ import {
 
 import {
   CHANGE_KINDS,
-  CloudError,
   type ChangeFile,
+  CloudError,
   type CloudStore,
 } from '../cloud';
 
@@ -55,8 +55,8 @@ function createICloudStore(): CloudStore {
       }
       // A build without the iCloud entitlement has no container either.
       const isSignedIn = await container.isCloudAvailable();
-      const problem = isSignedIn ? 'unavailable' : 'signedOut';
-      throw new CloudError(problem, String(error));
+      const errorCode = isSignedIn ? 'unavailable' : 'signedOut';
+      throw new CloudError(errorCode, String(error));
     }
   }
 

@@ -13,8 +13,8 @@ import {
 import type { Device } from '../../device';
 import { createRestartableTimer } from '../../helpers/restartableTimer';
 import {
-  openBridgeConnection,
   type BridgeConnection,
+  openBridgeConnection,
 } from './bridgeConnection';
 import type { BridgeEndpoint, ConnectionFailure, StoredHost } from './types';
 
@@ -49,15 +49,18 @@ export function startHostLink(device: Device, options: HostLinkOptions) {
     connection = null;
   }
 
-  function scheduleRetry(failure: ConnectionFailure, failed: BridgeEndpoint) {
+  function scheduleRetry(
+    failure: ConnectionFailure,
+    failedEndpoint: BridgeEndpoint
+  ) {
     abortAttempt();
     // Discovery is not authenticated, so it never displaces the verified
     // endpoint: the attempts alternate between the two.
     const endpoint =
-      failed === verifiedEndpoint
+      failedEndpoint === verifiedEndpoint
         ? (discoveredEndpoint ?? verifiedEndpoint)
         : verifiedEndpoint;
-    retryTimer.start(retryDelayMs, () => void connect(endpoint));
+    retryTimer.start(retryDelayMs, () => void openConnection(endpoint));
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
     if (isConnected) {
       isConnected = false;
@@ -94,7 +97,7 @@ export function startHostLink(device: Device, options: HostLinkOptions) {
     };
   }
 
-  async function connect(endpoint: BridgeEndpoint) {
+  async function openConnection(endpoint: BridgeEndpoint) {
     abortAttempt();
     const currentAttemptId = attemptId;
     try {
@@ -119,14 +122,15 @@ export function startHostLink(device: Device, options: HostLinkOptions) {
     }
   }
 
-  void connect(verifiedEndpoint);
+  void openConnection(verifiedEndpoint);
 
   return {
     sendDecision: (requestId: string, decision: Decision) =>
       connection?.sendDecision(requestId, decision) ?? false,
 
     retryNow() {
-      if (!isConnected) void connect(discoveredEndpoint ?? verifiedEndpoint);
+      if (!isConnected)
+        void openConnection(discoveredEndpoint ?? verifiedEndpoint);
     },
 
     tryDiscoveredEndpoint(endpoint: BridgeEndpoint) {
@@ -135,7 +139,7 @@ export function startHostLink(device: Device, options: HostLinkOptions) {
         isEqual(endpoint, verifiedEndpoint) && !retryTimer.isPending();
       if (isBeingTried) return;
       discoveredEndpoint = endpoint;
-      void connect(endpoint);
+      void openConnection(endpoint);
     },
 
     stop() {

@@ -9,9 +9,9 @@ import type {
   SqlStatement,
   SqlValue,
 } from '../../device/sqlite';
-import { MIGRATIONS, type Migration } from './migrations';
+import { type Migration, MIGRATIONS } from './migrations';
 import { StorageError, toStorageError } from './storageError';
-import type { StorageProblem } from './types';
+import type { StorageErrorCode } from './types';
 
 async function migrateSchema(
   connection: SqlDatabase,
@@ -56,7 +56,7 @@ export function createHistoryDatabase(
   migrations = MIGRATIONS
 ) {
   const events = createNanoEvents<{
-    problem: (problem: StorageProblem | null) => void;
+    errorCode: (errorCode: StorageErrorCode | null) => void;
   }>();
   let opening: Promise<SqlDatabase> | null = null;
   let hasOpenFailed = false;
@@ -78,8 +78,8 @@ export function createHistoryDatabase(
     } catch (error) {
       const storageError = toStorageError(error);
       // Other failures to open can take seconds, and would delay every event.
-      if (storageError.problem === 'full') allowReopen();
-      events.emit('problem', storageError.problem);
+      if (storageError.errorCode === 'full') allowReopen();
+      events.emit('errorCode', storageError.errorCode);
       throw storageError;
     }
   }
@@ -97,12 +97,13 @@ export function createHistoryDatabase(
     async executeBatch(statements: readonly SqlStatement[]): Promise<void> {
       if (statements.length === 0) return;
       await runOperation(connection => connection.executeBatch(statements));
-      events.emit('problem', null);
+      events.emit('errorCode', null);
     },
 
     /** Reports each failure, and null after each successful write. */
-    subscribeToProblems: (listener: (problem: StorageProblem | null) => void) =>
-      events.on('problem', listener),
+    subscribeToErrors: (
+      listener: (errorCode: StorageErrorCode | null) => void
+    ) => events.on('errorCode', listener),
   };
 }
 

@@ -2,7 +2,7 @@
 
 import {
   INITIAL_SESSIONS_PER_PROJECT,
-  SESSION_SILENCE_LIMIT_MS,
+  SESSION_INACTIVITY_TIMEOUT_MS,
 } from '../../config/history';
 import { DAY_MS } from '../../config/units';
 import type { Clock } from '../../device/clock';
@@ -12,10 +12,10 @@ import { createRemoval, createSessionHistory } from './mergeHistory';
 import {
   queryExpiredCount,
   queryExpiredCutoffs,
+  queryInactiveSessions,
   queryProjectCutoffs,
   queryProjects,
   queryProjectSessions,
-  querySilentSessions,
 } from './tables/archive';
 import type { ArchivedProject, SessionHistory } from './types';
 
@@ -69,10 +69,11 @@ export function createSessionArchive(
     loadPage: (limits: ArchiveLimits) =>
       writer.runExclusive(() => loadPage(limits)),
 
-    archiveSilentSessions: () =>
+    archiveInactiveSessions: () =>
       commitBatches(async () => {
-        const silentSinceMs = clock.getEpochMs() - SESSION_SILENCE_LIMIT_MS;
-        const sessions = await querySilentSessions(database, silentSinceMs);
+        const inactiveSinceMs =
+          clock.getEpochMs() - SESSION_INACTIVITY_TIMEOUT_MS;
+        const sessions = await queryInactiveSessions(database, inactiveSinceMs);
         return sessions.map(session =>
           createSessionHistory(session.id, {
             session: { ...session, archived: true },

@@ -3,14 +3,14 @@
 
 import { uniq } from 'es-toolkit/array/uniq';
 
-import { SESSION_SILENCE_LIMIT_MS } from '../../config/history';
+import { SESSION_INACTIVITY_TIMEOUT_MS } from '../../config/history';
 import type { Clock } from '../../device/clock';
 import type { HistoryDatabase } from './historyDatabase';
 import type { HistoryWriter } from './historyWriter';
 import { createSessionHistory } from './mergeHistory';
 import { withStorageFallback } from './storageError';
 import { queryDeviceId } from './tables/device';
-import { queryItemPage, type ItemPageOptions } from './tables/items';
+import { type ItemPageOptions, queryItemPage } from './tables/items';
 import {
   buildPendingRequestExpiry,
   buildRequestWrite,
@@ -125,7 +125,10 @@ export function createSessionStorage(
 
   const loadLiveSessions = (): Promise<StoredSession[]> =>
     withStorageFallback([], () =>
-      queryLiveSessions(database, clock.getEpochMs() - SESSION_SILENCE_LIMIT_MS)
+      queryLiveSessions(
+        database,
+        clock.getEpochMs() - SESSION_INACTIVITY_TIMEOUT_MS
+      )
     );
 
   return {

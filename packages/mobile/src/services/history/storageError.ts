@@ -1,13 +1,13 @@
 // The error that every failed database operation rejects with.
 
-import type { StorageProblem } from './types';
+import type { StorageErrorCode } from './types';
 
 export class StorageError extends Error {
-  readonly problem: StorageProblem;
+  readonly errorCode: StorageErrorCode;
 
-  constructor(problem: StorageProblem, message: string) {
+  constructor(errorCode: StorageErrorCode, message: string) {
     super(message);
-    this.problem = problem;
+    this.errorCode = errorCode;
   }
 }
 
@@ -23,7 +23,7 @@ export function toStorageError(error: unknown): StorageError {
 
 /**
  * Resolves to `fallback` if the database fails. The user still learns of the
- * failure, through `subscribeToProblems`. Other errors are rethrown.
+ * failure, through `subscribeToErrors`. Other errors are rethrown.
  */
 export async function withStorageFallback<Result>(
   fallback: Result,

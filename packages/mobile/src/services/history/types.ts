@@ -81,4 +81,4 @@ export interface ArchivedProject {
   sessions: ArchivedSession[];
 }
 
-export type StorageProblem = 'full' | 'damaged' | 'newer' | 'unavailable';
+export type StorageErrorCode = 'full' | 'damaged' | 'newer' | 'unavailable';

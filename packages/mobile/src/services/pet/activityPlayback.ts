@@ -4,7 +4,7 @@ import type { Clip } from '../../buddies/clipTypes';
 import type { Buddy } from '../../buddies/types';
 import type { PetActivity } from './petActivity';
 import { getLabels } from './petLabels';
-import type { RoadMood } from './roadMemory';
+import type { RoadMood } from './roadHistory';
 import type { Labels } from './types';
 
 export type ActivityState = PetActivity | RoadMood | 'drowsy';

@@ -11,14 +11,14 @@ import { SECOND_MS } from '../../config/units';
 import { createRestartableTimer } from '../../helpers/restartableTimer';
 import { PASTIMES } from '../../pastimes';
 import type { Pastime } from '../../pastimes/types';
-import type { DirectorTools } from './directorTools';
+import type { ControllerDependencies } from './controllerDependencies';
 import type { Playback } from './types';
 
 export function createIdleController(
-  tools: DirectorTools,
+  dependencies: ControllerDependencies,
   canFidget: () => boolean
 ) {
-  const { clock, player, picker, getContext, updateBase } = tools;
+  const { clock, player, picker, getContext, updateBase } = dependencies;
   const fidgetTimer = createRestartableTimer(clock);
   const pastimeTimer = createRestartableTimer(clock);
   let pastimePlayback: Playback | undefined;

@@ -4,19 +4,19 @@ import { createNanoEvents } from 'nanoevents';
 
 import { BUDDIES, DEFAULT_BUDDY_ID } from '../../buddies';
 import {
-  WORK_CLIPS,
   type OUTCOME_CLIPS,
+  WORK_CLIPS,
 } from '../../buddies/sharedClips/deskClips';
 import type { VoiceCue, VoiceLine } from '../../buddies/voiceTypes';
 import type { Device } from '../../device';
-import { getActivityPlayback, type ActivityState } from './activityPlayback';
+import { type ActivityState, getActivityPlayback } from './activityPlayback';
 import { createClipPlayer } from './clipPlayer';
 import { createIdleController } from './idleController';
 import type { PetActivity } from './petActivity';
 import { getLabels } from './petLabels';
 import { createRandomPicker } from './randomPicker';
 import { createReactionController } from './reactionController';
-import { createRoadMemory } from './roadMemory';
+import { createRoadHistory } from './roadHistory';
 import { createTouchController } from './touchController';
 import { getTransition } from './transitions';
 import type { DriveEvent, DriveTelemetry } from '../drive/types';
@@ -48,7 +48,7 @@ function isDeskActivity(activity: PetActivity): boolean {
 export function createPetDirector({ clock, getRandom }: Device, voice: Voice) {
   const events = createNanoEvents<DirectorEvents>();
   const picker = createRandomPicker(getRandom);
-  const memory = createRoadMemory();
+  const roadHistory = createRoadHistory();
   let context = INITIAL_CONTEXT;
   let activityState: ActivityState = context.activity;
 
@@ -63,7 +63,7 @@ export function createPetDirector({ clock, getRandom }: Device, voice: Voice) {
     },
     presentation => events.emit('presentation', presentation)
   );
-  const tools = {
+  const dependencies = {
     clock,
     player,
     picker,
@@ -71,9 +71,9 @@ export function createPetDirector({ clock, getRandom }: Device, voice: Voice) {
     playVoice,
     updateBase,
   };
-  const reactions = createReactionController(tools, memory);
-  const touch = createTouchController(tools);
-  const idle = createIdleController(tools, canFidget);
+  const reactions = createReactionController(dependencies, roadHistory);
+  const touch = createTouchController(dependencies);
+  const idle = createIdleController(dependencies, canFidget);
 
   function playVoice(cue: VoiceCue): void {
     if (!context.isVoiceEnabled) return;
@@ -85,7 +85,7 @@ export function createPetDirector({ clock, getRandom }: Device, voice: Voice) {
   function getActivityState(): ActivityState {
     if (context.isDrowsy) return 'drowsy';
     return context.activity === 'cruising'
-      ? memory.getMood(clock.getMonotonicMs())
+      ? roadHistory.getMood(clock.getMonotonicMs())
       : context.activity;
   }
 
@@ -126,7 +126,7 @@ export function createPetDirector({ clock, getRandom }: Device, voice: Voice) {
       !next.isForeground ||
       next.buddy !== previous.buddy ||
       (isNewActivity && next.activity === 'waiting_approval');
-    if (isNewActivity) memory.restartSmoothStretch(clock.getMonotonicMs());
+    if (isNewActivity) roadHistory.restartSmoothStretch(clock.getMonotonicMs());
     if (mustStopClips || isNewActivity) touch.stopPetting();
     if (
       mustStopClips ||

@@ -7,14 +7,20 @@ export function createRandomPicker(getRandom: () => number) {
     pickVariant<Variant>(
       variants: readonly Variant[] | Readonly<Record<string, Variant>>
     ): Variant {
-      const all = Object.values<Variant>(variants);
-      const recent = recentPicks.get(variants) ?? [];
-      const candidates = all.filter(variant => !recent.includes(variant));
-      const picked = candidates[Math.floor(getRandom() * candidates.length)];
-      if (picked === undefined) throw new Error('variants is empty');
-      const recentCount = Math.floor(all.length / 2);
-      recentPicks.set(variants, [picked, ...recent].slice(0, recentCount));
-      return picked;
+      const allVariants = Object.values<Variant>(variants);
+      const recentVariants = recentPicks.get(variants) ?? [];
+      const candidates = allVariants.filter(
+        variant => !recentVariants.includes(variant)
+      );
+      const pickedVariant =
+        candidates[Math.floor(getRandom() * candidates.length)];
+      if (pickedVariant === undefined) throw new Error('variants is empty');
+      const recentCount = Math.floor(allVariants.length / 2);
+      recentPicks.set(
+        variants,
+        [pickedVariant, ...recentVariants].slice(0, recentCount)
+      );
+      return pickedVariant;
     },
     pickNumber: ({ min, max }: { min: number; max: number }) =>
       min + (max - min) * getRandom(),

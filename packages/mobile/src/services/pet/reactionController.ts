@@ -21,9 +21,9 @@ import type {
   DriveEventKind,
   DriveTelemetry,
 } from '../drive/types';
-import type { DirectorTools } from './directorTools';
+import type { ControllerDependencies } from './controllerDependencies';
 import { getLabels } from './petLabels';
-import type { RoadMemory } from './roadMemory';
+import type { RoadHistory } from './roadHistory';
 import type { Playback } from './types';
 
 const INTENSITY = { atThreshold: 0.9, atDoubleThreshold: 1.25 };
@@ -46,10 +46,11 @@ function getIntensity(event: DriveEvent): number {
 }
 
 export function createReactionController(
-  tools: DirectorTools,
-  memory: RoadMemory
+  dependencies: ControllerDependencies,
+  roadHistory: RoadHistory
 ) {
-  const { clock, player, picker, getContext, playVoice, updateBase } = tools;
+  const { clock, player, picker, getContext, playVoice, updateBase } =
+    dependencies;
   const murmurTimer = createRestartableTimer(clock);
   let heldReaction: {
     event: DriveEvent;
@@ -104,10 +105,10 @@ export function createReactionController(
     getPlayback: () => heldReaction?.playback,
 
     handleEvent(event: DriveEvent): void {
-      memory.recordEvent(event);
+      roadHistory.recordEvent(event);
       const isGentle = event.level === 'gentle';
       const isBump = event.kind === 'bump';
-      const isRough = memory.getMood(event.timeMs) === 'rough';
+      const isRough = roadHistory.getMood(event.timeMs) === 'rough';
       if (isGentle && !canPlayGentle(event, isRough)) return;
 
       const playback = createPlayback(event);
@@ -137,7 +138,7 @@ export function createReactionController(
       heldReaction = null;
       const isGentle = event.level === 'gentle';
       if (isGentle) playMurmur();
-      if (memory.consumeDizziness()) {
+      if (roadHistory.consumeDizziness()) {
         const { buddy } = getContext();
         const labels = getLabels(buddy, 'dizzy');
         player.playOneShot({ clip: buddy.clips.dizzy, labels });

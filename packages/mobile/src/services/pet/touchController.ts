@@ -1,11 +1,11 @@
 // The pet's answers to a tap and to petting.
 
-import type { DirectorTools } from './directorTools';
+import type { ControllerDependencies } from './controllerDependencies';
 import { getLabels } from './petLabels';
 import type { Playback } from './types';
 
-export function createTouchController(tools: DirectorTools) {
-  const { player, picker, getContext, playVoice, updateBase } = tools;
+export function createTouchController(dependencies: ControllerDependencies) {
+  const { player, picker, getContext, playVoice, updateBase } = dependencies;
   let pettingPlayback: Playback | undefined;
 
   return {

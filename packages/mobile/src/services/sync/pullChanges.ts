@@ -36,7 +36,7 @@ function toHistoryWrite(
   };
 }
 
-/** Also forgets the known files that have left the cloud. */
+/** Also removes the records of files that are no longer in the cloud. */
 async function listNewFiles({ cloud, database, writer }: SyncContext) {
   const unlistedIds = await queryKnownFileIds(database);
   const newFiles: ChangeFile[] = [];

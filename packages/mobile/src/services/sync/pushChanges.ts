@@ -8,7 +8,7 @@ import {
   removeFile,
   toHistoryChange,
 } from './changeFiles';
-import { queryFileWithRoom } from './tables/cloudFiles';
+import { queryFileWithCapacity } from './tables/cloudFiles';
 import {
   buildSyncedMark,
   queryNextUnsyncedSession,
@@ -47,9 +47,9 @@ async function pushSessionPart(
   );
   const added = createSessionHistory(session.id, { session, items });
 
-  // A session is archived after every answer. Replacing a file that has room
+  // A session is archived after every answer. Replacing a file with capacity
   // makes the file count follow the amount of text, not the number of answers.
-  const earlierFile = await queryFileWithRoom(
+  const earlierFile = await queryFileWithCapacity(
     database,
     session.id,
     sizeChars,

@@ -33,12 +33,12 @@ async function removeDeletedParts(context: SyncContext): Promise<void> {
     if (context.isCancelled()) return;
     const history = await readHistoryFile(context, { id, kind });
     if (history === null) continue;
-    const rest = mergeHistory(
+    const remainder = mergeHistory(
       history,
       createSessionHistory(history.sessionId, { tombstone })
     );
-    if (rest.session !== null || rest.items.length > 0) {
-      await pushFile(context, toHistoryChange(rest));
+    if (remainder.session !== null || remainder.items.length > 0) {
+      await pushFile(context, toHistoryChange(remainder));
     }
     await removeFile(context, { id, kind });
   }

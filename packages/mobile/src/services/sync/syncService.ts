@@ -31,15 +31,15 @@ export function createSyncService(context: Omit<SyncContext, 'isCancelled'>) {
         downloadingCount > 0 && downloadingCount !== lastDownloadingCount;
       lastDownloadingCount = downloadingCount;
       if (unreadableCount > 0)
-        return { phase: 'failed', problem: 'unreadable' };
+        return { phase: 'failed', errorCode: 'unreadable' };
       if (downloadingCount > 0) return { phase: 'downloading' };
       return { phase: 'synced', syncedAt: clock.getEpochMs() };
     } catch (error) {
       if (error instanceof CloudError) {
-        return { phase: 'failed', problem: error.problem };
+        return { phase: 'failed', errorCode: error.errorCode };
       }
       if (error instanceof StorageError) {
-        return { phase: 'failed', problem: 'storage' };
+        return { phase: 'failed', errorCode: 'storage' };
       }
       throw error;
     }

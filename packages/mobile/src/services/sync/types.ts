@@ -1,7 +1,7 @@
 // What the steps of a sync share, and how its outcome is reported.
 
 import type { Clock } from '../../device/clock';
-import type { CloudProblem, CloudStore } from '../../device/cloud';
+import type { CloudErrorCode, CloudStore } from '../../device/cloud';
 import type { HistoryDatabase } from '../history/historyDatabase';
 import type { HistoryWriter } from '../history/historyWriter';
 
@@ -19,9 +19,9 @@ export interface PullResult {
   unreadableCount: number;
 }
 
-export type SyncProblem = CloudProblem | 'unreadable' | 'storage';
+export type SyncErrorCode = CloudErrorCode | 'unreadable' | 'storage';
 
 export type SyncStatus =
   | { phase: 'off' | 'syncing' | 'downloading' }
   | { phase: 'synced'; syncedAt: number }
-  | { phase: 'failed'; problem: SyncProblem };
+  | { phase: 'failed'; errorCode: SyncErrorCode };

@@ -7,7 +7,7 @@ import {
   MAX_LIVE_OUTCOME_AGE_MS,
   MAX_UNFOLLOWED_SESSION_COUNT,
 } from '../../config/agents';
-import { SESSION_SILENCE_LIMIT_MS } from '../../config/history';
+import { SESSION_INACTIVITY_TIMEOUT_MS } from '../../config/history';
 import { MINUTE_MS } from '../../config/units';
 import type {
   Host,
@@ -55,7 +55,7 @@ const initialState: AgentsState = {
 
 function isLive({ state, lastEventMs }: SessionActivity, nowMs: number) {
   const lifetimeMs =
-    state === 'done' ? DONE_BUBBLE_LIFETIME_MS : SESSION_SILENCE_LIMIT_MS;
+    state === 'done' ? DONE_BUBBLE_LIFETIME_MS : SESSION_INACTIVITY_TIMEOUT_MS;
   return nowMs - lastEventMs < lifetimeMs;
 }
 

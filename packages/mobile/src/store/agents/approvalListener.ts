@@ -20,7 +20,7 @@ import {
 import { sendDecision } from './decisionThunks';
 
 const NOTIFICATION_ID = 'input-needed';
-const MAX_REMEMBERED_REQUEST_COUNT = 500;
+const MAX_SEEN_REQUEST_COUNT = 500;
 
 /**
  * Returns a function that tells whether any request is new to it. Each new
@@ -31,7 +31,7 @@ function createNewRequestDetector() {
   return (requests: PendingRequest[]): boolean => {
     const allKeys = uniq([...seenKeys, ...requests.map(({ key }) => key)]);
     const hasNewRequest = allKeys.length > seenKeys.length;
-    seenKeys = allKeys.slice(-MAX_REMEMBERED_REQUEST_COUNT);
+    seenKeys = allKeys.slice(-MAX_SEEN_REQUEST_COUNT);
     return hasNewRequest;
   };
 }

@@ -1,4 +1,4 @@
-// The one place where a decision is sent, and so where the lock is enforced.
+// The only module that sends a decision, so it enforces the movement lock.
 
 import type { Decision } from '@nodkin/shared';
 

@@ -2,18 +2,18 @@
 
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { StorageProblem } from '../../services/history/types';
+import type { StorageErrorCode } from '../../services/history/types';
 import type { SyncStatus } from '../../services/sync/types';
 
 interface HistoryState {
   /** Why the last database operation failed, until a write succeeds. */
-  storageProblem: StorageProblem | null;
+  storageErrorCode: StorageErrorCode | null;
   syncStatus: SyncStatus;
   undoableDeleteCount: number;
 }
 
 const initialState: HistoryState = {
-  storageProblem: null,
+  storageErrorCode: null,
   syncStatus: { phase: 'off' },
   undoableDeleteCount: 0,
 };
@@ -22,8 +22,8 @@ export const historySlice = createSlice({
   name: 'history',
   initialState,
   reducers: {
-    setStorageProblem(state, action: PayloadAction<StorageProblem | null>) {
-      state.storageProblem = action.payload;
+    setStorageErrorCode(state, action: PayloadAction<StorageErrorCode | null>) {
+      state.storageErrorCode = action.payload;
     },
     setSyncStatus(state, action: PayloadAction<SyncStatus>) {
       state.syncStatus = action.payload;
@@ -33,16 +33,16 @@ export const historySlice = createSlice({
     },
   },
   selectors: {
-    selectStorageProblem: state => state.storageProblem,
+    selectStorageErrorCode: state => state.storageErrorCode,
     selectSyncStatus: state => state.syncStatus,
     selectUndoableDeleteCount: state => state.undoableDeleteCount,
   },
 });
 
-export const { setStorageProblem, setSyncStatus, setUndoableDeleteCount } =
+export const { setStorageErrorCode, setSyncStatus, setUndoableDeleteCount } =
   historySlice.actions;
 export const {
-  selectStorageProblem,
+  selectStorageErrorCode,
   selectSyncStatus,
   selectUndoableDeleteCount,
 } = historySlice.selectors;

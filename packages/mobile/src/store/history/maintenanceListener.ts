@@ -1,4 +1,4 @@
-// Archives silent sessions and applies retention: at launch, then periodically.
+// Archives inactive sessions and applies retention: at launch, then periodically.
 
 import {
   ARCHIVE_CHECK_INTERVAL_MS,
@@ -28,7 +28,7 @@ export function startMaintenanceListener({
   const updateArchive = () =>
     withStorageFallback(undefined, async () => {
       await deletes.completePendingDeletes();
-      await archive.archiveSilentSessions();
+      await archive.archiveInactiveSessions();
     });
 
   function applyRetention(): void {

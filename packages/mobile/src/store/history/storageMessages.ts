@@ -1,6 +1,6 @@
 // What the user is told when the database fails.
 
-import type { StorageProblem } from '../../services/history/types';
+import type { StorageErrorCode } from '../../services/history/types';
 
 export const STORAGE_MESSAGES = {
   full: 'Your phone is out of space, so history is not being saved. Free up some space.',
@@ -10,4 +10,4 @@ export const STORAGE_MESSAGES = {
     'Your history was saved by a newer version of Nodkin, and has been kept. Update the app to open it.',
   unavailable:
     'History could not be read or saved. Close Nodkin and open it again.',
-} as const satisfies Record<StorageProblem, string>;
+} as const satisfies Record<StorageErrorCode, string>;

@@ -1,9 +1,9 @@
-// The one place that starts and stops the sensors and the bridge link.
+// The only module that starts and stops the sensors and the bridge link.
 
 import type { Unsubscribe } from '../../device/subscription';
 import {
-  STOPPED_PLAN,
   type ServicePlan,
+  STOPPED_PLAN,
 } from '../../services/modes/servicePlan';
 import { runWithErrorNotice } from '../notices/runWithErrorNotice';
 import { observeStore } from '../observeStore';

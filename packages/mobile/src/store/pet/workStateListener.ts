@@ -1,6 +1,6 @@
 // Follows the agents' most urgent state, slowly enough for each to be read.
 
-import { MIN_WORK_ACTING_MS } from '../../config/pet';
+import { MIN_WORK_STATE_DURATION_MS } from '../../config/pet';
 import type { Unsubscribe } from '../../device/subscription';
 import { combineSubscriptions } from '../../helpers/combineSubscriptions';
 import { createRestartableTimer } from '../../helpers/restartableTimer';
@@ -20,7 +20,7 @@ export function startWorkStateListener({
     if (workState === store.getState().pet.workState) return;
     if (holdTimer.isPending() && workState !== 'waiting_approval') return;
     if (workState !== null)
-      holdTimer.start(MIN_WORK_ACTING_MS, updateWorkState);
+      holdTimer.start(MIN_WORK_STATE_DURATION_MS, updateWorkState);
     store.dispatch(updatePetState({ workState }));
   }
 

@@ -1,4 +1,4 @@
-// What the Pairing screen says about each problem, and beside which field.
+// What the Pairing screen says about each error, and beside which field.
 
 import { DEFAULT_BRIDGE_PORT, PAIRING_CODE_DIGITS } from '@nodkin/shared';
 

@@ -95,7 +95,7 @@ describe.each([
 
     setCondition('full');
     await expect(cloud.checkUpload(HISTORY_FILE)).rejects.toMatchObject({
-      problem: 'full',
+      errorCode: 'full',
     });
   });
 
@@ -109,8 +109,8 @@ describe.each([
 
   it.each(['signedOut', 'unavailable'])(
     'rejects every call while %s',
-    async problem => {
-      setCondition(problem);
+    async errorCode => {
+      setCondition(errorCode);
       const results = await Promise.allSettled([
         cloud.pushChange(HISTORY_FILE, '{}'),
         cloud.checkUpload(HISTORY_FILE),
@@ -119,8 +119,8 @@ describe.each([
         cloud.removeChange(HISTORY_FILE),
       ]);
 
-      expect(results.map(result => result.reason?.problem)).toEqual(
-        Array(5).fill(problem)
+      expect(results.map(result => result.reason?.errorCode)).toEqual(
+        Array(5).fill(errorCode)
       );
     }
   );

@@ -15,7 +15,7 @@ beforeAll(() => initSqlJs());
 // SQLite then rolls the transaction back by itself, before the batch has ended.
 describe('when the disk fills up in the middle of a batch', () => {
   let storage;
-  const onProblem = jest.fn();
+  const onErrorCode = jest.fn();
 
   beforeAll(async () => {
     const history = createTestHistory({
@@ -31,7 +31,7 @@ describe('when the disk fills up in the middle of a batch', () => {
     await awaitWithTimers(
       history.database.queryRows('PRAGMA max_page_count = 1')
     );
-    history.database.subscribeToProblems(onProblem);
+    history.database.subscribeToErrors(onErrorCode);
     await awaitWithTimers(
       storage.saveBatch({
         hostId: 'host-1',
@@ -46,6 +46,6 @@ describe('when the disk fills up in the middle of a batch', () => {
   });
 
   it('reports the full disk', () => {
-    expect(onProblem.mock.calls).toEqual([['full']]);
+    expect(onErrorCode.mock.calls).toEqual([['full']]);
   });
 });

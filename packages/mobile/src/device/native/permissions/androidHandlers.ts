@@ -59,7 +59,7 @@ export function createAndroidHandlers(
       const wasPrompted = await history.wasPrompted(name);
       if (status === 'denied') return wasPrompted ? 'denied' : 'undetermined';
       // "Only this time" expires, and the app may then ask again.
-      if (wasPrompted) await history.forgetPrompt(name);
+      if (wasPrompted) await history.clearPrompt(name);
       return status;
     }
 

@@ -14,7 +14,7 @@ function createPromptHistory(store: KeyValueStore): PromptHistory {
   return {
     wasPrompted: async name => (await store.getItem(getKey(name))) !== null,
     recordPrompt: name => store.setItem(getKey(name), 'true'),
-    forgetPrompt: name => store.removeItem(getKey(name)),
+    clearPrompt: name => store.removeItem(getKey(name)),
   };
 }
 

@@ -15,5 +15,5 @@ export type PermissionHandlers = Record<PermissionName, PermissionHandler>;
 export interface PromptHistory {
   wasPrompted(name: PermissionName): Promise<boolean>;
   recordPrompt(name: PermissionName): Promise<void>;
-  forgetPrompt(name: PermissionName): Promise<void>;
+  clearPrompt(name: PermissionName): Promise<void>;
 }

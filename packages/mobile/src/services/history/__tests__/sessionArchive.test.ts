@@ -46,11 +46,11 @@ describe('archiving', () => {
       );
 
       history.clock.advanceTime(30 * MINUTE_MS - 1);
-      await history.archive.archiveSilentSessions();
+      await history.archive.archiveInactiveSessions();
       expect(await listArchivedIds(history)).toEqual([]);
 
       history.clock.advanceTime(1);
-      await history.archive.archiveSilentSessions();
+      await history.archive.archiveInactiveSessions();
       expect(await listArchivedIds(history)).toEqual(['session-1']);
     }
   );
@@ -58,7 +58,7 @@ describe('archiving', () => {
   it('ends a silent session at the time of its last event', async () => {
     const history = await createHistoryWith(createLiveBatch({}));
     history.clock.advanceTime(5 * HOUR_MS);
-    await history.archive.archiveSilentSessions();
+    await history.archive.archiveInactiveSessions();
 
     expect(await history.storage.loadSession('session-1')).toMatchObject({
       archived: true,

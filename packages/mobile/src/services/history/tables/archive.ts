@@ -6,7 +6,7 @@ import {
 } from '../../../config/history';
 import type { HistoryDatabase } from '../historyDatabase';
 import type { ArchivedSession, SessionCutoff } from '../types';
-import { SESSION_COLUMNS, toSessionRecord, type SessionRow } from './sessions';
+import { SESSION_COLUMNS, type SessionRow, toSessionRecord } from './sessions';
 
 /** The cutoff that covers all that is stored of the row named `session`. */
 const CUTOFF_COLUMNS = `id AS sessionId, updated_at AS updatedAt,
@@ -36,14 +36,14 @@ export function queryProjectSessions(
   );
 }
 
-export async function querySilentSessions(
+export async function queryInactiveSessions(
   database: HistoryDatabase,
-  silentSinceMs: number
+  inactiveSinceMs: number
 ) {
   const rows = await database.queryRows<SessionRow>(
     `SELECT ${SESSION_COLUMNS} FROM sessions
       WHERE is_archived = 0 AND last_event_at <= ? LIMIT ?`,
-    [silentSinceMs, SESSIONS_PER_TRANSACTION]
+    [inactiveSinceMs, SESSIONS_PER_TRANSACTION]
   );
   return rows.map(toSessionRecord);
 }

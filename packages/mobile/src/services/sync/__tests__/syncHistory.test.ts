@@ -127,7 +127,7 @@ describe('pushing and pulling', () => {
 
       expect(await syncOnce(tablet)).toEqual({
         phase: 'failed',
-        problem: 'unreadable',
+        errorCode: 'unreadable',
       });
       expect(files.has('other-1')).toBe(true);
       expect(await listArchivedIds(tablet)).toEqual(['session-2', 'session-1']);

@@ -99,7 +99,7 @@ export function queryFilesWithDeletedParts(database: HistoryDatabase) {
  * An own file of the session with room for `addedChars`. One older than a
  * tombstone's lifetime is left out: its content may be deleted unknown to us.
  */
-export async function queryFileWithRoom(
+export async function queryFileWithCapacity(
   database: HistoryDatabase,
   sessionId: string,
   addedChars: number,

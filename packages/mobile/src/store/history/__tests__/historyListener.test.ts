@@ -7,7 +7,7 @@ import {
 import { launchHistory } from '../../../../../../test/support/launchHistory';
 import { createTestSqlite } from '../../../../../../test/support/testSqlite';
 import {
-  selectStorageProblem,
+  selectStorageErrorCode,
   selectUndoableDeleteCount,
 } from '../historySlice';
 import { deleteSession } from '../historyThunks';
@@ -33,14 +33,14 @@ it.each([
   ],
 ])(
   'reports a file that %s, and only reads its version',
-  async (_description, problem, createFileBytes) => {
+  async (_description, errorCode, createFileBytes) => {
     const sqlite = createTestSqlite(await createFileBytes());
     sqlite.hooks.beforeStatement = jest.fn();
     const app = await launchHistory({ retentionDays: 7 }, { sqlite });
 
     expect(await app.storage.saveBatch(createFinishedBatch('new'))).toBe(false);
 
-    expect(getNotice(app).text).toBe(STORAGE_MESSAGES[problem]);
+    expect(getNotice(app).text).toBe(STORAGE_MESSAGES[errorCode]);
     expect(sqlite.hooks.beforeStatement.mock.calls).toEqual([
       ['PRAGMA user_version', []],
     ]);
@@ -95,7 +95,7 @@ describe('a full disk', () => {
     database.run('PRAGMA max_page_count = 10000');
 
     expect(await app.storage.saveBatch(LARGE_BATCH)).toBe(true);
-    expect(selectStorageProblem(app.store.getState())).toBeNull();
+    expect(selectStorageErrorCode(app.store.getState())).toBeNull();
   });
 });
 

@@ -136,11 +136,11 @@ describe('with sync on', () => {
 
   it.each(['signedOut', 'full'])(
     'reports %s, keeps local history, and catches up afterwards',
-    async problem => {
-      app.cloud.setCondition(problem);
+    async errorCode => {
+      app.cloud.setCondition(errorCode);
       await app.storage.saveBatch(createFinishedBatch('session-1'));
       await app.clock.advanceTimeAsync(SYNC_DELAY_MS);
-      expect(getStatus(app)).toEqual({ phase: 'failed', problem });
+      expect(getStatus(app)).toEqual({ phase: 'failed', errorCode });
       expect(await listArchivedIds(app)).toEqual(['session-1']);
 
       app.cloud.setCondition('available');

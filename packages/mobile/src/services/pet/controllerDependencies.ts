@@ -6,7 +6,7 @@ import type { ClipPlayer } from './clipPlayer';
 import type { RandomPicker } from './randomPicker';
 import type { PetContext } from './types';
 
-export interface DirectorTools {
+export interface ControllerDependencies {
   clock: Clock;
   player: ClipPlayer;
   picker: RandomPicker;

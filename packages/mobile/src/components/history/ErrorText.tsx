@@ -9,7 +9,7 @@ interface Props {
   children: string;
 }
 
-export function ProblemText({ children }: Props) {
+export function ErrorText({ children }: Props) {
   return (
     <AppText variant="footnote" color="danger" role="alert" style={styles.text}>
       {children}

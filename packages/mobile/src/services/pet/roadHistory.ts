@@ -1,4 +1,4 @@
-// The pet's short memory of the road: winding, rough or smooth.
+// Recent drive events, which tell whether the road is winding, rough or smooth.
 
 import { sumBy } from 'es-toolkit/math/sumBy';
 
@@ -16,7 +16,7 @@ const BEND_WEIGHTS = { gentle: 0.75, full: 1 };
 
 export type RoadMood = 'cruising' | 'rough' | 'content';
 
-export function createRoadMemory() {
+export function createRoadHistory() {
   let bends: DriveEvent[] = [];
   let bumpTimesMs: number[] = [];
   let roughUntilMs = 0;
@@ -64,4 +64,4 @@ export function createRoadMemory() {
   };
 }
 
-export type RoadMemory = ReturnType<typeof createRoadMemory>;
+export type RoadHistory = ReturnType<typeof createRoadHistory>;
