@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import { expect, it } from 'vitest';
 
+import { createFinishedBatch } from '../support/historyFixtures';
 import { openScene } from './support/openScene';
 import { readSpeed } from './support/readDashboard';
 import { runUntilVisible } from './support/runUntilVisible';
@@ -96,4 +97,28 @@ it('keeps settings and permissions across a reload, until reset', async () => {
   expect(await page.getByLabel('Location', { exact: true }).inputValue()).toBe(
     'undetermined'
   );
+});
+
+it('erases the history on reset', async () => {
+  const { page, clickButton } = await openWorkbench();
+  const loadSession = () =>
+    page.evaluate(() =>
+      window.frames[0]?.nodkin?.runtime.services.history.storage.loadSession(
+        'finished'
+      )
+    );
+  await page.evaluate(
+    batch =>
+      window.frames[0].nodkin.runtime.services.history.storage.saveBatch(batch),
+    createFinishedBatch('finished')
+  );
+  expect(await loadSession()).toMatchObject({ id: 'finished' });
+
+  page.once('dialog', dialog => dialog.accept());
+  await Promise.all([
+    page.waitForEvent('framenavigated'),
+    clickButton('Reset'),
+  ]);
+
+  await expect.poll(loadSession).toBeNull();
 });

@@ -1,5 +1,7 @@
 // What the browser keeps for an installation of the app, across reloads.
 
+import { clearBrowserSqlite } from './browserSqlite';
+
 /** The installation that the workbench shows. */
 export const APP_STORAGE_NAME = 'app';
 
@@ -26,10 +28,5 @@ export async function clearStorage(storageName: string): Promise<void> {
   Object.keys(localStorage)
     .filter(key => key.startsWith(`${storageName}/`))
     .forEach(key => localStorage.removeItem(key));
-  const directory = await navigator.storage.getDirectory();
-  for await (const fileName of directory.keys()) {
-    if (fileName.startsWith(`${storageName}-`)) {
-      await directory.removeEntry(fileName);
-    }
-  }
+  await clearBrowserSqlite(storageName);
 }
