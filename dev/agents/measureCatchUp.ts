@@ -11,6 +11,7 @@ import { createRuntime } from '@nodkin/mobile/src/store/runtime';
 import NodeWebSocket from 'ws';
 
 import { createNodeDevice, openConnection } from '../history/nodeHistory';
+import { ONBOARDED_SETTINGS } from '../standIns/onboardedSettings';
 import { createBrowserClock } from '../web/device/browserClock';
 import type { BridgeStatus } from './controlProtocol';
 import { LAST_TEXT } from './writeLongTranscript';
@@ -48,8 +49,7 @@ const device = {
 };
 await saveSettings(device.settingsStore, {
   mode: 'code',
-  safetyAcked: true,
-  onboardingComplete: true,
+  ...ONBOARDED_SETTINGS,
 });
 const { ready, services, store } = createRuntime(device);
 await ready;

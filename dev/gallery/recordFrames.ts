@@ -4,13 +4,14 @@ import {
   advanceAnimator,
   createAnimator,
 } from '@nodkin/mobile/src/animation/animator';
+import { FRAME_MS } from '@nodkin/mobile/src/animation/framePacing';
 import type { Signals } from '@nodkin/mobile/src/animation/signals';
 import { NO_FORCES, type RoadForces } from '@nodkin/mobile/src/animation/types';
 import type { Clip } from '@nodkin/mobile/src/buddies/clipTypes';
 import {
+  type ClipPart,
   compileClip,
   getClipDurationMs,
-  type ClipPart,
 } from '@nodkin/mobile/src/buddies/compileClip';
 import { REST_CLIPS } from '@nodkin/mobile/src/buddies/sharedClips/restClips';
 import { ROAD_CLIPS } from '@nodkin/mobile/src/buddies/sharedClips/roadClips';
@@ -19,7 +20,6 @@ import type { Buddy } from '@nodkin/mobile/src/buddies/types';
 import type { CatalogEntry } from './catalog';
 import { copySignals } from './copySignals';
 
-const FRAME_MS = 1000 / 60;
 const CRUISE_SPEED_MPS = 13;
 
 export function recordFrames(

@@ -1,6 +1,7 @@
 // Feeds an exact speed and car-frame force through the sensor stand-ins, on the
 // device's clock. There is no noise or physics, so a test states its input.
 
+import { SAMPLE_INTERVAL_MS } from '@nodkin/mobile/src/config/drive';
 import { KMH_PER_MPS, SECOND_MS } from '@nodkin/mobile/src/config/units';
 import type { Clock } from '@nodkin/mobile/src/device/clock';
 import type { LocationFix } from '@nodkin/mobile/src/device/location';
@@ -8,8 +9,6 @@ import type { MotionSample } from '@nodkin/mobile/src/device/motion';
 import { ZERO_VECTOR } from '@nodkin/mobile/src/services/drive/vector';
 
 import { getCarAxes, MOUNTS, toPhoneVector } from './mounts';
-
-const SAMPLE_INTERVAL_MS = 20;
 
 export interface SensorInput {
   /** Null sends no fixes, as in a tunnel. */

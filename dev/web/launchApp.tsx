@@ -13,13 +13,14 @@ import type { Root } from 'react-dom/client';
 import { z } from 'zod';
 
 import {
-  startSensorFeed,
   type SensorFeed,
   type SensorInput,
+  startSensorFeed,
 } from '../simulator/sensorFeed';
+import { ONBOARDED_SETTINGS } from '../standIns/onboardedSettings';
 import {
-  createBrowserDevice,
   type BrowserDevice,
+  createBrowserDevice,
 } from './device/browserDevice';
 import { parseQuery } from './parseQuery';
 
@@ -71,9 +72,7 @@ export async function launchApp(
     device.permissions.statuses.location = 'granted';
     await saveSettings(device.settingsStore, {
       ...(await loadSettings(device.settingsStore, device.regionCode)),
-      safetyAcked: true,
-      onboardingComplete: true,
-      motionConsent: true,
+      ...ONBOARDED_SETTINGS,
       ...options.settings,
       ...(buddy && { buddyId: buddy }),
       ...(mode && { mode }),

@@ -1,8 +1,5 @@
 // Seeded properties of the drive engine, in the simulated car.
 
-import { setFlagsFromString } from 'node:v8';
-import { runInNewContext } from 'node:vm';
-
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
@@ -10,6 +7,7 @@ import { ROUTES } from '../../dev/simulator/routes';
 import { createSimulatedCar } from '../../dev/simulator/simulatedCar';
 import { HOUR_MS } from '../../packages/mobile/src/config/units';
 import { createDriveEngine } from '../../packages/mobile/src/services/drive/driveEngine';
+import { measureHeapBytes } from '../support/measureHeapBytes';
 import { startInjectedDrive, startLearnedDrive } from '../support/testDrive';
 
 const RUN_OPTIONS = { seed: 1, numRuns: 15 };
@@ -40,12 +38,6 @@ function takeReactions(drive) {
   return drive
     .takeEvents()
     .filter((name, index, names) => name !== `gentle-${names[index + 1]}`);
-}
-
-function getRetainedBytes() {
-  setFlagsFromString('--expose-gc');
-  runInNewContext('gc')();
-  return process.memoryUsage().heapUsed;
 }
 
 it('fires the same events in any mount, once it is learned', () => {
@@ -196,9 +188,9 @@ it('holds no more memory after ten hours than after one', () => {
   });
   car.followRoute(ROUTES.town, { repeat: true });
   car.advanceTo(HOUR_MS);
-  const firstHourBytes = getRetainedBytes();
+  const firstHourBytes = measureHeapBytes();
   car.advanceTo(10 * HOUR_MS);
   // One number kept for each fix would already add 259 kB.
-  expect(getRetainedBytes() - firstHourBytes).toBeLessThan(250_000);
+  expect(measureHeapBytes() - firstHourBytes).toBeLessThan(250_000);
   expect(engine.getStatus().drivingConfirmed).toBe(true);
 });

@@ -1,11 +1,9 @@
 // A seeded random walk over the whole app. NODKIN_WALK_HOURS=24 runs a full day.
 
-import { setFlagsFromString } from 'node:v8';
-import { runInNewContext } from 'node:vm';
-
 import { expect, it } from 'vitest';
 
 import { HOUR_MS, MINUTE_MS } from '../../packages/mobile/src/config/units';
+import { measureHeapBytes } from '../support/measureHeapBytes';
 import {
   changeSettings,
   OTHER_ACTIONS,
@@ -23,12 +21,6 @@ const LIMITS = {
   heapGrowthMb: 10,
 };
 const ACTIONS = Object.entries({ ...USER_ACTIONS, ...OTHER_ACTIONS });
-
-function measureHeapMb() {
-  setFlagsFromString('--expose-gc');
-  runInNewContext('gc')();
-  return process.memoryUsage().heapUsed / 2 ** 20;
-}
 
 /** Judged from the stand-ins and the expected settings, not the app's own plan. */
 function findViolations({
@@ -115,7 +107,7 @@ it(
       }
       // Long enough for the idle doze and a sleep timer.
       await runRandomStep(simulation, 16 * MINUTE_MS);
-      heapSizesMb.push(measureHeapMb());
+      heapSizesMb.push(measureHeapBytes() / 2 ** 20);
     }
 
     changeSettings(simulation, { mode: 'code' });

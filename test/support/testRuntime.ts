@@ -1,6 +1,7 @@
 // The real store and services on stand-in devices, without any screen.
 
 import { createStandIns } from '../../dev/standIns';
+import { ONBOARDED_SETTINGS } from '../../dev/standIns/onboardedSettings';
 import { saveSettings } from '../../packages/mobile/src/services/settings/settingsStorage';
 import { createRuntime } from '../../packages/mobile/src/store/runtime';
 import { createManualClock } from './manualClock';
@@ -31,9 +32,7 @@ export async function startTestRuntime(
   device = createTestDevice()
 ) {
   await saveSettings(device.settingsStore, {
-    safetyAcked: true,
-    onboardingComplete: true,
-    motionConsent: true,
+    ...ONBOARDED_SETTINGS,
     ...settings,
   });
   const runtime = createRuntime(device);

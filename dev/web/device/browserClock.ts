@@ -1,6 +1,7 @@
 // The browser's clock, which the workbench and the scenes can skip ahead.
 
 import type { Clock } from '@nodkin/mobile/src/device/clock';
+import { minBy } from 'es-toolkit/array/minBy';
 
 interface Timer {
   callback: () => void;
@@ -60,9 +61,8 @@ export function createBrowserClock(): BrowserClock {
   }
 
   function findNextTimer(endMs: number): Timer | undefined {
-    return [...timers]
-      .filter(timer => timer.dueMs <= endMs)
-      .sort((first, second) => first.dueMs - second.dueMs)[0];
+    const dueTimers = [...timers].filter(timer => timer.dueMs <= endMs);
+    return minBy(dueTimers, timer => timer.dueMs);
   }
 
   function skipAhead(durationMs: number): void {

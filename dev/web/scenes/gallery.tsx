@@ -9,6 +9,7 @@ import { GROUP_NAMES } from '../../gallery/catalog';
 import { Gallery } from '../../gallery/Gallery';
 import { ContactSheet, FrameStrips } from '../../gallery/Sheets';
 import { createBrowserAudio } from '../device/browserAudio';
+import { parseQuery } from '../parseQuery';
 
 const querySchema = z.object({
   sheet: z.enum(GROUP_NAMES).optional(),
@@ -16,9 +17,7 @@ const querySchema = z.object({
 });
 
 export function mountScene(root: Root): void {
-  const { sheet, buddy } = querySchema.parse(
-    Object.fromEntries(new URLSearchParams(location.search))
-  );
+  const { sheet, buddy } = parseQuery(querySchema);
   if (sheet === undefined)
     root.render(<Gallery audio={createBrowserAudio()} />);
   else if (buddy === undefined) root.render(<ContactSheet group={sheet} />);

@@ -2,6 +2,7 @@
 
 import { updateSettings } from '@nodkin/mobile/src/store/settings/settingsSlice';
 
+import { ONBOARDED_SETTINGS } from '../../standIns/onboardedSettings';
 import type { LaunchedApp } from '../launchApp';
 
 export function enterDriveMode({ device, runtime }: LaunchedApp): void {
@@ -10,9 +11,7 @@ export function enterDriveMode({ device, runtime }: LaunchedApp): void {
   device.lifecycle.setState('active');
   runtime.store.dispatch(
     updateSettings({
-      safetyAcked: true,
-      onboardingComplete: true,
-      motionConsent: true,
+      ...ONBOARDED_SETTINGS,
       reactionSounds: true,
       mode: 'drive',
     })

@@ -26,6 +26,11 @@ export function defineGlow(color: string, opacity: number) {
   </radialGradient></defs>`;
 }
 
+/** Ids are local to a layer, so each one that is drawn needs its own `prefix`. */
+export function prefixSvgIds(svg: string, prefix: string): string {
+  return svg.replace(/\bid="|url\(#/g, match => match + prefix);
+}
+
 function getSquareBounds([x, y]: Point, radius: number): Bounds {
   return [x - radius, y - radius, 2 * radius, 2 * radius];
 }

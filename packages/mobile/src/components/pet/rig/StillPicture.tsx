@@ -4,6 +4,7 @@ import { useId } from 'react';
 import { SvgXml } from 'react-native-svg';
 
 import type { Bounds } from '../../../animation/stage';
+import { prefixSvgIds } from '../../../buddies/art/svgParts';
 
 interface Props {
   svg: string;
@@ -11,9 +12,8 @@ interface Props {
 }
 
 export function StillPicture({ svg, bounds }: Props) {
-  // Gradient ids are local to a layer, so each instance gets its own prefix.
   const prefix = useId().replace(/\W/g, '');
-  const scopedSvg = svg.replace(/\bid="|url\(#/g, match => match + prefix);
+  const scopedSvg = prefixSvgIds(svg, prefix);
   return (
     <SvgXml
       width="100%"
