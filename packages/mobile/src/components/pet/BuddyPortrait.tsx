@@ -2,11 +2,13 @@
 
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { compileClip } from '../../buddies/compileClip';
 import type { ExpressionName } from '../../buddies/expressions';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectBuddy } from '../../store/pet/petSelectors';
+import { PALETTES, RADIUS } from '../../theme/tokens';
 import { LiveBuddy } from './rig/LiveBuddy';
 import { useRigControls } from './rig/useRigControls';
 
@@ -17,6 +19,8 @@ interface Props {
 }
 
 const EXPRESSION_CHANGE_MS = 300;
+/** Keeps the wheel and the ears inside the round backdrop. */
+const STAGE_FRACTION = 0.92;
 
 export function BuddyPortrait({
   size,
@@ -35,13 +39,26 @@ export function BuddyPortrait({
   useEffect(() => controls.sequence.set(sequence), [controls, sequence]);
 
   return (
-    <LiveBuddy
-      key={buddy.name}
-      buddy={buddy}
-      size={size}
-      controls={controls}
-      isActive={isFocused}
-      hasWheel={hasWheel}
-    />
+    <View style={[styles.backdrop, { width: size, height: size }]}>
+      <LiveBuddy
+        key={buddy.name}
+        buddy={buddy}
+        size={size * STAGE_FRACTION}
+        controls={controls}
+        isActive={isFocused}
+        hasWheel={hasWheel}
+        hasGlow
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The buddies are drawn for a dark stage, so this is dark in both themes.
+  backdrop: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+    backgroundColor: PALETTES.dark.card,
+  },
+});
