@@ -13,6 +13,10 @@ export const NIGHT_CHECK_INTERVAL_MS = MINUTE_MS;
 export const NIGHT_BRIGHTNESS = 0.8;
 export const DOZE_BRIGHTNESS = 0.62;
 export const DIMMING_DURATION_MS = 4 * SECOND_MS;
+/** Shorter than dimming, so that the speed is legible as the car pulls away. */
+export const BRIGHTENING_DURATION_MS = 1.2 * SECOND_MS;
+/** After a touch, Home shows its modes undimmed for this long, even in a doze. */
+export const RECENT_TOUCH_MS = 15 * SECOND_MS;
 
 export const DRIFT_INTERVAL_MS = 20 * SECOND_MS;
 /** Unequal amplitudes give unequal periods, so the path is not one diagonal. */

@@ -1,5 +1,5 @@
 // The mode and the icons at the top of Home. The mode is a chip while the pet
-// dozes or the lock is on, and the mode switcher at other times.
+// dozes undisturbed or the lock is on, and the mode switcher at other times.
 
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Settings2 from 'lucide-react-native/icons/settings-2';
@@ -10,7 +10,7 @@ import { useHomeLayout } from '../../hooks/useHomeLayout';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectPendingRequestCount } from '../../store/agents/agentSelectors';
 import { selectIsLocked } from '../../store/drive/driveSlice';
-import { selectIsPetDozing } from '../../store/pet/petSlice';
+import { selectIsDozeUndisturbed } from '../../store/pet/petSlice';
 import { HOME_HEADER_TOP } from '../../theme/homeLayout';
 import { MIN_TOUCH_TARGET, SPACE } from '../../theme/tokens';
 import { IconButton } from '../common/IconButton';
@@ -38,9 +38,9 @@ export function HomeHeader({
     isSecondRowReserved,
   } = useHomeLayout();
   const isLocked = useAppSelector(selectIsLocked);
-  const isDozing = useAppSelector(selectIsPetDozing);
+  const isDozeUndisturbed = useAppSelector(selectIsDozeUndisturbed);
   const requestCount = useAppSelector(selectPendingRequestCount);
-  const switcher = !isLocked && !isDozing && (
+  const switcher = !isLocked && !isDozeUndisturbed && (
     <ModeSwitcher onExplainDrive={onExplainDrive} />
   );
   return (

@@ -24,7 +24,7 @@ function selectChipText(state: RootState): string {
   return MODE_LABELS.auto;
 }
 
-/** A press wakes the pet, which opens the chip out into the mode switcher. */
+/** A press counts as a touch, which replaces the chip with the mode switcher. */
 export function ModeChip() {
   const { colors } = useTheme();
   const dispatch = useAppDispatch();

@@ -9,31 +9,39 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { DIMMING_DURATION_MS } from '../../config/display';
+import {
+  BRIGHTENING_DURATION_MS,
+  DIMMING_DURATION_MS,
+} from '../../config/display';
 import { useIsNight } from '../../hooks/useIsNight';
 import { useAppSelector } from '../../hooks/useStore';
 import { getStageBrightness } from '../../services/display/stageBrightness';
-import { selectIsPetDozing } from '../../store/pet/petSlice';
+import { selectIsDozeUndisturbed } from '../../store/pet/petSlice';
 import { PALETTES } from '../../theme/tokens';
 
 interface Props {
   isVisible: boolean;
 }
 
-// Reduce Motion would turn the fade into a sudden change of brightness.
-const FADE = {
-  duration: DIMMING_DURATION_MS,
-  reduceMotion: ReduceMotion.Never,
-};
+function createFade(currentOpacity: number, targetOpacity: number) {
+  const isDimming = targetOpacity > currentOpacity;
+  return withTiming(targetOpacity, {
+    duration: isDimming ? DIMMING_DURATION_MS : BRIGHTENING_DURATION_MS,
+    // Reduce Motion would turn the fade into a sudden change of brightness.
+    reduceMotion: ReduceMotion.Never,
+  });
+}
 
 export function StageDimmer({ isVisible }: Props) {
-  const isDozing = useAppSelector(selectIsPetDozing);
+  const isDozing = useAppSelector(selectIsDozeUndisturbed);
   const isNight = useIsNight(isVisible);
   const targetOpacity = 1 - getStageBrightness(isDozing, isNight);
   const opacity = useSharedValue(targetOpacity);
 
   useEffect(() => {
-    opacity.set(isVisible ? withTiming(targetOpacity, FADE) : targetOpacity);
+    opacity.set(
+      isVisible ? createFade(opacity.get(), targetOpacity) : targetOpacity
+    );
   }, [isVisible, opacity, targetOpacity]);
 
   const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));

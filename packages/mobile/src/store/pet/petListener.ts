@@ -13,6 +13,7 @@ import {
   selectPetContext,
 } from './petSelectors';
 import { selectInteractionCount, updatePetState } from './petSlice';
+import { startTouchListener } from './touchListener';
 import { startTunnelListener } from './tunnelListener';
 import { startWorkStateListener } from './workStateListener';
 
@@ -22,6 +23,7 @@ export function startPetListener(context: ListenerContext): Unsubscribe {
   return combineSubscriptions([
     startWorkStateListener(context),
     startDozeListener(context),
+    startTouchListener(context),
     startTunnelListener(context),
     observeStore(store, selectPetContext, pet.setContext),
     observeStore(store, selectInteractionCount, pet.interruptIdleTime),

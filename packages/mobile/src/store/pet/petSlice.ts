@@ -6,6 +6,7 @@ import type { WorkActivity } from '../../services/pet/petActivity';
 
 interface PetState {
   interactionCount: number;
+  hasRecentTouch: boolean;
   /** Monotonic time of the idle doze. Null while something keeps the pet up. */
   idleDozeAtMs: number | null;
   isIdleTimedOut: boolean;
@@ -18,6 +19,7 @@ interface PetState {
 
 const initialState: PetState = {
   interactionCount: 0,
+  hasRecentTouch: false,
   idleDozeAtMs: null,
   isIdleTimedOut: false,
   isDrowsy: false,
@@ -30,9 +32,10 @@ export const petSlice = createSlice({
   name: 'pet',
   initialState,
   reducers: {
-    /** Any touch in the app: wakes the pet and restarts the idle timers. */
+    /** Any touch in the app: restarts the idle timers, and ends an idle doze. */
     recordInteraction(state) {
       state.interactionCount += 1;
+      state.hasRecentTouch = true;
     },
     updatePetState(state, action: PayloadAction<Partial<PetState>>) {
       Object.assign(state, action.payload);
@@ -40,11 +43,17 @@ export const petSlice = createSlice({
   },
   selectors: {
     selectIsPetDozing: state => state.isDozing,
+    /** A touch does not end a doze in the car, but must still reveal the modes. */
+    selectIsDozeUndisturbed: state => state.isDozing && !state.hasRecentTouch,
     selectIdleDozeAtMs: state => state.idleDozeAtMs,
     selectInteractionCount: state => state.interactionCount,
   },
 });
 
 export const { recordInteraction, updatePetState } = petSlice.actions;
-export const { selectIsPetDozing, selectIdleDozeAtMs, selectInteractionCount } =
-  petSlice.selectors;
+export const {
+  selectIsPetDozing,
+  selectIsDozeUndisturbed,
+  selectIdleDozeAtMs,
+  selectInteractionCount,
+} = petSlice.selectors;
