@@ -95,6 +95,7 @@ export function createDriveEngine(startMs: number) {
     resume,
     getTelemetry,
     getStatus: () => status.getStatus(getLatestMs()),
+    restartDozeTimer: () => status.restartDozeTimer(),
     requestUnlock: () => status.requestUnlock(getLatestMs()),
     /** True while the phone lies still, outside a drive. */
     isAtRest: () => status.isAtRest(getLatestMs()),

@@ -99,6 +99,10 @@ export function createDriveService(
     if (nextPlan.mode === 'off') engine = null;
     else if (engine === null) engine = createDriveEngine(nowMs);
     else if (nextPlan.location && !plan.location) engine.resume(nowMs);
+    // Time at rest in Auto would otherwise open Drive with the pet asleep.
+    if (plan.mode === 'auto' && nextPlan.mode === 'drive') {
+      engine?.restartDozeTimer();
+    }
     plan = nextPlan;
     publishState();
     sensors.setLocationEnabled(engine !== null && plan.location);

@@ -77,6 +77,20 @@ describe('subscriptions', () => {
     expect(drive.getStatus()).toEqual(IDLE_STATUS);
   });
 
+  it.each([
+    [59, false],
+    [62, true],
+  ])(
+    '%d s after Auto at rest changes to Drive, dozing is %s',
+    (durationSec, expected) => {
+      const drive = startService({ mode: 'auto' });
+      drive.feedFor(120, { speedKmh: 0 });
+      drive.service.applyPlan({ ...drive.plan, mode: 'drive' });
+      drive.feedFor(durationSec);
+      expect(drive.getStatus().dozing).toBe(expected);
+    }
+  );
+
   it('keeps the drive from Drive to Auto', () => {
     const drive = startService();
     drive.feedFor(11, { speedKmh: 50 });

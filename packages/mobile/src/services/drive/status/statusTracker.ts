@@ -70,6 +70,7 @@ export function createStatusTracker(
     addFix,
     addMotion,
     advanceTo,
+    restartDozeTimer: trip.restartDozeTimer,
     requestUnlock(nowMs: number): void {
       if (!canUnlock(nowMs)) return;
       speed.markStopped();

@@ -51,10 +51,18 @@ export function createTripTracker() {
     }
   }
 
+  /** During a drive the timer also counts toward its end, so it is left alone. */
+  function restartDozeTimer(): void {
+    if (isUnderWay()) return;
+    stopTimer.reset();
+    isDozing = false;
+  }
+
   return {
     addFix: confirmation.addFix,
     addMotion,
     advanceTo,
+    restartDozeTimer,
     /** For a stop that is recognised only some time after it began. */
     markStoppedSince: (timeMs: number) => stopTimer.update(true, timeMs),
     isUnderWay,
