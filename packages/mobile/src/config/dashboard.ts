@@ -34,5 +34,6 @@ export const MIN_TURN_SPEED_MPS = 2.5;
 export const FORCE_FIGURE_INTERVAL_MS = 150;
 /** Every part is at rest this long after the last change of a reading. */
 export const SETTLE_DURATION_MS = 7000;
+export const SETTLE_CHECK_INTERVAL_MS = 1000;
 /** Each update of the screen reader's label is a React commit. */
 export const LABEL_INTERVAL_MS = 2000;

@@ -9,7 +9,10 @@ import {
 } from 'react-native-reanimated';
 import { shallowEqual } from 'react-redux';
 
-import { SETTLE_DURATION_MS } from '../../config/dashboard';
+import {
+  SETTLE_CHECK_INTERVAL_MS,
+  SETTLE_DURATION_MS,
+} from '../../config/dashboard';
 import type { Units } from '../../config/settings';
 import { useRuntime } from '../../context/RuntimeContext';
 import { combineSubscriptions } from '../../helpers/combineSubscriptions';
@@ -34,6 +37,8 @@ export function useDashboardValues(
   const [values] = useState(createDashboardValues);
   const reading = useSharedValue(UNKNOWN_READING);
   const motion = useSharedValue(INITIAL_MOTION);
+  // Counted in frames, since the timer also fires while no frame is drawn.
+  const settlingTimeMs = useSharedValue(0);
 
   const advanceFrame = useCallback(
     ({ timeSincePreviousFrame }: FrameInfo) => {
@@ -41,8 +46,9 @@ export function useDashboardValues(
       const elapsedMs = timeSincePreviousFrame ?? 0;
       motion.set(advanceMotion(motion.get(), reading.get(), elapsedMs));
       publishMotion(values, motion.get());
+      settlingTimeMs.set(settlingTimeMs.get() + elapsedMs);
     },
-    [motion, reading, values]
+    [motion, reading, settlingTimeMs, values]
   );
   const frameCallback = useFrameCallback(advanceFrame, false);
 
@@ -60,18 +66,31 @@ export function useDashboardValues(
       if (!frameCallback.isActive) frameCallback.setActive(true);
     }
 
+    function stopFramesIfSettled() {
+      if (!frameCallback.isActive) return;
+      if (hasChangedInInterval) {
+        hasChangedInInterval = false;
+        settlingTimeMs.set(0);
+      } else if (settlingTimeMs.get() >= SETTLE_DURATION_MS) {
+        frameCallback.setActive(false);
+      }
+    }
+
     applyTelemetry(services.drive.getTelemetry());
     return combineSubscriptions([
       services.drive.events.on('telemetry', applyTelemetry),
-      device.clock.setInterval(() => {
-        if (frameCallback.isActive && !hasChangedInInterval) {
-          frameCallback.setActive(false);
-        }
-        hasChangedInInterval = false;
-      }, SETTLE_DURATION_MS),
+      device.clock.setInterval(stopFramesIfSettled, SETTLE_CHECK_INTERVAL_MS),
       () => frameCallback.setActive(false),
     ]);
-  }, [device, frameCallback, isVisible, reading, services, units]);
+  }, [
+    device,
+    frameCallback,
+    isVisible,
+    reading,
+    services,
+    settlingTimeMs,
+    units,
+  ]);
 
   return values;
 }

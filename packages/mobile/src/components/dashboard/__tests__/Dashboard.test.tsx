@@ -82,11 +82,19 @@ it.each([
 
 it('stops its frames while the readings are constant', async () => {
   const { feed, advanceTime } = await renderDashboard();
-  await advanceTime(2 * SETTLE_DURATION_MS);
+  await advanceTime(2000);
+  await act(() => jest.advanceTimersByTimeAsync(SETTLE_DURATION_MS + 100));
+  await advanceTime(2000);
   expect(isAnimating()).toBe(false);
 
   act(() => feed.setInput({ speedKmh: 20 }));
   await advanceTime(1100);
+  expect(isAnimating()).toBe(true);
+});
+
+it('keeps its frames on until they have drawn the last reading', async () => {
+  const { advanceTime } = await renderDashboard();
+  await advanceTime(3 * SETTLE_DURATION_MS);
   expect(isAnimating()).toBe(true);
 });
 
