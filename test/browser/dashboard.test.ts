@@ -14,7 +14,7 @@ function openDashboard() {
   return openConfirmedDrive({ speedKmh: 48, headingDeg: 315 });
 }
 
-it('shows the speed, heading and fix, also to a screen reader', async () => {
+it('shows the latest fix', async () => {
   const page = await openDashboard();
   await page.clock.runFor(1500);
 
@@ -24,18 +24,31 @@ it('shows the speed, heading and fix, also to a screen reader', async () => {
   expect(await page.getByLabel('Location fix: Good').textContent()).toBe(
     'Good'
   );
+});
+
+it('describes its readings to a screen reader', async () => {
+  const page = await openDashboard();
+  await page.clock.runFor(1500);
+
   expect(
     await page.getByTestId('dashboard-label').getAttribute('aria-label')
   ).toBe('48 kilometres per hour, heading north-west, 0.00 G');
 });
 
-it('steers left, and tilts and moves the dot right, in a left turn', async () => {
+it('shows a left turn on the G disc', async () => {
   const page = await openDashboard();
   await feedSensors(page, { lateralG: 0.4 });
   await page.clock.runFor(1000);
 
   expect(await readForce(page)).toMatch(/^0\.(3[89]|40)g$/);
   expect((await readPart(page, 'force-dot')).x).toBeGreaterThan(25);
+});
+
+it('shows a left turn on the mirror car', async () => {
+  const page = await openDashboard();
+  await feedSensors(page, { lateralG: 0.4 });
+  await page.clock.runFor(1000);
+
   expect((await readPart(page, 'mirror-car-body')).x).toBeGreaterThan(2);
   expect((await readPart(page, 'mirror-car-wheel')).rotationDeg).toBeLessThan(
     -20

@@ -139,25 +139,47 @@ describe('stored hosts', () => {
     await startPhone('code', device);
     expect(device.secureStore.entries.size).toBe(0);
   });
+});
 
-  it('removes a host with its token and socket, and keeps its history', async () => {
-    const { bridge, phone, device } = await startPairedPhone();
+describe('removing a host', () => {
+  async function removeActiveHost() {
+    const { bridge, phone } = await startPairedPhone();
     const session = bridge.emitSession();
     bridge.emitItem();
     bridge.emitRequest();
     await phone.receiveEvents(bridge);
     await phone.store.dispatch(removeHost(bridge.bridgeId));
+    return { phone, session };
+  }
+
+  it('keeps its history', async () => {
+    const { phone, session } = await removeActiveHost();
 
     const { storage } = phone.services.history;
     const { items } = await storage.loadItems(session.id, { limit: 10 });
     expect(items).toHaveLength(1);
+  });
+
+  it('removes it from the store', async () => {
+    const { phone } = await removeActiveHost();
+
     expect(phone.getAgents()).toMatchObject({
       hosts: [],
       sessions: [],
       requests: [],
     });
+  });
+
+  it('deletes its stored pairing', async () => {
+    const { phone } = await removeActiveHost();
+
     expect(await phone.services.agents.hostStorage.loadHosts()).toEqual([]);
-    expect(device.secureStore.entries.size).toBe(0);
-    expect(device.sockets.countOpenSockets()).toBe(0);
+    expect(phone.device.secureStore.entries.size).toBe(0);
+  });
+
+  it('closes its socket', async () => {
+    const { phone } = await removeActiveHost();
+
+    expect(phone.device.sockets.countOpenSockets()).toBe(0);
   });
 });

@@ -44,14 +44,24 @@ describe('live sessions', () => {
     ]);
   });
 
-  it('keep a finished bubble for 10 minutes, without being active', async () => {
+  it('do not count a finished bubble as active', async () => {
+    const { phone } = await startWithSessions({
+      state: 'done',
+      ageMs: 9 * MINUTE_MS,
+    });
+
+    expect(phone.getAgents().sessions).toHaveLength(1);
+    expect(phone.select(selectHasActiveSession)).toBe(false);
+  });
+
+  it('keep a finished bubble for 10 minutes', async () => {
     const { bridge, phone } = await startWithSessions({
       state: 'done',
       ageMs: 8 * MINUTE_MS,
     });
+
     await phone.stayConnected(bridge, 115_000);
     expect(phone.getAgents().sessions).toMatchObject([{ ageMin: 9 }]);
-    expect(phone.select(selectHasActiveSession)).toBe(false);
     await phone.stayConnected(bridge, 5000);
     expect(phone.getAgents().sessions).toEqual([]);
   });

@@ -63,9 +63,8 @@ describe('data stored by version 1', () => {
     });
   });
 
-  it('keeps the paired host, its token and its cursor', async () => {
-    const { agents, history } = await launchOnFixture();
-    const { hostStorage } = agents;
+  it('keeps the paired host', async () => {
+    const { hostStorage } = (await launchOnFixture()).agents;
 
     expect(await hostStorage.loadHosts()).toMatchObject([
       {
@@ -75,9 +74,19 @@ describe('data stored by version 1', () => {
         port: 47810,
       },
     ]);
+  });
+
+  it('keeps the host’s token', async () => {
+    const { hostStorage } = (await launchOnFixture()).agents;
+
     expect(await hostStorage.loadPairToken('sample-computer')).toBe(
       'made-up-token'
     );
+  });
+
+  it('keeps the host’s cursor', async () => {
+    const { history } = await launchOnFixture();
+
     expect(await history.storage.loadCursor('sample-computer')).toBe(
       'sample-cursor'
     );

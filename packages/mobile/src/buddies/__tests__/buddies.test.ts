@@ -82,19 +82,25 @@ describe.each(buddies)('$name', buddy => {
     expect(rightHandStageX - eyeX).toBeGreaterThan(eyes.radiusX + HAND_RADIUS);
   });
 
-  it('has at least 5 fidgets and 2 answers to a tap', () => {
+  it('has at least 5 fidgets', () => {
     expect(
       countDistinct(Object.values(buddy.mannerisms.fidgets))
     ).toBeGreaterThanOrEqual(5);
+  });
+
+  it('has at least 2 answers to a tap', () => {
     expect(
       countDistinct(Object.values(buddy.mannerisms.taps))
     ).toBeGreaterThanOrEqual(2);
   });
 
-  it('has a greeting, and a petting clip with an end', () => {
+  it('has a greeting', () => {
     expect(
       getClipDurationMs(buddy.mannerisms.greeting, 'whole')
     ).toBeGreaterThan(0);
+  });
+
+  it('has an end to its petting clip', () => {
     expect(getClipDurationMs(buddy.mannerisms.petted, 'end')).toBeGreaterThan(
       0
     );

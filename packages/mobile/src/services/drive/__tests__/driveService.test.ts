@@ -149,10 +149,15 @@ describe('reporting', () => {
 });
 
 describe('without motion', () => {
-  it('confirms, dozes and wakes on speed alone', () => {
+  it('confirms a drive on speed alone', () => {
     const drive = startService({ motion: false });
     drive.feedFor(10, { speedKmh: 36 });
     expect(drive.getStatus().drivingConfirmed).toBe(true);
+  });
+
+  it('dozes for the length of a stop on speed alone', () => {
+    const drive = startService({ motion: false });
+    drive.feedFor(10, { speedKmh: 36 });
     drive.feedFor(60, { speedKmh: 0 });
     expect(drive.getStatus().dozing).toBe(true);
     drive.feedFor(1, { speedKmh: 10 });
