@@ -1,4 +1,4 @@
-// Keep-awake, dimming and pixel drift on Home.
+// Keep-awake, dimming, transitions and pixel drift on Home.
 
 import { MINUTE_MS, SECOND_MS } from './units';
 
@@ -17,6 +17,9 @@ export const DIMMING_DURATION_MS = 4 * SECOND_MS;
 export const BRIGHTENING_DURATION_MS = 1.2 * SECOND_MS;
 /** After a touch, Home shows its modes undimmed for this long, even in a doze. */
 export const RECENT_TOUCH_MS = 15 * SECOND_MS;
+
+/** The pet moves aside, and the dashboard or the agents fade in, in this time. */
+export const LAYOUT_TRANSITION_MS = 500;
 
 export const DRIFT_INTERVAL_MS = 20 * SECOND_MS;
 /** Unequal amplitudes give unequal periods, so the path is not one diagonal. */

@@ -16,9 +16,11 @@ import { useBackHandler } from '../../hooks/useBackHandler';
 import { useHomeLayout } from '../../hooks/useHomeLayout';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { PendingRequest } from '../../services/agents/types';
-import { selectBannerRequests } from '../../store/agents/agentSelectors';
+import {
+  selectBannerRequests,
+  selectIsBannerShown,
+} from '../../store/agents/agentSelectors';
 import { dismissRequest } from '../../store/agents/decisionThunks';
-import { selectIsLockedOnDrive } from '../../store/drive/driveSlice';
 import { SPACE } from '../../theme/tokens';
 import { IconButton } from '../common/IconButton';
 import { RequestCard } from './approval/RequestCard';
@@ -100,10 +102,9 @@ function RequestBanner({
 
 export function ApprovalBanner({ onOpenConversation }: Props) {
   const requests = useAppSelector(selectBannerRequests);
-  const isDriving = useAppSelector(selectIsLockedOnDrive);
+  const isShown = useAppSelector(selectIsBannerShown);
   const [request] = requests;
-  // On the move it would cover the speed, so the pet's caption stands in for it.
-  if (request === undefined || isDriving) return null;
+  if (request === undefined || !isShown) return null;
   return (
     <RequestBanner
       key={request.key}

@@ -2,12 +2,14 @@
 
 import { useHomeLayout } from '../../hooks/useHomeLayout';
 import { useAppSelector } from '../../hooks/useStore';
+import { selectIsBannerShown } from '../../store/agents/agentSelectors';
 import {
   selectIsDriveActivity,
   selectMode,
 } from '../../store/modes/modeSelectors';
 import { AgentPanel } from '../agents/AgentPanel';
 import { Dashboard } from '../dashboard/Dashboard';
+import { FadeView } from './FadeView';
 import { LocationNeededCard } from './LocationNeededCard';
 
 interface Props {
@@ -17,7 +19,7 @@ interface Props {
   onOpenConversation: (sessionId: string) => void;
 }
 
-export function HomePanel({
+function PanelContent({
   isVisible,
   onExplainDrive,
   ...agentPanelProps
@@ -32,4 +34,19 @@ export function HomePanel({
   if (mode === 'drive') return <LocationNeededCard onPress={onExplainDrive} />;
   if (mode === 'standby') return null;
   return <AgentPanel {...agentPanelProps} />;
+}
+
+export function HomePanel(props: Props) {
+  const isDriveActivity = useAppSelector(selectIsDriveActivity);
+  // The approval banner would cover the panel in part, and cut through its text.
+  const isBannerShown = useAppSelector(selectIsBannerShown);
+  return (
+    <FadeView
+      key={isDriveActivity ? 'drive' : 'desk'}
+      isShown={!isBannerShown}
+      testID="home-panel"
+    >
+      <PanelContent {...props} />
+    </FadeView>
+  );
 }

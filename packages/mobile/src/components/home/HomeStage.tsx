@@ -9,6 +9,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useHomeLayout } from '../../hooks/useHomeLayout';
 import { usePixelDrift } from '../../hooks/usePixelDrift';
 import { PALETTES, SPACE } from '../../theme/tokens';
+import { AnimatedSlot } from './AnimatedSlot';
 import { StageDimmer } from './StageDimmer';
 
 interface Props {
@@ -29,7 +30,7 @@ export function HomeStage({ isVisible, header, pet, panel }: Props) {
       <SafeAreaView style={styles.fill}>
         <Animated.View style={[styles.fill, driftStyle]}>
           {header}
-          <View
+          <AnimatedSlot
             style={
               isSideBySide
                 ? [styles.petBeside, { right: columnWidth + columnMargin }]
@@ -37,7 +38,7 @@ export function HomeStage({ isVisible, header, pet, panel }: Props) {
             }
           >
             {pet}
-          </View>
+          </AnimatedSlot>
           <View
             style={[
               styles.column,

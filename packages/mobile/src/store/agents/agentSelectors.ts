@@ -3,6 +3,7 @@
 import { createSelector } from 'reselect';
 
 import type { PendingRequest } from '../../services/agents/types';
+import { selectIsLockedOnDrive } from '../drive/driveSlice';
 import { selectServicePlan } from '../modes/modeSelectors';
 import type { RootState } from '../types';
 import type { LiveSession } from './agentsSlice';
@@ -93,3 +94,7 @@ export const selectBannerRequests = createSelector(
         sessionId !== openSessionId && !dismissedKeys.includes(key)
     )
 );
+
+/** On the move it would cover the speed, so the pet's caption replaces it. */
+export const selectIsBannerShown = (state: RootState): boolean =>
+  selectBannerRequests(state).length > 0 && !selectIsLockedOnDrive(state);

@@ -1,7 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { pressControl, renderApp } from '../../../../test/renderApp';
-import { RECENT_TOUCH_MS } from '../../../config/display';
+import {
+  playFrames,
+  pressControl,
+  renderApp,
+} from '../../../../test/renderApp';
+import { LAYOUT_TRANSITION_MS, RECENT_TOUCH_MS } from '../../../config/display';
+import { setRequests } from '../../../store/agents/agentsSlice';
 
 jest.useFakeTimers();
 // Drawing the buddy is most of the cost of a render, and no test here needs it.
@@ -30,3 +35,26 @@ describe('while the pet dozes in a parked car', () => {
     expect(screen.queryByLabelText('Code')).toBeNull();
   });
 });
+
+it.each([
+  [0, 0],
+  [50, 1],
+])(
+  'with a request pending at %d km/h on a drive, the dashboard’s opacity is %d',
+  async (speedKmh, opacity) => {
+    const app = await renderApp({ mode: 'auto' });
+    await app.setSensorInput({ speedKmh: 50 });
+    await app.advanceDeviceClock(11_000);
+    await app.setSensorInput({ speedKmh });
+    await app.advanceDeviceClock(5000);
+    const request = {
+      key: 'key',
+      tool: 'Bash',
+      summary: 'make',
+      deadlineMs: null,
+    };
+    await act(async () => app.store.dispatch(setRequests([request])));
+    await playFrames(2 * LAYOUT_TRANSITION_MS);
+    expect(screen.getByTestId('home-panel')).toHaveAnimatedStyle({ opacity });
+  }
+);
