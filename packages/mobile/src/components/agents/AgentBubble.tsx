@@ -4,6 +4,8 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectHost } from '../../store/agents/agentSelectors';
 import type { LiveSession } from '../../store/agents/agentsSlice';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
@@ -18,28 +20,44 @@ interface Props {
 
 export const BUBBLE_HEIGHT = 62;
 
+const OFFLINE_TEXT = 'Offline';
+
+function TokenRate({ session }: Pick<Props, 'session'>) {
+  return (
+    <>
+      <AppText
+        variant="headline"
+        color={session.isStale ? 'textMuted' : 'text'}
+        style={styles.rate}
+      >
+        {formatTokenRate(session)}
+      </AppText>{' '}
+      tok/s
+    </>
+  );
+}
+
 export const AgentBubble = memo(function AgentBubble({
   session,
   onOpen,
 }: Props) {
   const { colors } = useTheme();
+  const isOffline = useAppSelector(
+    state => selectHost(state, session.hostId)?.status === 'offline'
+  );
   return (
     <Touchable
-      label={describeSession(session, `${formatTokenRate(session)} tok/s`)}
+      label={describeSession(
+        session,
+        isOffline ? OFFLINE_TEXT : `${formatTokenRate(session)} tok/s`
+      )}
       onPress={() => onOpen(session.id)}
       style={[styles.bubble, { backgroundColor: colors.card }]}
       testID="agent-bubble"
     >
       <SessionSummary session={session} />
       <AppText variant="footnote" color="textMuted">
-        <AppText
-          variant="headline"
-          color={session.isStale ? 'textMuted' : 'text'}
-          style={styles.rate}
-        >
-          {formatTokenRate(session)}
-        </AppText>{' '}
-        tok/s
+        {isOffline ? OFFLINE_TEXT : <TokenRate session={session} />}
       </AppText>
     </Touchable>
   );

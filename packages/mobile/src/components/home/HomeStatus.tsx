@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsAwaitingConfirmation } from '../../store/modes/modeSelectors';
 import { SPACE } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
 import { FixBadge } from '../dashboard/FixBadge';
 import { SoundscapeStatus } from '../sound/SoundscapeStatus';
 
@@ -13,7 +14,16 @@ export function HomeStatus() {
   const isAwaitingConfirmation = useAppSelector(selectIsAwaitingConfirmation);
   return (
     <View style={styles.status}>
-      {isAwaitingConfirmation ? <FixBadge /> : <SoundscapeStatus />}
+      {isAwaitingConfirmation ? (
+        <>
+          <AppText variant="label" color="textMuted" aria-hidden>
+            Location
+          </AppText>
+          <FixBadge />
+        </>
+      ) : (
+        <SoundscapeStatus />
+      )}
     </View>
   );
 }
@@ -21,7 +31,9 @@ export function HomeStatus() {
 const styles = StyleSheet.create({
   status: {
     flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
+    gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
   },
 });
