@@ -13,7 +13,7 @@ interface Props {
   text: string;
 }
 
-const TABLE_COLUMN_WIDTH = 124;
+const MIN_TABLE_COLUMN_WIDTH = 124;
 
 const RENDER_RULES: RenderRules = {
   link(node, children) {
@@ -29,8 +29,14 @@ const RENDER_RULES: RenderRules = {
   },
   blocklink: (node, children) => <View key={node.key}>{children}</View>,
   table: (node, children) => (
-    <ScrollView key={node.key} horizontal persistentScrollbar tabIndex={0}>
-      <View>{children}</View>
+    <ScrollView
+      key={node.key}
+      horizontal
+      persistentScrollbar
+      tabIndex={0}
+      contentContainerStyle={styles.fill}
+    >
+      <View style={styles.fill}>{children}</View>
     </ScrollView>
   ),
 };
@@ -63,7 +69,8 @@ function createMarkdownStyles(colors: ThemeColors) {
   const listMarker = { marginLeft: SPACE.xs, marginRight: SPACE.sm };
   const cell = {
     flex: undefined,
-    width: TABLE_COLUMN_WIDTH,
+    flexGrow: 1,
+    width: MIN_TABLE_COLUMN_WIDTH,
     padding: SPACE.sm,
   };
   return StyleSheet.create({
@@ -110,3 +117,7 @@ function createMarkdownStyles(colors: ThemeColors) {
     td: cell,
   });
 }
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+});
