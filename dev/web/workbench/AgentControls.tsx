@@ -2,9 +2,11 @@
 
 import { useEffect, useState } from 'react';
 
-import { callControl } from '../../agents/controlClient';
+import { callControl, pairWithDevBridge } from '../../agents/controlClient';
 import type { BridgeStatus, ControlName } from '../../agents/controlProtocol';
 import { Panel } from './controls';
+import { enterMode } from './enterMode';
+import { useSession } from './session';
 
 const AGENT_BUTTONS = [
   ['startWorkingAgents', 'Start two agents'],
@@ -16,6 +18,7 @@ const AGENT_BUTTONS = [
 ] as const satisfies readonly (readonly [ControlName, string])[];
 
 export function AgentControls() {
+  const session = useSession();
   const [status, setStatus] = useState<BridgeStatus | null>(null);
   const [error, setError] = useState<Error | null>(null);
 
@@ -26,6 +29,11 @@ export function AgentControls() {
   function renewCode() {
     setError(null);
     callControl('renewCode').then(setStatus, setError);
+  }
+
+  function pairApp() {
+    enterMode(session, 'code');
+    pairWithDevBridge(session.runtime).then(renewCode, setError);
   }
 
   function runControl(name: ControlName) {
@@ -49,6 +57,11 @@ export function AgentControls() {
         In the app, open Agents, then Add computer, and enter these. A code
         works once, for 5 minutes.
       </p>
+      <div className="button-row">
+        <button className="primary" onClick={pairApp}>
+          Pair for me, in Code mode
+        </button>
+      </div>
       <div className="button-row">
         {AGENT_BUTTONS.map(([name, label]) => (
           <button key={name} onClick={() => runControl(name)}>

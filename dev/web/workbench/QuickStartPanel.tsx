@@ -15,7 +15,7 @@ import Square from 'lucide-react-native/icons/square';
 
 import { ROUTES } from '../../simulator/routes';
 import { Panel } from './controls';
-import { enterDriveMode } from './enterDriveMode';
+import { enterMode } from './enterMode';
 import { useSession } from './session';
 
 export function QuickStartPanel() {
@@ -26,7 +26,7 @@ export function QuickStartPanel() {
   const selectedBuddyId = useAppSelector(state => state.settings.buddyId);
 
   function startTownDrive() {
-    enterDriveMode(session);
+    enterMode(session, 'drive');
     playback.stopRecording();
     playback.car.followRoute(ROUTES.town);
   }

@@ -12,7 +12,7 @@ import {
   type Recording,
 } from '../../replay/parseRecording';
 import { Panel } from './controls';
-import { enterDriveMode } from './enterDriveMode';
+import { enterMode } from './enterMode';
 import { formatDuration } from './formatDuration';
 import { useSession } from './session';
 import { usePolledValue } from './usePolledValue';
@@ -41,7 +41,7 @@ export function RecordingPanel() {
   function startRecording(selectedRecording: Recording) {
     // StandBy ends the drive, so the engine forgets the previous mount.
     session.runtime.store.dispatch(updateSettings({ mode: 'standby' }));
-    enterDriveMode(session);
+    enterMode(session, 'drive');
     playRecording(selectedRecording);
   }
 
