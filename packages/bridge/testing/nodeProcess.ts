@@ -28,7 +28,8 @@ export function spawnNode(
   const nodePath = process.env.NODKIN_BRIDGE_NODE || process.execPath;
   const child = spawn(nodePath, nodeArguments, {
     cwd: home.homeDirectory,
-    env: { ...process.env, ...home.variables },
+    // Nothing here uses TLS, and extra certificates multiply Node's start time.
+    env: { ...process.env, ...home.variables, NODE_EXTRA_CA_CERTS: undefined },
   });
   const output = { stdout: '', stderr: '' };
   for (const name of ['stdout', 'stderr'] as const) {
