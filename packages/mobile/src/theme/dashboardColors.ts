@@ -2,10 +2,11 @@
 
 export const DIAL_COLORS = {
   face: '#0B0D14',
-  rim: '#2A2E3C',
-  ring: '#3B4157',
-  tick: '#5B627A',
-  label: '#858BA1',
+  // Darker lines vanish under glare, and leave the G dot without a scale.
+  rim: '#565D78',
+  ring: '#5F6784',
+  tick: '#7A819C',
+  label: '#A0A5B8',
   north: '#FF7A70',
 } as const;
 
