@@ -19,7 +19,9 @@ import { MODE_LABELS } from './modeLabels';
 function selectChipText(state: RootState): string {
   const mode = selectMode(state);
   if (mode !== 'auto') return MODE_LABELS[mode];
-  if (selectIsDriveActivity(state)) return `${MODE_LABELS.auto} · Driving`;
+  if (selectIsDriveActivity(state)) {
+    return `${MODE_LABELS.auto} · ${state.drive.dozing ? 'Stopped' : 'Driving'}`;
+  }
   if (selectHasActiveSession(state)) return `${MODE_LABELS.auto} · Coding`;
   return MODE_LABELS.auto;
 }
