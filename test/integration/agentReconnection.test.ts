@@ -10,6 +10,7 @@ import {
   startPhone,
   waitUntil,
 } from '../support/pairedRuntime';
+import { observePet } from '../support/petRuntime';
 
 /** Drops the link, and fails each later attempt at once until restored. */
 async function cutNetwork({ bridge, phone, device }) {
@@ -64,6 +65,17 @@ describe('a lost connection', () => {
       { state: 'typing', isStale: true },
     ]);
     expect(phone.select(selectUrgentWorkState)).toBeNull();
+  });
+
+  it('lets the pet rest at once when a request expires with its host', async () => {
+    const setup = await startPairedPhone();
+    const { bridge, phone } = setup;
+    bridge.emitSession({ state: 'typing' });
+    bridge.emitRequest();
+    await phone.receiveEvents(bridge);
+    const { presentations } = observePet(phone);
+    await goOffline(setup);
+    expect(presentations[0].description).toBe('resting');
   });
 
   it('expires pending requests once offline', async () => {

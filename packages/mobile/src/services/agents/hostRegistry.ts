@@ -36,12 +36,13 @@ export function createHostRegistry(options: RegistryOptions) {
     }
     hosts.set(hostId, host);
     router.flushSessions();
+    // First, so that a session is stale before its request stops masking its state.
+    options.onChange([...hosts.values()]);
     // A new connection starts with the requests that are still open.
     router.expireRequests(
       hostId,
       host.status === 'connecting' ? 'sent' : 'all'
     );
-    options.onChange([...hosts.values()]);
   }
 
   function startLink(host: Host) {
