@@ -4,6 +4,10 @@ import { expect, it } from 'vitest';
 
 import { WORK_CLIPS } from '../../packages/mobile/src/buddies/sharedClips/deskClips';
 import { MINUTE_MS } from '../../packages/mobile/src/config/units';
+import {
+  chooseSleepTimer,
+  playSoundscape,
+} from '../../packages/mobile/src/store/sound/soundThunks';
 import { startPairedPhone } from '../support/pairedRuntime';
 import { observePet } from '../support/petRuntime';
 
@@ -106,4 +110,13 @@ it('wakes for an agent, without a sound', async () => {
   await desk.emitState('thinking');
   expect(desk.getPresentation().description).toBe('waking up');
   expect(desk.voiceCues).toEqual([]);
+});
+
+it('does not wake for an agent while a sleep timer runs', async () => {
+  const desk = await startDesk();
+  desk.phone.store.dispatch(chooseSleepTimer(30));
+  desk.phone.store.dispatch(playSoundscape('rain'));
+  await desk.phone.stayConnected(desk.bridge, 11 * MINUTE_MS);
+  await desk.emitState('thinking');
+  expect(desk.getPresentation().description).toBe('dozing');
 });

@@ -198,3 +198,10 @@ describe('after a render error', () => {
     expect(screen.getByRole('radio', { name: 'Code' })).toBeChecked();
   });
 });
+
+it('says in onboarding that Nodkin senses a drive only on screen', async () => {
+  await renderApp({ onboardingComplete: false });
+  await pressControl('I understand');
+  await pressControl('Continue');
+  expect(screen.getByText('Works while it is on screen')).toBeOnTheScreen();
+});

@@ -23,6 +23,15 @@ it('looks expectant in Auto until the drive is confirmed', async () => {
   });
 });
 
+it('drops its pastime in Auto when the car starts to move', async () => {
+  const pet = await startPetRuntime({ mode: 'auto' });
+  pet.advanceTime(95_000);
+  expect(pet.getPresentation().pastimeId).toBeDefined();
+  startSensorFeed(pet.device, { speedKmh: 30 });
+  pet.advanceTime(2000);
+  expect(pet.getPresentation().pastimeId).toBeUndefined();
+});
+
 it('greets a confirmed drive as it picks up the wheel', async () => {
   const pet = await startPetRuntime({ mode: 'auto' });
   startSensorFeed(pet.device, { speedKmh: 30 });
