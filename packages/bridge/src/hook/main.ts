@@ -1,6 +1,8 @@
 // The script that agents run for each hook event: node nodkin-hook.cjs <agent>
 // It prints only a decision made on a phone, and always exits with status 0.
 
+import { once } from 'node:events';
+
 import { notifyBridge, queryBridge } from '../local/localClient';
 import {
   DENIAL_MESSAGE,
@@ -16,7 +18,11 @@ const OUTPUT_DECISIONS = {
 
 async function readStandardInput(): Promise<Record<string, unknown>> {
   let text = '';
-  for await (const chunk of process.stdin.setEncoding('utf8')) text += chunk;
+  // Listeners start faster than the stream's async iterator.
+  process.stdin.setEncoding('utf8').on('data', (chunk: string) => {
+    text += chunk;
+  });
+  await once(process.stdin, 'end');
   // trim() also removes the byte order mark that PowerShell adds.
   return JSON.parse(text.trim()) as Record<string, unknown>;
 }
