@@ -6,6 +6,7 @@ import {
   evaluateMotion,
 } from '@nodkin/mobile/src/animation/layerMotion';
 import { STAGE } from '@nodkin/mobile/src/animation/stage';
+import { RADIANS_PER_DEGREE } from '@nodkin/mobile/src/config/units';
 import sharp from 'sharp';
 
 const STAGE_BOUNDS = [STAGE.x, STAGE.y, STAGE.size, STAGE.size];
@@ -74,8 +75,8 @@ export function getOverflow(points, [left, top, width, height]) {
 }
 
 function createPointTransform([pivotX, pivotY], transform) {
-  const cosine = Math.cos((transform.rotation * Math.PI) / 180);
-  const sine = Math.sin((transform.rotation * Math.PI) / 180);
+  const cosine = Math.cos(transform.rotation * RADIANS_PER_DEGREE);
+  const sine = Math.sin(transform.rotation * RADIANS_PER_DEGREE);
   return point => {
     const x = (point.x - pivotX) * transform.scaleX;
     const y = (point.y - pivotY) * transform.scaleY;

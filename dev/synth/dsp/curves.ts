@@ -1,13 +1,14 @@
 // Smooth control curves for envelopes, pitch contours and slow modulation.
 
+import { smoothstep } from '@nodkin/mobile/src/helpers/math';
+
 import { drawUniform, type RandomSource } from './signal';
 
 const STEP_TRANSITION_RATIO = 0.3;
 
 /** Smoothstep: 0 at or below `progress` 0, and 1 at or above 1. */
 export function easeInOut(progress: number): number {
-  const clamped = Math.min(1, Math.max(0, progress));
-  return clamped * clamped * (3 - 2 * clamped);
+  return smoothstep(0, 1, progress);
 }
 
 /** A Catmull-Rom spline through `points`, evenly spaced over `progress` 0 to 1. */

@@ -73,7 +73,7 @@ export function startSensorPlayback({
     };
   }
 
-  const stopPlayback = clock.setInterval(() => {
+  clock.setInterval(() => {
     (activeRecording?.player ?? car).advanceTo(clock.getMonotonicMs());
     if (activeRecording?.player.isFinished()) stopRecording();
   }, TICK_INTERVAL_MS);
@@ -83,7 +83,6 @@ export function startSensorPlayback({
     playRecording,
     stopRecording,
     getRecordingProgress,
-    stopPlayback,
   };
 }
 
