@@ -1,10 +1,14 @@
 // packages/mobile uses Jest, because Vitest cannot parse React Native's Flow
 // source. Everything else runs here.
 
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // The default leaves a core unused, which halves the speed on two cores.
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       {
         test: {

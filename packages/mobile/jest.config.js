@@ -1,12 +1,16 @@
 // Two projects, because loading React Native costs seconds for each test file:
 // *.test.ts runs plain logic, and *.test.tsx gets the React Native preset.
 
+const { availableParallelism } = require('node:os');
+
 const transformIgnorePatterns = [
   'node_modules/(?!(@?react-native[^/]*|@react-navigation|@gorhom|@shopify|@reduxjs|@notifee|@sayem314|react-redux|react-freeze|immer|nanoevents|lucide-react-native)/)',
 ];
 
 module.exports = {
   testTimeout: 60000,
+  // The default leaves a core unused, which halves the speed on two cores.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     {
       displayName: 'logic',
