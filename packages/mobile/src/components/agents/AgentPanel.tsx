@@ -1,5 +1,6 @@
 // Home's agent bubbles, in a list of bounded height.
 
+import { useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useHomeLayout } from '../../hooks/useHomeLayout';
@@ -29,17 +30,22 @@ export function AgentPanel({ onOpenConversation, onOpenAgents }: Props) {
   const { height } = useWindowDimensions();
   const sessions = useAppSelector(selectFollowedSessions);
   const isCodeMode = useAppSelector(selectMode) === 'code';
+  const listRef = useRef<ScrollView>(null);
   if (sessions.length === 0 && !isCodeMode) return null;
   const maxHeight = isLandscape ? panelMaxHeight : getPortraitMaxHeight(height);
   return (
     <ScrollView
+      ref={listRef}
+      // A new session comes last, where finished ones would keep it out of view.
+      onContentSizeChange={() =>
+        listRef.current?.scrollToEnd({ animated: false })
+      }
       style={[styles.list, { maxHeight }]}
       contentContainerStyle={styles.content}
       alwaysBounceVertical={false}
       indicatorStyle="white"
       testID="agent-panel"
     >
-      {isCodeMode && <CodeModeNotice onOpenAgents={onOpenAgents} />}
       {sessions.map(session => (
         <AgentBubble
           key={session.id}
@@ -47,6 +53,7 @@ export function AgentPanel({ onOpenConversation, onOpenAgents }: Props) {
           onOpen={onOpenConversation}
         />
       ))}
+      {isCodeMode && <CodeModeNotice onOpenAgents={onOpenAgents} />}
     </ScrollView>
   );
 }

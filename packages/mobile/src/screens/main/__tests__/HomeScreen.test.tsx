@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import {
   playFrames,
@@ -6,7 +7,11 @@ import {
   renderApp,
 } from '../../../../test/renderApp';
 import { LAYOUT_TRANSITION_MS, RECENT_TOUCH_MS } from '../../../config/display';
-import { setRequests } from '../../../store/agents/agentsSlice';
+import {
+  restoreSessions,
+  setHosts,
+  setRequests,
+} from '../../../store/agents/agentsSlice';
 
 jest.useFakeTimers();
 // Drawing the buddy is most of the cost of a render, and no test here needs it.
@@ -58,3 +63,26 @@ it.each([
     expect(screen.getByTestId('home-panel')).toHaveAnimatedStyle({ opacity });
   }
 );
+
+it('says that a bubble’s computer is offline', async () => {
+  const { store } = await renderApp({ mode: 'auto' });
+  const session = {
+    id: 'session',
+    hostId: 'host',
+    project: 'garden',
+    agentKind: 'codex',
+    state: 'typing',
+    lastEventMs: 0,
+  };
+  await act(async () => {
+    store.dispatch(setHosts([{ id: 'host', status: 'offline' }]));
+    store.dispatch(restoreSessions({ sessions: [session], nowMs: 0 }));
+  });
+  expect(screen.getByTestId('agent-bubble')).toHaveTextContent(/Offline$/);
+});
+
+it('scrolls to the newest bubble when the list grows', async () => {
+  await renderApp({ mode: 'code' });
+  fireEvent(screen.getByTestId('agent-panel'), 'contentSizeChange', 366, 400);
+  expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalledTimes(1);
+});
