@@ -8,7 +8,7 @@ import { compileClip } from '../../buddies/compileClip';
 import type { ExpressionName } from '../../buddies/expressions';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectBuddy } from '../../store/pet/petSelectors';
-import { PALETTES, RADIUS } from '../../theme/tokens';
+import { PALETTES, RADIUS, SPACE } from '../../theme/tokens';
 import { LiveBuddy } from './rig/LiveBuddy';
 import { useRigControls } from './rig/useRigControls';
 
@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
   backdrop: {
     alignItems: 'center',
     justifyContent: 'center',
+    marginBottom: SPACE.sm,
     borderRadius: RADIUS.full,
     backgroundColor: PALETTES.dark.card,
   },
