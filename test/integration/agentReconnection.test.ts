@@ -1,4 +1,4 @@
-import { SILENCE_TIMEOUT_MS } from '@nodkin/shared';
+import { IDLE_TIMEOUT_MS } from '@nodkin/shared';
 import { describe, expect, it } from 'vitest';
 
 import { REFETCH_DELAY_MS } from '../../packages/mobile/src/config/agents';
@@ -91,9 +91,9 @@ describe('a lost connection', () => {
 
   it('is detected from silence, as when a laptop sleeps', async () => {
     const { bridge, phone, device } = await startPairedPhone();
-    await phone.stayConnected(bridge, 4 * SILENCE_TIMEOUT_MS);
+    await phone.stayConnected(bridge, 4 * IDLE_TIMEOUT_MS);
     expect(phone.getHost(bridge).status).toBe('connected');
-    device.clock.advanceTime(SILENCE_TIMEOUT_MS);
+    device.clock.advanceTime(IDLE_TIMEOUT_MS);
     expect(phone.getHost(bridge).status).toBe('connecting');
   });
 

@@ -6,25 +6,23 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 
 import {
+  type BridgeEvent,
   createPairingCode,
+  type DecisionMessage,
   derivePhoneId,
   HEARTBEAT_INTERVAL_MS,
-  openServerChannel,
-  type BridgeEvent,
-  type DecisionMessage,
   type ItemEvent,
+  openServerChannel,
   type PairingAuthority,
   type RequestEvent,
   type ResolvedEvent,
   type ServerChannel,
   type SessionEvent,
 } from '@nodkin/shared';
-import { WebSocketServer, type WebSocket } from 'ws';
+import { type WebSocket, WebSocketServer } from 'ws';
 
 const HOST = '127.0.0.1';
 const DEFAULT_SESSION_ID = 'session-1';
-
-export type StandInBridge = Awaited<ReturnType<typeof startStandInBridge>>;
 
 export async function startStandInBridge({
   hostName = 'Test computer',

@@ -7,7 +7,7 @@ const HOUR_MS = 60 * MINUTE_MS;
 export const ACTIVE_SESSION_WINDOW_MS = 30 * MINUTE_MS;
 /** A turn can continue after its end marker, so `done` waits for this long. */
 export const DONE_DELAY_MS = 1_000;
-/** A reply with no end marker ends its turn after this much silence. */
+/** A reply with no end marker ends its turn after this much inactivity. */
 export const UNMARKED_TURN_END_MS = MINUTE_MS;
 export const MIN_RATE_SAMPLE_MS = 500;
 export const MIN_RATE_SAMPLE_TOKENS = 20;
@@ -22,7 +22,7 @@ export const POLL_INTERVAL_MS = 125;
 export const MAX_POLLED_TRANSCRIPTS = 20;
 export const RESCAN_INTERVAL_MS = 15_000;
 export const MAX_FOLLOWED_TRANSCRIPTS = 64;
-export const MAX_REMEMBERED_LINE_IDS = 10_000;
+export const MAX_SEEN_LINE_IDS = 10_000;
 export const MAX_OPEN_TOOL_CALLS = 256;
 export const MAX_TOOL_SUMMARY_LENGTH = 500;
 

@@ -12,7 +12,7 @@ export const MAX_PAIRING_ATTEMPTS = 5;
 export const HANDSHAKE_TIMEOUT_MS = 10_000;
 export const HEARTBEAT_INTERVAL_MS = 5_000;
 /** Either end closes a connection that has been silent for this long. */
-export const SILENCE_TIMEOUT_MS = 15_000;
+export const IDLE_TIMEOUT_MS = 15_000;
 
 /** Largest item text or request summary, measured as UTF-8 encoded JSON. */
 export const MAX_TEXT_BYTES = 64 * 1024;

@@ -28,7 +28,7 @@ export {
   MAX_TEXT_BYTES,
   PAIRING_CODE_DIGITS,
   PAIRING_CODE_LIFETIME_MS,
-  SILENCE_TIMEOUT_MS,
+  IDLE_TIMEOUT_MS,
 } from './constants';
 export {
   AGENT_STATES,

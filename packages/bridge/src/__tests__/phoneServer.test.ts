@@ -7,8 +7,8 @@ import { join } from 'node:path';
 import {
   HANDSHAKE_TIMEOUT_MS,
   HEARTBEAT_INTERVAL_MS,
+  IDLE_TIMEOUT_MS,
   MAX_FRAME_BYTES,
-  SILENCE_TIMEOUT_MS,
 } from '@nodkin/shared';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { WebSocket } from 'ws';
@@ -143,7 +143,7 @@ describe('limits', () => {
     const { pairPhone } = await startBridge();
     vi.useFakeTimers();
     const phone = await pairPhone();
-    vi.advanceTimersByTime(SILENCE_TIMEOUT_MS);
+    vi.advanceTimersByTime(IDLE_TIMEOUT_MS);
     await expect(phone.closed).resolves.toBeDefined();
   });
 });

@@ -19,7 +19,7 @@ export type TranscriptEvent =
   | { type: 'turnEnd'; outcome: TurnOutcome }
   | { type: 'responseEnd'; outputTokens: number; durationMs: number };
 
-export interface ParsedLine {
+interface ParsedLine {
   atMs: number | undefined;
   events: TranscriptEvent[];
 }
@@ -44,7 +44,7 @@ export interface TranscriptParser {
   getOutputTokenCount(): number;
 }
 
-export interface HookSupport {
+interface HookSupport {
   settingsFileName: string;
   /** The timeout in seconds for each event that the bridge subscribes to. */
   eventTimeouts: Record<string, number>;

@@ -12,7 +12,7 @@ import { environment, writeHookScript } from './context';
 
 type Confirm = (question: string) => Promise<boolean>;
 
-/** A problem with one agent's file does not stop the others. */
+/** An error in one agent's file does not stop the others. */
 async function runForEachAgent(
   action: (adapter: AgentAdapter) => void | Promise<void>
 ) {

@@ -2,26 +2,26 @@
 // decisions.
 
 import {
-  HEARTBEAT_INTERVAL_MS,
-  openServerChannel,
-  SILENCE_TIMEOUT_MS,
   type AuthenticatedPhone,
   type BridgeEvent,
   type DecisionMessage,
+  HEARTBEAT_INTERVAL_MS,
+  IDLE_TIMEOUT_MS,
+  openServerChannel,
 } from '@nodkin/shared';
 import type { WebSocket } from 'ws';
 
 import { MAX_QUEUE_FRAMES } from '../config';
 import { getErrorMessage } from '../helpers/errors';
 import type { Services } from '../services';
-import { startPhoneFeed, type PhoneFeed } from '../services/phones/phoneFeed';
+import { type PhoneFeed, startPhoneFeed } from '../services/phones/phoneFeed';
 import type { PhoneConnection } from '../services/phones/phoneRegistry';
 
 interface EstablishedLink {
   connection: PhoneConnection;
   feed: PhoneFeed;
   heartbeatTimer: NodeJS.Timeout;
-  silenceTimer: NodeJS.Timeout;
+  idleTimer: NodeJS.Timeout;
 }
 
 export function handlePhoneSocket(
@@ -38,17 +38,17 @@ export function handlePhoneSocket(
     onReady: establishLink,
     onDecision: applyDecision,
     onDrain: () => link?.feed.resume(),
-    // A refusal must be flushed; an established link has nothing left to say.
+    // close() flushes a refusal. An established link has nothing to flush.
     onFailure: () => (link ? closeLink() : socket.close()),
   });
 
   function closeLink() {
     socket.terminate();
     if (link === null) return;
-    const { connection, feed, heartbeatTimer, silenceTimer } = link;
+    const { connection, feed, heartbeatTimer, idleTimer } = link;
     link = null;
     clearInterval(heartbeatTimer);
-    clearTimeout(silenceTimer);
+    clearTimeout(idleTimer);
     feed.stop();
     phones.removeConnection(connection);
   }
@@ -64,7 +64,7 @@ export function handlePhoneSocket(
       connection: { phoneId, close: closeLink },
       feed: startPhoneFeed(services, { ...channel, sendEvents }, cursor),
       heartbeatTimer: setInterval(channel.sendHeartbeat, HEARTBEAT_INTERVAL_MS),
-      silenceTimer: setTimeout(closeLink, SILENCE_TIMEOUT_MS),
+      idleTimer: setTimeout(closeLink, IDLE_TIMEOUT_MS),
     };
     phones.addConnection(link.connection);
   }
@@ -77,7 +77,7 @@ export function handlePhoneSocket(
   }
 
   socket.on('message', (frame: Buffer) => {
-    link?.silenceTimer.refresh();
+    link?.idleTimer.refresh();
     try {
       channel.receiveFrame(frame);
     } catch (error) {

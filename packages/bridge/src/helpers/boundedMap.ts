@@ -1,3 +1,5 @@
+// Keeps per-id state within a fixed amount of memory.
+
 import { LRUCache } from 'lru-cache';
 
 /** A map that evicts its least recently used entry beyond maxEntries. */

@@ -1,3 +1,5 @@
+// Reads the fields of a caught value, whose type is unknown.
+
 export function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }

@@ -4,7 +4,7 @@ import { basename } from 'node:path';
 
 import * as z from 'zod';
 
-import { MAX_REMEMBERED_LINE_IDS } from '../../config';
+import { MAX_SEEN_LINE_IDS } from '../../config';
 import { createBoundedMap } from '../../helpers/boundedMap';
 import type {
   TranscriptEvent,
@@ -12,9 +12,9 @@ import type {
   TranscriptParser,
 } from '../types';
 import {
-  lineSchema,
   type AssistantLine,
   type ClaudeLine,
+  lineSchema,
   type SystemLine,
 } from './lineSchema';
 import { createUsageTracker } from './usageTracker';
@@ -62,7 +62,7 @@ function parseSystemLine(line: SystemLine): TranscriptEvent[] {
 }
 
 export function createClaudeParser(transcriptPath: string): TranscriptParser {
-  const seenLineIds = createBoundedMap<true>(MAX_REMEMBERED_LINE_IDS);
+  const seenLineIds = createBoundedMap<true>(MAX_SEEN_LINE_IDS);
   const usage = createUsageTracker();
   let metadata: TranscriptMetadata | null = null;
   let followsSlashCommand = false;

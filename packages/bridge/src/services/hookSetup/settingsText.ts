@@ -14,7 +14,7 @@ const settingsSchema = z.object({
   hooks: z.record(z.string(), z.array(groupSchema)).default({}),
 });
 
-/** Throws an error that names the first problem in text. */
+/** Throws an error that names the first invalid entry in text. */
 function parseHooks(text: string) {
   const result = settingsSchema.safeParse(parseStrictJson(text));
   if (result.success) return result.data.hooks;

@@ -37,12 +37,10 @@ export function createToolCallIndex() {
       const candidates = [...unboundCalls].filter(([, call]) =>
         isSameCallerAndTool(call, request)
       );
-      const [toolUseId] =
-        candidates.find(
-          ([, call]) => call.inputSummary === request.inputSummary
-        ) ??
-        candidates[0] ??
-        [];
+      const exactMatch = candidates.find(
+        ([, call]) => call.inputSummary === request.inputSummary
+      );
+      const toolUseId = (exactMatch ?? candidates[0])?.[0];
       if (toolUseId !== undefined) unboundCalls.delete(toolUseId);
       return toolUseId;
     },

@@ -34,9 +34,9 @@ export function getProjectName(workingDirectory = ''): string {
 }
 
 export function getCurrentState(activity: Activity, nowMs: number): AgentState {
-  const hasEndedSilently =
+  const hasTurnTimedOut =
     activity.mayEndTurn && nowMs - activity.atMs >= UNMARKED_TURN_END_MS;
-  return hasEndedSilently ? 'done' : activity.state;
+  return hasTurnTimedOut ? 'done' : activity.state;
 }
 
 export function createSessionEvent(

@@ -21,14 +21,15 @@ export function createLineSplitter(onOversizedLine: () => void) {
   return function splitLines(chunk: Buffer): string[] {
     const lines: string[] = [];
     let startIndex = 0;
-    let endIndex: number;
-    while ((endIndex = chunk.indexOf(NEWLINE_BYTE, startIndex)) !== -1) {
+    let endIndex = chunk.indexOf(NEWLINE_BYTE);
+    while (endIndex !== -1) {
       appendPart(chunk.subarray(startIndex, endIndex));
       if (byteCount > MAX_LINE_BYTES) onOversizedLine();
       else lines.push(decoder.decode(Buffer.concat(parts)));
       parts = [];
       byteCount = 0;
       startIndex = endIndex + 1;
+      endIndex = chunk.indexOf(NEWLINE_BYTE, startIndex);
     }
     appendPart(chunk.subarray(startIndex));
     return lines;

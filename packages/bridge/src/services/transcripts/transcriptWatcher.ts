@@ -1,6 +1,6 @@
 // Keeps an index of one agent's transcript files without opening any of them.
 
-import { statSync, watch, type FSWatcher, type Stats } from 'node:fs';
+import { type FSWatcher, type Stats, statSync, watch } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 
@@ -20,8 +20,6 @@ export interface TranscriptFile {
   size: number;
   modifiedAtMs: number;
 }
-
-export type TranscriptWatcher = ReturnType<typeof createTranscriptWatcher>;
 
 function readStats(path: string): Stats | undefined {
   try {
@@ -106,7 +104,6 @@ export function createTranscriptWatcher(
 
   return {
     listFiles: () => [...files.values()],
-    getFile: (path: string) => files.get(path),
 
     /** Checks an indexed file now, without waiting for its change event. */
     refreshFile(path: string) {

@@ -1,12 +1,12 @@
 // One socket to a bridge: the handshake, the timeouts and back-pressure.
 
 import {
-  openClientChannel,
-  SILENCE_TIMEOUT_MS,
   type BridgeEvent,
   type ClientChannel,
   type Credential,
   type Decision,
+  IDLE_TIMEOUT_MS,
+  openClientChannel,
   type Welcome,
 } from '@nodkin/shared';
 
@@ -83,7 +83,7 @@ export function openBridgeConnection(
   }
 
   function enqueueTask(task: () => void) {
-    deadlineMs = clock.getMonotonicMs() + SILENCE_TIMEOUT_MS;
+    deadlineMs = clock.getMonotonicMs() + IDLE_TIMEOUT_MS;
     taskQueue = taskQueue
       .then(() => runTask(task))
       .catch(() => failConnection('invalid_frame'));
