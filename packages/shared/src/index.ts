@@ -33,6 +33,7 @@ export {
 export {
   AGENT_STATES,
   bridgeEventSchema,
+  isTurnRunning,
   ITEM_KINDS,
   TOOL_STATUSES,
 } from './messages';

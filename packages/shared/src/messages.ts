@@ -121,3 +121,7 @@ export type BridgeEvent = z.infer<typeof bridgeEventSchema>;
 export type DecisionMessage = z.infer<typeof decisionMessageSchema>;
 export type Decision = DecisionMessage['decision'];
 export type PhoneMessage = z.infer<typeof phoneMessageSchema>;
+
+export function isTurnRunning(state: AgentState): boolean {
+  return state !== 'idle' && state !== 'done' && state !== 'error';
+}

@@ -1,7 +1,8 @@
 // No hook reports a refusal at the terminal. Only the transcript shows it.
 
+import { isTurnRunning } from '@nodkin/shared';
+
 import type { AgentAdapter } from '../../agents/types';
-import { isTurnRunning } from '../sessions/sessionState';
 import type { ConversationChange } from '../transcripts/conversation';
 import type { PermissionRequest } from './requestRegistry';
 

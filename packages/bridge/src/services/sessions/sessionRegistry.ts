@@ -1,6 +1,10 @@
 // The current state of each session, merged from its transcript and its hooks.
 
-import type { AgentState, SessionEvent } from '@nodkin/shared';
+import {
+  type AgentState,
+  isTurnRunning,
+  type SessionEvent,
+} from '@nodkin/shared';
 import { createNanoEvents } from 'nanoevents';
 
 import {
@@ -13,7 +17,6 @@ import { createBoundedMap } from '../../helpers/boundedMap';
 import {
   createSessionEvent,
   getCurrentState,
-  isTurnRunning,
   type SessionSnapshot,
 } from './sessionState';
 

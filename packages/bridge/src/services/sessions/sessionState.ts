@@ -2,7 +2,11 @@
 
 import { win32 } from 'node:path';
 
-import type { AgentState, SessionEvent } from '@nodkin/shared';
+import {
+  type AgentState,
+  isTurnRunning,
+  type SessionEvent,
+} from '@nodkin/shared';
 
 import { UNMARKED_TURN_END_MS } from '../../config';
 import { truncateName } from '../../helpers/text';
@@ -21,10 +25,6 @@ export interface SessionSnapshot {
   startedAt: number;
   activity: Activity;
   tokPerSec: number;
-}
-
-export function isTurnRunning(state: AgentState): boolean {
-  return state !== 'idle' && state !== 'done' && state !== 'error';
 }
 
 export function getProjectName(workingDirectory = ''): string {

@@ -1,6 +1,6 @@
 // Folds transcript events into conversation items and the agent's activity.
 
-import type { AgentState, ItemEvent } from '@nodkin/shared';
+import { type AgentState, isTurnRunning, type ItemEvent } from '@nodkin/shared';
 
 import { summarizeToolInput } from '../../agents/toolInput';
 import type {
@@ -15,7 +15,7 @@ import {
 } from '../../config';
 import { createBoundedMap } from '../../helpers/boundedMap';
 import { truncateName, truncateText } from '../../helpers/text';
-import { isTurnRunning, type Activity } from '../sessions/sessionState';
+import { type Activity } from '../sessions/sessionState';
 
 type EventOfType<Type> = Extract<TranscriptEvent, { type: Type }>;
 type ItemFields = Pick<ItemEvent, 'kind' | 'text'> & Partial<ItemEvent>;

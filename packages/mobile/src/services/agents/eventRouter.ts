@@ -1,7 +1,11 @@
 // Routes the bridges' events: all of them to SQLite, and sessions and requests
 // to the store as well. Items never enter the store.
 
-import type { AgentState, BridgeEvent, SessionEvent } from '@nodkin/shared';
+import {
+  type BridgeEvent,
+  isTurnRunning,
+  type SessionEvent,
+} from '@nodkin/shared';
 import type { Emitter } from 'nanoevents';
 
 import { SESSION_UPDATE_INTERVAL_MS } from '../../config/agents';
@@ -12,10 +16,8 @@ import type { ConversationItem, StoredRequest } from '../history/types';
 import { createRequestTracker } from './requestTracker';
 import type { AgentEvents, PendingRequest, SessionActivity } from './types';
 
-const STATES_WITHOUT_TURN: readonly AgentState[] = ['idle', 'error', 'done'];
-
 function getTokenRate({ state, tokPerSec }: SessionEvent): number | null {
-  const hasRate = tokPerSec > 0 && !STATES_WITHOUT_TURN.includes(state);
+  const hasRate = tokPerSec > 0 && isTurnRunning(state);
   return hasRate ? tokPerSec : null;
 }
 
