@@ -15,7 +15,7 @@ import {
 } from '../../config';
 import { createBoundedMap } from '../../helpers/boundedMap';
 import { truncateName, truncateText } from '../../helpers/text';
-import { type Activity } from '../sessions/sessionState';
+import type { Activity } from '../sessions/sessionState';
 
 type EventOfType<Type> = Extract<TranscriptEvent, { type: Type }>;
 type ItemFields = Pick<ItemEvent, 'kind' | 'text'> & Partial<ItemEvent>;
