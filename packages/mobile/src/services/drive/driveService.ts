@@ -62,13 +62,20 @@ export function createDriveService(
     return isAtRest ? REST_SAMPLE_INTERVAL_MS : SAMPLE_INTERVAL_MS;
   }
 
+  function readStatus(): DriveStatus {
+    const engineStatus = engine?.getStatus() ?? IDLE_STATUS;
+    // The doze at a stop applies only in Drive mode and on a confirmed drive.
+    const canDoze = plan.mode === 'drive' || engineStatus.drivingConfirmed;
+    return canDoze ? engineStatus : { ...engineStatus, dozing: false };
+  }
+
   function publishState(hasNewSample = false): void {
     const nextTelemetry = engine?.getTelemetry() ?? IDLE_TELEMETRY;
     if (hasNewSample || hasChanged(telemetry, nextTelemetry)) {
       telemetry = nextTelemetry;
       events.emit('telemetry', telemetry);
     }
-    const nextStatus = engine?.getStatus() ?? IDLE_STATUS;
+    const nextStatus = readStatus();
     if (hasChanged(status, nextStatus)) {
       status = nextStatus;
       events.emit('status', status);

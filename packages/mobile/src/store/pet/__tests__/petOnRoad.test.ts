@@ -3,6 +3,7 @@ import {
   startCruising,
   startPetRuntime,
 } from '../../../../../../test/support/petRuntime';
+import { updateSettings } from '../../settings/settingsSlice';
 
 const getFirstPose = presentation => presentation.sequence.steps[0].pose;
 
@@ -30,6 +31,14 @@ it('drops its pastime in Auto when the car starts to move', async () => {
   startSensorFeed(pet.device, { speedKmh: 30 });
   pet.advanceTime(2000);
   expect(pet.getPresentation().pastimeId).toBeUndefined();
+});
+
+it('neither dozes nor wakes when Drive is chosen after a rest in Auto', async () => {
+  const pet = await startPetRuntime({ mode: 'auto' });
+  startSensorFeed(pet.device, { speedKmh: 0 });
+  pet.advanceTime(70_000);
+  pet.store.dispatch(updateSettings({ mode: 'drive' }));
+  expect(pet.getPresentation().description).toBe('waiting for a drive');
 });
 
 it('greets a confirmed drive as it picks up the wheel', async () => {
