@@ -7,7 +7,7 @@ import { useHomeLayout } from '../../hooks/useHomeLayout';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectFollowedSessions } from '../../store/agents/agentSelectors';
 import { selectMode } from '../../store/modes/modeSelectors';
-import { SPACE } from '../../theme/tokens';
+import { RADIUS, SPACE } from '../../theme/tokens';
 import { AgentBubble, BUBBLE_HEIGHT } from './AgentBubble';
 import { CodeModeNotice } from './CodeModeNotice';
 
@@ -59,6 +59,6 @@ export function AgentPanel({ onOpenConversation, onOpenAgents }: Props) {
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0 },
+  list: { flexGrow: 0, borderRadius: RADIUS.xl },
   content: { gap: SPACE.sm },
 });
