@@ -23,6 +23,9 @@ interface Props {
   children: ReactNode;
 }
 
+/** Rounded, because a half-point offset blurs the children. */
+const getHalf = (length: number) => Math.round(length / 2);
+
 export function AnimatedSlot({ style, children }: Props) {
   const [size, setSize] = useState({ width: 0, height: 0 });
   const centerX = useSharedValue(0);
@@ -41,8 +44,8 @@ export function AnimatedSlot({ style, children }: Props) {
       isAnimated
         ? withTiming(position, { duration: LAYOUT_TRANSITION_MS })
         : position;
-    centerX.set(moveTo(x + width / 2));
-    centerY.set(moveTo(y + height / 2));
+    centerX.set(moveTo(x + getHalf(width)));
+    centerY.set(moveTo(y + getHalf(height)));
     setSize({ width, height });
   }
 
@@ -57,7 +60,7 @@ export function AnimatedSlot({ style, children }: Props) {
       <Animated.View
         style={[
           styles.content,
-          { ...size, left: -size.width / 2, top: -size.height / 2 },
+          { ...size, left: -getHalf(size.width), top: -getHalf(size.height) },
           positionStyle,
         ]}
       >
