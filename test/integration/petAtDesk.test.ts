@@ -2,6 +2,7 @@
 
 import { expect, it } from 'vitest';
 
+import { startSensorFeed } from '../../dev/simulator/sensorFeed';
 import { WORK_CLIPS } from '../../packages/mobile/src/buddies/sharedClips/deskClips';
 import { MINUTE_MS } from '../../packages/mobile/src/config/units';
 import {
@@ -11,8 +12,8 @@ import {
 import { startPairedPhone } from '../support/pairedRuntime';
 import { observePet } from '../support/petRuntime';
 
-async function startDesk() {
-  const { bridge, phone, device } = await startPairedPhone();
+async function startDesk(mode = 'code') {
+  const { bridge, phone, device } = await startPairedPhone({ mode });
   return {
     ...observePet(phone),
     bridge,
@@ -119,4 +120,19 @@ it('does not wake for an agent while a sleep timer runs', async () => {
   await desk.phone.stayConnected(desk.bridge, 11 * MINUTE_MS);
   await desk.emitState('thinking');
   expect(desk.getPresentation().description).toBe('dozing');
+});
+
+it('wakes in a stopped car to ask for approval', async () => {
+  const desk = await startDesk('auto');
+  const feed = startSensorFeed(desk.phone.device, { speedKmh: 30 });
+  await desk.phone.stayConnected(desk.bridge, 12_000);
+  feed.setInput({ speedKmh: 0 });
+  await desk.phone.receiveEvents(desk.bridge);
+  await desk.phone.stayConnected(desk.bridge, 70_000);
+  expect(desk.getPresentation().caption).toBe('Dozing');
+
+  desk.bridge.emitRequest();
+  await desk.phone.receiveEvents(desk.bridge);
+  await desk.advanceTime(4000);
+  expect(desk.getPresentation().caption).toBe('Input needed');
 });

@@ -93,7 +93,15 @@ describe('Claude Code items', () => {
     expect(toolStatuses).toEqual(['ok']);
   });
 
-  it('fails a call that is still running when its turn ends', async () => {
+  it('does not fail a call whose result is missing from a finished turn', async () => {
+    const { toolStatuses } = await parseSteps(
+      lines.buildToolCall('call-1', 'Edit', {}),
+      lines.buildTurnEnd()
+    );
+    expect(toolStatuses).toEqual(['ok']);
+  });
+
+  it('fails a call that is still running when its turn is interrupted', async () => {
     const { toolStatuses } = await parseSteps(
       lines.buildToolCall('call-1', 'Edit', {}),
       lines.buildInterrupt()

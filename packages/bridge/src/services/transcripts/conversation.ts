@@ -125,7 +125,8 @@ export function createConversation(adapter: AgentAdapter, sessionId: string) {
     // A failed or interrupted turn is followed by an ordinary end marker.
     const hasEnded = activity === null || !isTurnRunning(activity.state);
     if (outcome === 'done' && hasEnded) return;
-    [...runningTools.rkeys()].forEach(id => endTool(id, true));
+    // In a finished turn, a call lacks a result only if that line was skipped.
+    [...runningTools.rkeys()].forEach(id => endTool(id, outcome !== 'done'));
     tokPerSec = 0;
     setState(outcome);
   }

@@ -31,8 +31,8 @@ function getRoadActivity({
   isInTunnel,
   workState,
 }: PetActivityInput): PetActivity {
-  if (drive.dozing) return 'dozing';
   if (workState === 'waiting_approval') return 'worriedOnRoad';
+  if (drive.dozing) return 'dozing';
   if (!drive.drivingConfirmed) return drive.moving ? 'expectant' : 'parked';
   if (!drive.moving) return 'stopped';
   return isInTunnel ? 'tunnel' : 'cruising';

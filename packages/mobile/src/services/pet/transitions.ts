@@ -36,6 +36,8 @@ export function getTransition(
     return { clip: next.buddy.clips.fallingAsleep, labelKey: 'dozing', cue };
   }
   if (previous.activity !== 'dozing') return null;
-  const cue = next.activity in WORK_CLIPS ? null : 'wake';
+  const isWokenByAgent =
+    next.activity in WORK_CLIPS || next.activity === 'worriedOnRoad';
+  const cue = isWokenByAgent ? null : 'wake';
   return { clip: next.buddy.clips.waking, labelKey: 'waking', cue };
 }
