@@ -11,8 +11,13 @@ const DOUBLE_BLINK_PROBABILITY = 0.2;
 /** The vertical part of a dart starts late, which curves its path. */
 const DART_VERTICAL_DELAY_MS = 60;
 
+/** As factors of the waking breath. */
+const SLEEP_BREATH = { rate: 0.6, depth: 1.15 };
+
 export interface AmbientState {
   randomState: number;
+  /** Runs slower than real time during sleep. */
+  breathTimeMs: number;
   blinkStartMs: number;
   /** 0 is open and 1 is shut. */
   blink: number;
@@ -35,6 +40,7 @@ export function createAmbientState(seed: number): AmbientState {
   'worklet';
   const state = {
     randomState: seed,
+    breathTimeMs: 0,
     blinkStartMs: 0,
     blink: 0,
     dartStartMs: 0,
@@ -76,14 +82,18 @@ export function applyAmbientMotion(
   channels: ChannelStates,
   { breath }: Physique,
   pointer: Point | null,
-  timeMs: number
+  timeMs: number,
+  deltaMs: number
 ): void {
   'worklet';
   updateBlink(state, timeMs);
   updateDart(state, timeMs);
 
+  const sleepDepth = channels.sleepDepth.value;
+  state.breathTimeMs += deltaMs * lerp(1, SLEEP_BREATH.rate, sleepDepth);
   const inhale =
-    getSine(timeMs, breath.periodMs) * (1 + 0.2 * channels.sleepDepth.value);
+    getSine(state.breathTimeMs, breath.periodMs) *
+    lerp(1, SLEEP_BREATH.depth, sleepDepth);
   const squash = state.blink * channels.eyeOpen.value;
   channels.stretch.offset += breath.stretch * (inhale - 1.5 * squash);
   channels.lift.offset += breath.lift * inhale;

@@ -136,7 +136,8 @@ function stepAnimator(animator: Animator, input: AnimatorInput): void {
     channels,
     physique,
     input.pointer,
-    animator.timeMs
+    animator.timeMs,
+    STEP_MS
   );
   applyRoadMotion(channels, physique, input.forces, animator.timeMs);
   applyVoice(animator, input.mouthEnvelope);

@@ -81,7 +81,7 @@ const BODY_CHANNELS = {
   steer: defineChannel('gaze', [-46, 0, 46], 0.8),
   /** How far the eyes dart about by themselves. */
   gazeWander: defineChannel('slow', [0, 1, 1], 0),
-  /** Deepens the breath, and lowers the frame rate. */
+  /** Slows and deepens the breath, and lowers the frame rate. */
   sleepDepth: defineChannel('slow', [0, 0, 1], 0),
 };
 

@@ -6,15 +6,16 @@ import type { AnimatorInput } from './types';
 
 export const FRAME_MS = 1000 / 60;
 /** The smallest movement worth a frame, in stage units. */
-const VISIBLE_TRAVEL = { awake: 0.35, asleep: 0.7 };
+const VISIBLE_TRAVEL = { driving: 0.25, awake: 0.45, asleep: 0.7 };
 /** The longest that a sleeping buddy takes to notice a new input. */
 const MAX_LOOK_AHEAD_MS = 250;
 
 /** Whether the pose has moved visibly since the last call to markDrawn. */
 export function hasVisibleChange({ channelList, signals }: Animator): boolean {
   'worklet';
-  const { awake, asleep } = VISIBLE_TRAVEL;
-  const threshold = lerp(awake, asleep, signals.sleepDepth);
+  const { driving, awake, asleep } = VISIBLE_TRAVEL;
+  const threshold =
+    signals.wheel > 0.5 ? driving : lerp(awake, asleep, signals.sleepDepth);
   return channelList.some(
     ({ name, drawnValue, travel }) =>
       Math.abs(signals[name] - drawnValue) * travel > threshold
