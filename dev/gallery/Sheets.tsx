@@ -3,7 +3,7 @@
 import './gallery.css';
 
 import { BUDDIES, DEFAULT_BUDDY_ID } from '@nodkin/mobile/src/buddies';
-import type { Clip } from '@nodkin/mobile/src/buddies/clipTypes';
+
 import {
   getClipDurationMs,
   sumDurationsMs,
@@ -26,11 +26,15 @@ interface FramesProps {
 }
 
 const CELL_SIZE = 200;
+const BUMP_PEAK_MS = 240;
 /** Denser at the start, where a reaction's hit is. */
 const STRIP_FRACTIONS = [0.06, 0.15, 0.26, 0.39, 0.53, 0.68, 0.84, 1];
 
-function getTypicalTimeMs({ start, loop }: Clip): number {
+function getTypicalTimeMs({ clip, forces }: CatalogEntry): number {
+  const { start, loop, end } = clip;
   const startMs = sumDurationsMs(start);
+  // A reaction's variants differ in their hit, and a bump has no hold.
+  if (forces) return end ? startMs : BUMP_PEAK_MS;
   return loop ? startMs + 0.3 * sumDurationsMs(loop) : 0.7 * startMs;
 }
 
@@ -57,7 +61,7 @@ export function ContactSheet({ group }: { group: GroupName }) {
             <Frames
               key={column.buddy.name}
               {...column}
-              timesMs={[getTypicalTimeMs(column.entry.clip)]}
+              timesMs={[getTypicalTimeMs(column.entry)]}
             />
           ))}
           <figcaption>{name}</figcaption>
