@@ -42,7 +42,7 @@ async function writeDriveAnimation(
     frames.push(await page.screenshot());
   }
   await sharp(frames, { join: { animated: true } })
-    .webp({ delay: frames.map(() => DRIVE.frameMs), loop: 0, quality: 70 })
+    .webp({ delay: frames.map(() => DRIVE.frameMs), loop: 0, quality: 90 })
     .toFile(`${OUTPUT_DIRECTORY}/drive.webp`);
   await page.close();
 }
