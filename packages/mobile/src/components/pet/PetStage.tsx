@@ -8,7 +8,6 @@ import {
   type LayoutChangeEvent,
 } from 'react-native';
 
-import { useRuntime } from '../../context/RuntimeContext';
 import { useDelayedFalse } from '../../hooks/useDelayedFalse';
 import { usePetPresentation } from '../../hooks/usePetPresentation';
 import { CAPTION_HEIGHT, PetCaption } from './PetCaption';
