@@ -21,7 +21,9 @@ interface Props {
   onSelect: () => void;
 }
 
-const BUDDY_SIZE = 132;
+const MIN_CARD_WIDTH = 136;
+/** The stage's empty margins overflow a narrow card. */
+const BUDDY_SIZE = 164;
 
 export function BuddyCard({ buddy, isSelected, onSelect }: Props) {
   const { colors } = useTheme();
@@ -65,13 +67,15 @@ export function BuddyCard({ buddy, isSelected, onSelect }: Props) {
           },
         ]}
       >
-        <LiveBuddy
-          buddy={buddy}
-          size={BUDDY_SIZE}
-          controls={controls}
-          isActive
-          hasGlow
-        />
+        <View style={styles.stage}>
+          <LiveBuddy
+            buddy={buddy}
+            size={BUDDY_SIZE}
+            controls={controls}
+            isActive
+            hasGlow
+          />
+        </View>
         <AppText variant="title" style={isSelected && { color: buddy.accent }}>
           {buddy.name}
         </AppText>
@@ -94,7 +98,12 @@ export function BuddyCard({ buddy, isSelected, onSelect }: Props) {
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, flexBasis: BUDDY_SIZE + SPACE.xs },
+  cell: { flexGrow: 1, flexBasis: MIN_CARD_WIDTH },
+  stage: {
+    pointerEvents: 'none',
+    marginHorizontal: -SPACE.lg,
+    marginVertical: -SPACE.md,
+  },
   card: {
     flexGrow: 1,
     alignItems: 'center',
