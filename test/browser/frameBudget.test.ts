@@ -7,6 +7,7 @@ import { countRendering } from '../../dev/automation/renderProbe';
 import { CRUISE_QUERY, FRAME_BUDGET } from '../../dev/bench/frameBudget';
 import { openScene } from './support/openScene';
 import { runUntilVisible } from './support/runUntilVisible';
+import { watchPetRenders } from './support/watchPetRenders';
 
 async function openSettledScene(query, testId = 'pet') {
   const page = await openScene(query, { isClockPaused: true });
@@ -31,6 +32,17 @@ it('cruises with few React commits and little SVG redrawing', async () => {
   expect(counts.maxChangedSvgShare).toBeLessThanOrEqual(
     FRAME_BUDGET.changedSvgShare
   );
+});
+
+it('renders only the pet’s screen-reader label as its cruising mood changes', async () => {
+  const page = await openSettledScene(CRUISE_QUERY, 'dashboard-speed');
+  const listRenderedNodes = await watchPetRenders(page);
+  await page.clock.runFor(20_000);
+
+  expect(await page.getByTestId('pet').getAttribute('aria-label')).toBe(
+    'Classic, enjoying a smooth road'
+  );
+  expect(await listRenderedNodes()).toEqual(['pet']);
 });
 
 it.each([
