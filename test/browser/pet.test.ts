@@ -2,6 +2,8 @@
 
 import { expect, inject, it } from 'vitest';
 
+import { countRendering } from '../../dev/automation/renderProbe';
+import { updateSettings } from '../../packages/mobile/src/store/settings/settingsSlice';
 import { openScene } from './support/openScene';
 import { runUntilVisible } from './support/runUntilVisible';
 
@@ -67,6 +69,23 @@ it('opens the picker on a long press, and applies a choice at once', async () =>
   const { page, getLabel } = await openPicker();
   await page.getByRole('radio', { name: 'Neon' }).click();
   await expect.poll(getLabel).toBe('Neon, resting');
+});
+
+it('does not mouth the previous buddy’s line after a switch', async () => {
+  const { page, center, getLabel, getPlayedSounds } = await openPet();
+  await page.mouse.click(center.x, center.y);
+  await page.clock.runFor(3000);
+  await expect.poll(getPlayedSounds).toHaveLength(1);
+  await page.evaluate(
+    action => window.nodkin.runtime.store.dispatch(action),
+    updateSettings({ buddyId: 'neon' })
+  );
+  await expect.poll(getLabel).toBe('Neon, resting');
+
+  // The first blink comes after 3 s, so only the mouth could redraw.
+  const counts = await countRendering(page, () => page.clock.runFor(1000));
+  expect(counts.changedFrameCount).toBeGreaterThan(0);
+  expect(counts.maxChangedSvgShare).toBe(0);
 });
 
 it('previews a voice without choosing its buddy', async () => {

@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { NO_FORCES } from '../../animation/types';
 import { useRuntime } from '../../context/RuntimeContext';
 import { combineSubscriptions } from '../../helpers/combineSubscriptions';
+import { usePetPresentation } from '../../hooks/usePetPresentation';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsDriveActivity } from '../../store/modes/modeSelectors';
 import type { RigControls } from './rig/useRigAnimation';
@@ -13,7 +14,11 @@ import { useRigControls } from './rig/useRigControls';
 export function usePetControls(): RigControls {
   const { pet, drive } = useRuntime().services;
   const isDriveActivity = useAppSelector(selectIsDriveActivity);
+  const buddy = usePetPresentation('buddy');
   const controls = useRigControls(() => pet.getPresentation().sequence);
+
+  // Each buddy gets a new animator, which would replay the last envelope.
+  useEffect(() => controls.mouthEnvelope.set([]), [buddy, controls]);
 
   useEffect(() => {
     // On a phone each write arrives as a new copy, which would restart the clip.
