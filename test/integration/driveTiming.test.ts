@@ -88,7 +88,7 @@ describe('on a clean step to 0.5 g', () => {
   });
 });
 
-describe.each([0, 0.03])(
+describe.each([0, 0.04, 0.05])(
   '0.4 g for 0.6 s, twice, under %d g of vibration',
   vibrationG => {
     it.each([

@@ -17,7 +17,8 @@ const VIBRATION_ATTACK_MS = SECOND_MS;
 const VIBRATION_RELEASE_MS = 15 * SECOND_MS;
 const MIN_VIBRATION_G = 0.001;
 const FAST_TIME_CONSTANT_MS = 50;
-const EDGE_RELEASE_MS = 200;
+/** The filter stays open after a step until its output has settled. */
+const EDGE_RELEASE_MS = 4 * MAX_TIME_CONSTANT_MS;
 /** A change of this many times the vibration halves the time constant. */
 const EDGE_VIBRATION_FACTOR = 1.5;
 
