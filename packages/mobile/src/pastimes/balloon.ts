@@ -5,6 +5,9 @@ import { defineShading, drawStroke } from '../buddies/art/svgParts';
 import { PASTIME_IDLE_SEC } from '../config/pet';
 import type { Pastime } from './types';
 
+/** Leaves the balloon clear of a fin or an ear. */
+const BESIDE_BALLOON = { x: -22, zoom: 0.95, sway: -0.7 };
+
 export const balloon: Pastime = {
   id: 'balloon',
   name: 'Holding a balloon',
@@ -17,10 +20,10 @@ export const balloon: Pastime = {
           <path d="M18-98L10-86H26Z" fill="#B92F36"/>
           <path d="M18-194C44-194 60-174 60-150C60-122 36-96 18-96C0-96-24-122-24-150C-24-174-8-194 18-194Z" fill="url(#shade)"/>
           ${drawStroke('M-9-158Q-7-175 8-180', '#FFFFFF', 5)}`,
-        cycle: { periodMs: 3000, rotation: [-2, 7, -2] },
+        cycle: { periodMs: 3000, rotation: [14, 19, 14] },
       }),
     ],
-    pose: { rightHand: [324, 266] },
+    pose: { ...BESIDE_BALLOON, rightHand: [338, 266] },
     start: [{ ms: 600, holdMs: 500, face: 'happy', gazeX: 0.8, gazeY: -1 }],
     loop: [
       {
@@ -28,7 +31,7 @@ export const balloon: Pastime = {
         face: 'pleased',
         gazeX: 0.8,
         gazeY: -1,
-        rightHand: [324, 290],
+        rightHand: [338, 290],
       },
       { ms: 450, holdMs: 400, gazeX: 0.8, gazeY: -1 },
       {
@@ -36,7 +39,7 @@ export const balloon: Pastime = {
         holdMs: 300,
         face: 'amazed',
         gazeY: 0.9,
-        rightHand: [322, 222],
+        rightHand: [338, 222],
         lift: 22,
         lean: -4,
         stretch: 1.03,
@@ -45,7 +48,7 @@ export const balloon: Pastime = {
         ms: 700,
         holdMs: 300,
         face: 'beaming',
-        rightHand: [322, 222],
+        rightHand: [338, 222],
         leftHand: 'out',
         lift: 20,
         lean: -1,
@@ -54,12 +57,13 @@ export const balloon: Pastime = {
     ],
     end: [
       {
+        ...BESIDE_BALLOON,
         ms: 600,
         holdMs: 700,
         face: 'happy',
         gazeX: 0.8,
         gazeY: -1,
-        rightHand: [322, 196],
+        rightHand: [338, 200],
         leftHand: 'waving',
       },
     ],

@@ -12,12 +12,17 @@ const petals = [0, 60, 120, 180, 240, 300].map(
 );
 const drops = [0, 8, -6, 4].map(offset =>
   createSprite(
-    [376 + offset, 196],
+    [386 + offset, 246],
     7,
     '<ellipse rx="3.5" ry="6" fill="#7FD6FF"/>'
   )
 );
-const WATERING = { x: -22, gazeX: 1, rightHand: [324, 160] } as const;
+const WATERING = {
+  x: -22,
+  zoom: 0.95,
+  gazeX: 1,
+  rightHand: [344, 208],
+} as const;
 
 export const plant: Pastime = {
   id: 'plant',
@@ -26,14 +31,14 @@ export const plant: Pastime = {
   clip: {
     props: [
       {
-        bounds: [330, 254, 84, 114],
-        svg: `${drawStroke('M372 322Q368 290 372 262', '#35A85B', 6)}
-          <path d="M370 308C350 310 334 298 332 280C354 278 368 290 370 308ZM372 300C374 282 390 274 411 276C408 294 392 303 372 300Z" fill="#4ADE80"/>
-          <path d="M345 328H399L392 366H352Z" fill="#C8643C"/><rect x="339" y="316" width="66" height="16" rx="5" fill="#E07B4F"/>`,
+        bounds: [330, 280, 84, 100],
+        svg: `${drawStroke('M372 342Q368 314 372 288', '#35A85B', 6)}
+          <path d="M370 332C350 334 334 322 332 304C354 302 368 314 370 332ZM372 326C374 308 390 300 411 302C408 320 392 329 372 326Z" fill="#4ADE80"/>
+          <path d="M345 348H399L393 378H351Z" fill="#C8643C"/><rect x="339" y="336" width="66" height="16" rx="5" fill="#E07B4F"/>`,
       },
       {
         ...createSprite(
-          [372, 260],
+          [372, 286],
           27,
           `${petals.join('')}<circle r="8" fill="#FFD23F"/>`
         ),
@@ -44,7 +49,7 @@ export const plant: Pastime = {
       },
       {
         motion: { opacity: { base: -1.5, propMove: 2.5 } },
-        children: createStream(drops, 700, [-2, 56]),
+        children: createStream(drops, 700, [-12, 38]),
       },
       attachToHand('right', {
         bounds: [-8, -44, 100, 72],

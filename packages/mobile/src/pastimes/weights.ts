@@ -13,7 +13,7 @@ const DUMBBELL = {
     <g fill="#3559B8"><rect x="-44" y="-18" width="10" height="36" rx="4"/><rect x="34" y="-18" width="10" height="36" rx="4"/></g>`,
 } as const;
 const LOWERED = [52, 306] as const;
-const LIFTED = [56, 160] as const;
+const LIFTED = [44, 208] as const;
 
 export const weights: Pastime = {
   id: 'weights',
@@ -42,7 +42,7 @@ export const weights: Pastime = {
         ms: 400,
         holdMs: 1100,
         face: 'proud',
-        hands: [46, 210],
+        hands: LIFTED,
         stretch: 1.05,
         sparkles: 1,
       },

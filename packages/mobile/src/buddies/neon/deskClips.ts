@@ -3,7 +3,12 @@
 import type { Layer } from '../../animation/layer';
 import { createSprite } from '../art/svgParts';
 import type { StateClips } from '../sharedClips';
-import { BROKEN_LAPTOP, CONFETTI, TEST_FLASK } from '../sharedClips/deskProps';
+import {
+  BROKEN_LAPTOP,
+  CONFETTI,
+  QUESTION_SIGN,
+  TEST_FLASK,
+} from '../sharedClips/deskProps';
 import { LED_COLOR } from './art';
 
 const spinnerDots = Array.from(
@@ -46,6 +51,26 @@ export const deskClips = {
         sweat: 1,
         spread: 0.4,
       },
+    ],
+  },
+  waiting_approval: {
+    props: QUESTION_SIGN,
+    // The sign is held beside the fin, which the shared clip would cover.
+    pose: {
+      x: -22,
+      zoom: 0.95,
+      lean: -3,
+      sway: -0.8,
+      leftHand: 'chest',
+      rightHand: [370, 272],
+      propMove: 0.5,
+    },
+    start: [{ ms: 260, holdMs: 600, face: 'worried' }],
+    loop: [
+      { ms: 600, propMove: 1, lift: 4 },
+      { ms: 600, lean: -5 },
+      { ms: 600, holdMs: 900, face: 'pleading', propMove: 1 },
+      { ms: 600, face: 'worried', gazeX: 0.7, gazeY: -0.5 },
     ],
   },
   error: {
