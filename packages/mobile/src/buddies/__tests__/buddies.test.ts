@@ -6,8 +6,14 @@ import { BUDDIES } from '..';
 import { createSignals } from '../../animation/signals';
 import { CENTER_X } from '../../animation/stage';
 import { PASTIMES } from '../../pastimes';
-import { compileClip, getClipDurationMs, resolvePose } from '../compileClip';
+import {
+  compileClip,
+  getClipDurationMs,
+  resolvePose,
+  sumDurationsMs,
+} from '../compileClip';
 import { EXPRESSIONS } from '../expressions';
+import { BOOK } from '../sharedClips/deskProps';
 import { VOICE_CUES } from '../voiceTypes';
 
 const HAND_RADIUS = 24;
@@ -72,6 +78,11 @@ describe.each(buddies)('$name', buddy => {
   it.each(['error', 'done'])('acts %s for 4 to 5 s', outcome => {
     const durationMs = getClipDurationMs(buddy.clips[outcome], 'whole');
     expect(Math.abs(durationMs - 4500)).toBeLessThanOrEqual(500);
+  });
+
+  it('keeps its reading loop in step with the turning page', () => {
+    const { periodMs } = BOOK.find(layer => layer.cycle).cycle;
+    expect(sumDurationsMs(buddy.clips.reading.loop) % periodMs).toBe(0);
   });
 
   it('moves a hand that would cover an eye to the side of it', () => {
@@ -139,14 +150,19 @@ it('shares no reaction between buddies', () => {
   expect(countDistinct(clips)).toBe(clips.length);
 });
 
-it.each(['stopped', 'tunnel', 'dozing', 'waking', 'testing', 'done'])(
-  'gives each buddy its own %s clip',
-  name => {
-    expect(countDistinct(buddies.map(buddy => buddy.clips[name]))).toBe(
-      buddies.length
-    );
-  }
-);
+it.each([
+  'stopped',
+  'tunnel',
+  'dozing',
+  'waking',
+  'reading',
+  'testing',
+  'done',
+])('gives each buddy its own %s clip', name => {
+  expect(countDistinct(buddies.map(buddy => buddy.clips[name]))).toBe(
+    buddies.length
+  );
+});
 
 it('mirrors a left turn into a right turn', () => {
   const clip = {

@@ -1,7 +1,9 @@
 // Baby at the desk: it slaps the keys, and watches the tests from its shell.
 
+import type { Layer } from '../../animation/layer';
 import type { StateClips } from '../sharedClips';
 import {
+  BOOK,
   BROKEN_LAPTOP,
   CONFETTI,
   LAPTOP,
@@ -18,6 +20,15 @@ const WING_FLAP = [
   { ms: 140, sink: -0.75, hands: [88, 150] },
   { ms: 140, sink: -0.75, hands: [86, 204] },
 ] as const;
+
+/** Rotates about the body's pivot, so that the wings stay on its covers. */
+const ROCKING_BOOK: Layer[] = [
+  {
+    pivot: [200, 318],
+    motion: { rotation: { bodyRotation: 1 } },
+    children: BOOK,
+  },
+];
 
 export const deskClips = {
   thinking: {
@@ -56,6 +67,25 @@ export const deskClips = {
         sink: 0.3,
       },
       { ms: 250, holdMs: 250, face: 'pleased', hands: [124, 322] },
+    ],
+  },
+  reading: {
+    props: ROCKING_BOOK,
+    pose: { hands: [124, 322] },
+    start: [{ ms: 350, face: 'reading', gazeX: -0.7, lean: -7 }],
+    loop: [
+      { ms: 1300, gazeX: 0.7, lean: 7 },
+      { ms: 450, gazeX: -0.7, lean: -7 },
+      { ms: 1400, gazeX: 0.7, lean: 7 },
+      { ms: 350, face: 'expectant', gazeY: 0.6, rightHand: [268, 292] },
+      { ms: 500, face: 'reading', gazeX: -0.5 },
+      { ms: 1300, face: 'curious', gazeX: 0.5, gazeY: 1, sink: 0.3 },
+      { ms: 150, holdMs: 600, face: 'thrilled', sink: -0.25, special: 1 },
+      { ms: 280, face: 'laughing', lean: 6 },
+      { ms: 280, lean: -6 },
+      { ms: 280, holdMs: 260, face: 'giggling' },
+      { ms: 350, face: 'happy', gazeY: 0.6, rightHand: [268, 292] },
+      { ms: 500, face: 'reading', gazeX: -0.7, lean: -7 },
     ],
   },
   testing: {

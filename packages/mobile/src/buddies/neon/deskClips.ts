@@ -4,6 +4,7 @@ import type { Layer } from '../../animation/layer';
 import { createSprite } from '../art/svgParts';
 import type { StateClips } from '../sharedClips';
 import {
+  BOOK,
   BROKEN_LAPTOP,
   CONFETTI,
   QUESTION_SIGN,
@@ -24,6 +25,9 @@ const SPINNER: Layer[] = [
   },
 ];
 
+const LINE_START = { gazeX: -0.9, x: -6, sway: -0.7 };
+const LINE_END = { gazeX: 0.9, x: 6, sway: 0.7 };
+
 export const deskClips = {
   thinking: {
     props: SPINNER,
@@ -33,6 +37,19 @@ export const deskClips = {
       { ms: 500, holdMs: 1200, face: 'thinking', lean: 4, sway: 0.6 },
       { ms: 500, holdMs: 1200, gazeX: -0.6, wink: 0.5, lean: -4, sway: -0.6 },
       { ms: 500, holdMs: 900, face: 'focused', eyeOpen: 0, eyeArc: 0, lift: 5 },
+    ],
+  },
+  reading: {
+    props: BOOK,
+    pose: { hands: [122, 328] },
+    start: [{ ...LINE_START, ms: 400, face: 'reading' }],
+    loop: [
+      { ...LINE_END, ms: 950 },
+      { ...LINE_START, ms: 350, gazeY: 0.9 },
+      { ...LINE_END, ms: 950, gazeY: 0.9 },
+      { ms: 450, holdMs: 450, face: 'content', spread: 0.5 },
+      { ms: 350, face: 'cool', gazeY: 0.6, rightHand: [268, 292] },
+      { ...LINE_START, ms: 500, face: 'reading' },
     ],
   },
   testing: {

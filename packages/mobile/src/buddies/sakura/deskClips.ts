@@ -1,8 +1,10 @@
 // Sakura at the desk: it types with one paw, and cannot watch the tests.
 
+import type { Layer } from '../../animation/layer';
 import type { StateClips } from '../sharedClips';
 import { WORK_CLIPS } from '../sharedClips/deskClips';
 import {
+  BOOK,
   BROKEN_LAPTOP,
   CONFETTI,
   LAPTOP,
@@ -14,6 +16,17 @@ const CLAP = [
   { ms: 170, hands: [156, 306], lift: 5 },
   { ms: 150, hands: [186, 306] },
 ] as const;
+
+/** `propProgress` raises the book by as much as BEHIND_BOOK raises the hands. */
+const RAISABLE_BOOK: Layer[] = [
+  { motion: { y: { propProgress: -32 } }, children: BOOK },
+];
+const BEHIND_BOOK = {
+  propProgress: 1,
+  hands: [122, 296],
+  stretch: 0.96,
+  spread: 0.8,
+} as const;
 
 export const deskClips = {
   thinking: {
@@ -44,6 +57,24 @@ export const deskClips = {
         rightHand: [276, 334],
         gazeX: -0.5,
       },
+    ],
+  },
+  reading: {
+    props: RAISABLE_BOOK,
+    pose: { hands: [122, 328] },
+    start: [{ ms: 350, face: 'reading', gazeX: -0.5 }],
+    loop: [
+      { ms: 900, gazeX: 0.3 },
+      { ms: 130, holdMs: 350, face: 'alert', spread: -0.3 },
+      { ...BEHIND_BOOK, ms: 170, holdMs: 600, face: 'shy', gazeY: 0 },
+      { ...BEHIND_BOOK, ms: 500, holdMs: 100, gazeX: 0, gazeY: 0 },
+      { ms: 750, face: 'pleased', gazeY: 0.5, blush: 1, rightHand: [272, 298] },
+      { ms: 500, face: 'reading', gazeX: -0.5 },
+      { ms: 1450, gazeX: 0.5, sway: 0.4 },
+      { ms: 250, gazeX: -0.5 },
+      { ms: 1450, gazeX: 0.5, sway: 0.8, spread: 0.3 },
+      { ms: 350, face: 'pleased', gazeY: 0.5, rightHand: [272, 298] },
+      { ms: 500, face: 'reading', gazeX: -0.5 },
     ],
   },
   testing: {

@@ -50,6 +50,7 @@ export const THOUGHT_BUBBLE: Layer[] = [
   })),
 ];
 
+/** A page turns in the last 500 ms of every 4 s of the clip's loop. */
 export const BOOK: Layer[] = [
   {
     bounds: [126, 280, 148, 40],
