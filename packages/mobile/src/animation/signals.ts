@@ -54,8 +54,8 @@ function getEyeClearance(
   y: number
 ): number {
   'worklet';
-  const overlap = 1 - smoothstep(26, 56, Math.abs(y - eyeRegion.y));
-  return Math.max(0, overlap * eyeRegion.halfWidth - Math.max(0, reach));
+  const overlap = 1 - smoothstep(14, 56, Math.abs(y - eyeRegion.y));
+  return overlap * clamp(eyeRegion.halfWidth - reach, 0, eyeRegion.halfWidth);
 }
 
 /** `side` is -1 for the left hand and 1 for the right. */

@@ -17,6 +17,8 @@ import { BOOK } from '../sharedClips/deskProps';
 import { VOICE_CUES } from '../voiceTypes';
 
 const HAND_RADIUS = 24;
+/** Horizontal travel for each unit of vertical travel. */
+const MAX_HAND_PATH_SLOPE = 2.5;
 
 const buddies = Object.values(BUDDIES);
 const countDistinct = values =>
@@ -91,6 +93,19 @@ describe.each(buddies)('$name', buddy => {
     const pose = resolvePose(buddy, { rightHand: [eyeX, eyes.y] });
     const { rightHandStageX } = createSignals(pose, buddy.physique);
     expect(rightHandStageX - eyeX).toBeGreaterThan(eyes.radiusX + HAND_RADIUS);
+  });
+
+  it('moves a rising hand around an eye without a sideways jump', () => {
+    const { eyes } = buddy.art.faceSet;
+    const getHandX = y => {
+      const rightHand = [CENTER_X + eyes.offsetX, y];
+      const pose = resolvePose(buddy, { rightHand });
+      return createSignals(pose, buddy.physique).rightHandStageX;
+    };
+    for (let y = eyes.y + 80; y > eyes.y - 80; y -= 1) {
+      const slope = Math.abs(getHandX(y - 1) - getHandX(y));
+      expect(slope).toBeLessThan(MAX_HAND_PATH_SLOPE);
+    }
   });
 
   it('has at least 5 fidgets', () => {
