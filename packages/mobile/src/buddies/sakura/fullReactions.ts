@@ -66,8 +66,8 @@ export const fullReactions: ReactionClips = {
       pose: { shock: 1, zoom: 1.04, sweat: 1, spread: -0.6 },
       start: [{ ms: 80, holdMs: 450, face: 'startled' }],
       loop: [
-        { ms: 110, x: 1.5, mouthOpen: 0.2, mouthWave: 1, mouthWidth: 1.1 },
-        { ms: 110, x: -1.5, mouthOpen: 0.2, mouthWave: 1, mouthWidth: 1.1 },
+        { ms: 110, x: 1.5, mouthOpen: 0, mouthWave: 1, mouthWidth: 1.25 },
+        { ms: 110, x: -1.5, mouthOpen: 0, mouthWave: 1, mouthWidth: 1.25 },
       ],
       end: [
         {
