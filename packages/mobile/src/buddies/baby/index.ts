@@ -38,6 +38,9 @@ export const baby: Buddy = {
     pleading: { eyeSize: 1.16 },
     expectant: { eyeSize: 1.1, browLift: 0.2 },
     thrilled: { eyeSize: 1.14 },
+    // A closed beak cannot smile, so the shared resting eyes would look asleep.
+    proud: { eyeArc: 0.8, browTilt: 0.6, mouthOpen: 0.35 },
+    tense: { eyeOpen: 0.65, lidTilt: 0.3, browTilt: 0.6 },
     asleep: { mouthOpen: 0, mouthWidth: 0.6 },
   },
   reactions: { full: fullReactions, gentle: gentleReactions },
