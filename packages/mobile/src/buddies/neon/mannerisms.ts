@@ -102,7 +102,7 @@ export const mannerisms: Mannerisms = {
         spread: -0.4,
         lift: 8,
       },
-      { ms: 160, holdMs: 150, face: 'winking', rightHand: [340, 136], lift: 8 },
+      { ms: 160, holdMs: 150, face: 'winking', rightHand: 'raised', lift: 8 },
       { ms: 350, face: 'watchful' },
     ],
   },
