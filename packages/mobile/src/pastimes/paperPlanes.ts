@@ -7,6 +7,26 @@ import type { Pastime } from './types';
 const PLANE_SVG = `<path d="M44 0L-30 22L-22 3Z" fill="#8FA3CF"/>
   <path d="M44 0L-38-24L-24-1Z" fill="#FFFFFF"/><path d="M44 0L-42 12L-22 1Z" fill="#DCE6FF"/>`;
 const THROWING_HAND = [352, 272] as const;
+/** In step with the start of the plane's cycle. */
+const THROW = [
+  {
+    ms: 380,
+    face: 'determined',
+    gazeX: 0.8,
+    gazeY: -0.4,
+    rightHand: [346, 286],
+    lean: -3,
+  },
+  {
+    ms: 400,
+    holdMs: 200,
+    face: 'happy',
+    gazeX: 1,
+    gazeY: -0.7,
+    rightHand: [346, 212],
+    lean: 3,
+  },
+] as const;
 
 export const paperPlanes: Pastime = {
   id: 'paperPlanes',
@@ -42,23 +62,7 @@ export const paperPlanes: Pastime = {
       },
     ],
     loop: [
-      {
-        ms: 380,
-        face: 'determined',
-        gazeX: 0.8,
-        gazeY: -0.4,
-        rightHand: [346, 286],
-        lean: -3,
-      },
-      {
-        ms: 300,
-        holdMs: 300,
-        face: 'happy',
-        gazeX: 1,
-        gazeY: -0.7,
-        rightHand: 'waving',
-        lean: 3,
-      },
+      ...THROW,
       { ms: 1400, face: 'amazed', gazeX: -0.8, gazeY: -1, lean: -2 },
       { ms: 800, gazeX: -1, gazeY: 0.5, lean: -3 },
       {
@@ -71,14 +75,7 @@ export const paperPlanes: Pastime = {
       },
     ],
     end: [
-      {
-        ms: 300,
-        holdMs: 500,
-        face: 'happy',
-        gazeX: 1,
-        gazeY: -0.7,
-        rightHand: 'waving',
-      },
+      ...THROW,
       { ms: 350, holdMs: 300, face: 'beaming', rightHand: 'raised' },
     ],
   },
