@@ -27,15 +27,18 @@ export const piano: Pastime = {
           <rect x="68" y="316" width="264" height="66" rx="11" fill="#D9474F"/>
           ${whiteKeys.join('')}${blackKeys.join('')}`,
       },
-      ...createStream(
-        [
-          createSprite([44, 290], 16, NOTE_SVG),
-          createSprite([28, 300], 16, NOTE_SVG),
-        ],
-        2200,
-        [-12, -100],
-        14
-      ),
+      {
+        motion: { opacity: { notes: 1 } },
+        children: createStream(
+          [
+            createSprite([44, 290], 16, NOTE_SVG),
+            createSprite([28, 300], 16, NOTE_SVG),
+          ],
+          2200,
+          [-12, -100],
+          14
+        ),
+      },
     ],
     pose: { notes: 1 },
     start: [
