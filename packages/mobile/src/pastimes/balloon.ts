@@ -20,7 +20,9 @@ export const balloon: Pastime = {
           <path d="M18-98L10-86H26Z" fill="#B92F36"/>
           <path d="M18-194C44-194 60-174 60-150C60-122 36-96 18-96C0-96-24-122-24-150C-24-174-8-194 18-194Z" fill="url(#shade)"/>
           ${drawStroke('M-9-158Q-7-175 8-180', '#FFFFFF', 5)}`,
-        cycle: { periodMs: 3000, rotation: [14, 19, 14] },
+        // Tilts outward only as the body moves aside, so it stays on the stage.
+        motion: { rotation: { x: -0.64 } },
+        cycle: { periodMs: 3000, rotation: [0, 5, 0] },
       }),
     ],
     pose: { ...BESIDE_BALLOON, rightHand: [338, 266] },

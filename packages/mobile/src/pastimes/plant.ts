@@ -21,7 +21,7 @@ const WATERING = {
   x: -22,
   zoom: 0.95,
   gazeX: 1,
-  rightHand: [344, 208],
+  rightHand: [342, 209],
 } as const;
 
 export const plant: Pastime = {
