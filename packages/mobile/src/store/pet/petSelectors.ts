@@ -48,7 +48,9 @@ export const selectPetContext = createStructuredSelector.withTypes<RootState>()(
       state.drive.drivingConfirmed && selectIsDriveActivity(state),
     isForeground: selectIsForeground,
     arePastimesAllowed: state =>
-      state.settings.pastimesEnabled && !selectHasActiveSession(state),
+      state.settings.pastimesEnabled &&
+      state.settings.mode !== 'drive' &&
+      !selectHasActiveSession(state),
     isVoiceEnabled: state =>
       state.settings.reactionSounds &&
       selectIsOnboarded(state) &&

@@ -5,6 +5,10 @@ import {
   startCruising,
   startPetRuntime,
 } from '../../../../../../test/support/petRuntime';
+import {
+  createTestDevice,
+  startTestRuntime,
+} from '../../../../../../test/support/testRuntime';
 import { MINUTE_MS } from '../../../config/units';
 
 it('reacts in Drive before it has the wheel', async () => {
@@ -34,4 +38,12 @@ it('still has the wheel after 4 minutes in the background', async () => {
   pet.advanceTime(4 * MINUTE_MS);
   pet.device.lifecycle.setState('active');
   expect(pet.getPresentation().hasWheel).toBe(true);
+});
+
+it('starts no pastime in Drive while location is denied', async () => {
+  const device = createTestDevice();
+  device.permissions.statuses.location = 'denied';
+  const { services } = await startTestRuntime({ mode: 'drive' }, device);
+  device.clock.advanceTime(95_000);
+  expect(services.pet.getPresentation().pastimeId).toBeUndefined();
 });
