@@ -39,8 +39,8 @@ function getRoadActivity({
 }
 
 export function getPetActivity(input: PetActivityInput): PetActivity {
-  if (input.isDriveActivity) return getRoadActivity(input);
   if (input.isIdleTimedOut) return 'dozing';
+  if (input.isDriveActivity) return getRoadActivity(input);
   return (
     input.workState ?? (input.isAwaitingConfirmation ? 'expectant' : 'idle')
   );

@@ -31,6 +31,9 @@ interface Voice {
   playLine(line: VoiceLine, options: { interrupt: boolean }): boolean;
 }
 
+/** A change this soon after a return happened in the background, and is not acted. */
+const RESUME_GRACE_MS = 500;
+
 const INITIAL_CONTEXT: PetContext = {
   buddy: BUDDIES[DEFAULT_BUDDY_ID],
   activity: 'idle',
@@ -51,6 +54,7 @@ export function createPetDirector({ clock, getRandom }: Device, voice: Voice) {
   const roadHistory = createRoadHistory();
   let context = INITIAL_CONTEXT;
   let activityState: ActivityState = context.activity;
+  let resumedAtMs = -Infinity;
 
   const initialPlayback = getActivityPlayback(context.buddy, activityState);
   const player = createClipPlayer(
@@ -121,12 +125,14 @@ export function createPetDirector({ clock, getRandom }: Device, voice: Voice) {
   function setContext(next: PetContext): void {
     const previous = context;
     context = next;
+    const nowMs = clock.getMonotonicMs();
+    if (!previous.isForeground) resumedAtMs = nowMs;
     const isNewActivity = next.activity !== previous.activity;
     const mustStopClips =
       !next.isForeground ||
       next.buddy !== previous.buddy ||
       (isNewActivity && next.activity === 'waiting_approval');
-    if (isNewActivity) roadHistory.restartSmoothStretch(clock.getMonotonicMs());
+    if (isNewActivity) roadHistory.restartSmoothStretch(nowMs);
     if (mustStopClips || isNewActivity) touch.stopPetting();
     if (
       mustStopClips ||
@@ -138,7 +144,8 @@ export function createPetDirector({ clock, getRandom }: Device, voice: Voice) {
     interruptIdleTime();
     if (mustStopClips) player.stopOneShot();
 
-    const transition = mustStopClips ? null : getTransition(previous, next);
+    if (mustStopClips || nowMs - resumedAtMs < RESUME_GRACE_MS) return;
+    const transition = getTransition(previous, next);
     if (transition === null) return;
     const { clip, labelKey, cue } = transition;
     player.playOneShot({ clip, labels: getLabels(next.buddy, labelKey) });

@@ -13,13 +13,15 @@ import {
 } from '../modes/modeSelectors';
 import { observeStore } from '../observeStore';
 import { selectIsSleepSession } from '../sound/soundSelectors';
+import { selectIsForeground } from '../system/systemSlice';
 import type { ListenerContext, RootState } from '../types';
 import { selectInteractionCount, updatePetState } from './petSlice';
 
 type DozeRule = 'none' | 'stoppedCar' | 'idle';
 
 function selectDozeRule(state: RootState): DozeRule {
-  if (selectIsDriveActivity(state))
+  // The drive engine is paused in the background, so it cannot time the doze.
+  if (selectIsDriveActivity(state) && selectIsForeground(state))
     return state.drive.moving ? 'none' : 'stoppedCar';
   // While the user is falling asleep to a soundscape, only a touch counts.
   if (selectIsSleepSession(state)) return 'idle';
