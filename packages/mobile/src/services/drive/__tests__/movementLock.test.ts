@@ -107,3 +107,51 @@ describe('unlocking by hand', () => {
     }
   );
 });
+
+describe('after an unlock by hand, while weak fixes drift at 7 km/h', () => {
+  function startUnlockedDrive() {
+    const drive = startLearnedDrive();
+    drive.followSegments({ durationSec: 25, speedKmh: 0 });
+    drive.mapFix = fix => ({ ...fix, speedMps: 7 / 3.6, accuracyM: 60 });
+    drive.followSegments({ durationSec: 10 });
+    expect(drive.getStatus().locked).toBe(true);
+    drive.engine.requestUnlock();
+    return drive;
+  }
+
+  it('stays unlocked', () => {
+    const drive = startUnlockedDrive();
+    drive.followSegments({ durationSec: 30 });
+    expect(drive.frames.some(frame => frame.status.locked)).toBe(false);
+  });
+
+  it('locks when the car pulls away', () => {
+    const drive = startUnlockedDrive();
+    drive.followSegments(
+      { durationSec: 5 },
+      { durationSec: 1.5, speedKmh: 40, accelerationG: 0.2 }
+    );
+    expect(drive.getStatus().locked).toBe(true);
+  });
+
+  it.each([
+    ['a good fix at 7 km/h', { speedMps: 7 / 3.6, accuracyM: 5 }],
+    ['a weak fix at 16 km/h', { speedMps: 16 / 3.6, accuracyM: 60 }],
+  ])('locks on %s', (_, fields) => {
+    const drive = startUnlockedDrive();
+    drive.mapFix = fix => ({ ...fix, ...fields });
+    drive.followSegments({ durationSec: 1.1 });
+    expect(drive.getStatus().locked).toBe(true);
+  });
+
+  it('locks on that drift once motion samples cease', () => {
+    const drive = startUnlockedDrive();
+    drive.engine.addFix({
+      timeMs: drive.getTimeMs() + 2000,
+      speedMps: 7 / 3.6,
+      headingDeg: null,
+      accuracyM: 60,
+    });
+    expect(drive.getStatus().locked).toBe(true);
+  });
+});

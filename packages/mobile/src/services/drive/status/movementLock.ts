@@ -9,12 +9,21 @@ import {
 import { createConditionTimer } from '../conditionTimer';
 import type { GradedFix } from '../input/validation';
 
+interface RestEvidence {
+  /** The phone is still, outside a drive. */
+  isOnDesk: boolean;
+  /** Motion samples arrive, and show no driving. */
+  isRestSensed: boolean;
+}
+
 export function createMovementLock(isInitiallyLocked: boolean) {
   const slowTimer = createConditionTimer();
   let isLocked = isInitiallyLocked;
+  let isReleasedByUser = false;
 
   function engage(): void {
     isLocked = true;
+    isReleasedByUser = false;
     slowTimer.reset();
   }
 
@@ -22,13 +31,19 @@ export function createMovementLock(isInitiallyLocked: boolean) {
     isLocked = false;
   }
 
-  /** `isOnDesk`: the phone is still, outside a drive. */
+  /** The drift that engaged the lock must not engage it again on the next fix. */
+  function releaseByUser(): void {
+    release();
+    isReleasedByUser = true;
+  }
+
   function addFix(
     { timeMs, speedKmh, isAccurate }: GradedFix,
-    isOnDesk: boolean
+    { isOnDesk, isRestSensed }: RestEvidence
   ): void {
     if (speedKmh === null) return;
-    const isDrift = isOnDesk && !isAccurate && speedKmh < CONFIRM_SPEED_KMH;
+    const isAtRest = isOnDesk || (isReleasedByUser && isRestSensed);
+    const isDrift = isAtRest && !isAccurate && speedKmh < CONFIRM_SPEED_KMH;
     if (speedKmh > LOCK_SPEED_KMH && !isDrift) engage();
     else slowTimer.update(true, timeMs);
   }
@@ -37,5 +52,12 @@ export function createMovementLock(isInitiallyLocked: boolean) {
     if (slowTimer.hasHeldFor(LOCK_RELEASE_MS, nowMs)) release();
   }
 
-  return { addFix, advanceTo, engage, release, isLocked: () => isLocked };
+  return {
+    addFix,
+    advanceTo,
+    engage,
+    release,
+    releaseByUser,
+    isLocked: () => isLocked,
+  };
 }

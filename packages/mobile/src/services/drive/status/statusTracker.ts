@@ -27,7 +27,10 @@ export function createStatusTracker(
   function addFix(fix: GradedFix): void {
     const isStill = stillness.isStill(fix.timeMs);
     badge.addFix(fix);
-    lock.addFix(fix, isStill && !trip.isUnderWay());
+    lock.addFix(fix, {
+      isOnDesk: isStill && !trip.isUnderWay(),
+      isRestSensed: stillness.isRestSensed(fix.timeMs),
+    });
     speed.addFix(fix, isStill);
     trip.addFix(fix);
     if (fix.speedKmh !== null) awaitFixUntilMs = -Infinity;
@@ -74,7 +77,7 @@ export function createStatusTracker(
     requestUnlock(nowMs: number): void {
       if (!canUnlock(nowMs)) return;
       speed.markStopped();
-      lock.release();
+      lock.releaseByUser();
     },
     /** Forgets the sensors' last readings, and keeps the drive and the lock. */
     resume(nowMs: number): void {

@@ -42,5 +42,6 @@ export function createStillnessHistory(startMs: number) {
     hasBeenStillFor: (durationMs: number, nowMs: number) =>
       hasSamples(nowMs) && stillTimer.hasHeldFor(durationMs, nowMs),
     isDrivingSensed: (nowMs: number) => hasSamples(nowMs) && isDrivingSensed,
+    isRestSensed: (nowMs: number) => hasSamples(nowMs) && !isDrivingSensed,
   };
 }
