@@ -1,11 +1,19 @@
 // Home's agent bubbles, in a list of bounded height.
 
-import { useRef } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useCallback, useEffect, useRef } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { useHomeLayout } from '../../hooks/useHomeLayout';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectFollowedSessions } from '../../store/agents/agentSelectors';
+import {
+  selectFeaturedSessionId,
+  selectFollowedSessions,
+} from '../../store/agents/agentSelectors';
 import { selectMode } from '../../store/modes/modeSelectors';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { AgentBubble, BUBBLE_HEIGHT } from './AgentBubble';
@@ -30,30 +38,51 @@ export function AgentPanel({ onOpenConversation, onOpenAgents }: Props) {
   const { height } = useWindowDimensions();
   const sessions = useAppSelector(selectFollowedSessions);
   const isCodeMode = useAppSelector(selectMode) === 'code';
+  const featuredSessionId = useAppSelector(selectFeaturedSessionId);
   const listRef = useRef<ScrollView>(null);
-  if (sessions.length === 0 && !isCodeMode) return null;
+  const contentRef = useRef<View>(null);
+  const featuredRef = useRef<View>(null);
   const maxHeight = isLandscape ? panelMaxHeight : getPortraitMaxHeight(height);
+
+  // Bubbles keep their order, so finished ones could hide a working one.
+  const scrollToFeatured = useCallback(() => {
+    if (featuredRef.current === null || contentRef.current === null) {
+      listRef.current?.scrollToEnd({ animated: false });
+      return;
+    }
+    featuredRef.current.measureLayout(
+      contentRef.current,
+      (_left, top, _width, bubbleHeight) =>
+        listRef.current?.scrollTo({
+          y: Math.max(0, top + bubbleHeight - maxHeight),
+          animated: false,
+        })
+    );
+  }, [maxHeight]);
+  useEffect(scrollToFeatured, [featuredSessionId, scrollToFeatured]);
+
+  if (sessions.length === 0 && !isCodeMode) return null;
   return (
     <ScrollView
       ref={listRef}
-      // A new session comes last, where finished ones would keep it out of view.
-      onContentSizeChange={() =>
-        listRef.current?.scrollToEnd({ animated: false })
-      }
+      onContentSizeChange={scrollToFeatured}
       style={[styles.list, { maxHeight }]}
-      contentContainerStyle={styles.content}
       alwaysBounceVertical={false}
       indicatorStyle="white"
       testID="agent-panel"
     >
-      {sessions.map(session => (
-        <AgentBubble
-          key={session.id}
-          session={session}
-          onOpen={onOpenConversation}
-        />
-      ))}
-      {isCodeMode && <CodeModeNotice onOpenAgents={onOpenAgents} />}
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        {sessions.map(session => (
+          <View
+            key={session.id}
+            ref={session.id === featuredSessionId ? featuredRef : null}
+            collapsable={false}
+          >
+            <AgentBubble session={session} onOpen={onOpenConversation} />
+          </View>
+        ))}
+        {isCodeMode && <CodeModeNotice onOpenAgents={onOpenAgents} />}
+      </View>
     </ScrollView>
   );
 }

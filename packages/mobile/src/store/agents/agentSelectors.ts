@@ -1,5 +1,6 @@
 // What the pet, Home and the agent screens read from the agents slice.
 
+import { isTurnRunning } from '@nodkin/shared';
 import { createSelector } from 'reselect';
 
 import type { PendingRequest } from '../../services/agents/types';
@@ -59,6 +60,24 @@ export const selectFollowedSessions = createSelector(
   [selectSessions, selectUnfollowedSessionIds],
   (sessions, unfollowedIds) =>
     sessions.filter(session => !unfollowedIds.includes(session.id))
+);
+
+/**
+ * The session that Home keeps in view: the first that needs input, or else the
+ * newest that is working or ended within the last minute.
+ */
+export const selectFeaturedSessionId = createSelector(
+  [selectFollowedSessions],
+  (sessions): string | undefined => {
+    const candidates = sessions.filter(
+      ({ isStale, state, ageMin }) =>
+        !isStale && (isTurnRunning(state) || ageMin === 0)
+    );
+    const waiting = candidates.find(
+      ({ state }) => state === 'waiting_approval'
+    );
+    return (waiting ?? candidates.at(-1))?.id;
+  }
 );
 
 export const selectHasActiveSession = (state: RootState): boolean =>

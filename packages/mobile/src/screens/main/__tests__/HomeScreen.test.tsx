@@ -81,8 +81,9 @@ it('says that a bubble’s computer is offline', async () => {
   expect(screen.getByTestId('agent-bubble')).toHaveTextContent(/Offline$/);
 });
 
-it('scrolls to the newest bubble when the list grows', async () => {
+it('scrolls to the end when the list grows with no working session', async () => {
   await renderApp({ mode: 'code' });
+  ScrollView.prototype.scrollToEnd.mockClear();
   fireEvent(screen.getByTestId('agent-panel'), 'contentSizeChange', 366, 400);
   expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalledTimes(1);
 });
