@@ -43,6 +43,7 @@ async function startApprovals(options = {}) {
       await device.clock.advanceTimeAsync(1000);
       await phone.receiveEvents(bridge);
     },
+    getNotice: () => phone.store.getState().notices.latest,
     countChimes: () =>
       device.audio.playedSounds.filter(name => name === 'chime').length,
   };
@@ -80,6 +81,34 @@ describe('a decision', () => {
     await expect
       .poll(() => app.phone.loadRequestState(request))
       .toBe('expired');
+  });
+
+  it('is reported as unconfirmed if the link drops first', async () => {
+    const app = await startApprovals({ confirmsDecisions: false });
+    app.decide(await app.receiveRequest(), 'allow');
+    await app.dropLink();
+    expect(app.getNotice()).toEqual({
+      text: 'Test computer did not confirm your answer. Check the request there.',
+    });
+  });
+
+  it('is not reported if the link drops after the confirmation', async () => {
+    const app = await startApprovals();
+    app.decide(await app.receiveRequest(), 'allow');
+    await waitUntil(() => app.phone.getAgents().requests.length === 0);
+    await app.dropLink();
+    expect(app.getNotice()).toBeNull();
+  });
+
+  it('is not reported as unconfirmed under the movement lock', async () => {
+    const app = await startApprovals({
+      mode: 'auto',
+      confirmsDecisions: false,
+    });
+    expect(app.decide(await app.receiveRequest(), 'deny')).toBe(true);
+    startSensorFeed(app.device, { speedKmh: 30 });
+    await app.dropLink();
+    expect(app.getNotice()).toBeNull();
   });
 
   it('is never queued for a later connection', async () => {

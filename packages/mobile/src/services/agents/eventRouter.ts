@@ -86,6 +86,10 @@ export function createEventRouter(
     },
 
     expireRequests(hostId: string, scope: 'all' | 'sent') {
+      const hasSentDecision = tracker
+        .listRequests()
+        .some(request => request.hostId === hostId && request.isSent);
+      if (hasSentDecision) emitter.emit('unconfirmedDecision', hostId);
       const requests = tracker.expireRequests(
         request =>
           request.hostId === hostId && (scope === 'all' || request.isSent)

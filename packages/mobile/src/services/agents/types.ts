@@ -59,5 +59,7 @@ export interface AgentEvents {
   /** Only the sessions that changed. */
   sessions: (sessions: SessionActivity[]) => void;
   requests: (requests: PendingRequest[]) => void;
+  /** The link closed before the host confirmed a sent decision. */
+  unconfirmedDecision: (hostId: string) => void;
   wifi: (hasWifi: boolean) => void;
 }

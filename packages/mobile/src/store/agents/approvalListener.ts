@@ -1,5 +1,5 @@
-// Alerts the user to new requests, and denies the one that the banner shows when
-// the user leaves the app.
+// Alerts the user to new requests and unconfirmed decisions, and denies the
+// request that the banner shows when the user leaves the app.
 
 import { uniq } from 'es-toolkit/array/uniq';
 import { noop } from 'es-toolkit/function/noop';
@@ -9,11 +9,13 @@ import type { Unsubscribe } from '../../device/subscription';
 import { combineSubscriptions } from '../../helpers/combineSubscriptions';
 import type { PendingRequest } from '../../services/agents/types';
 import { selectIsLocked } from '../drive/driveSlice';
+import { showError } from '../notices/noticesSlice';
 import { observeStore } from '../observeStore';
 import { selectIsForeground } from '../system/systemSlice';
 import type { ListenerContext, RootState } from '../types';
 import {
   selectBannerRequests,
+  selectHost,
   selectRequests,
   selectSession,
 } from './agentSelectors';
@@ -113,9 +115,25 @@ function startDenyOnLeave({ store }: ListenerContext) {
   );
 }
 
+/** The banner closes on expiry just as it does on a confirmation. */
+function startUnconfirmedNotices({ store, services }: ListenerContext) {
+  return services.agents.events.on('unconfirmedDecision', hostId => {
+    const state = store.getState();
+    const host = selectHost(state, hostId);
+    // The message would draw a driver's eyes from the road.
+    if (host === undefined || selectIsLocked(state)) return;
+    store.dispatch(
+      showError(
+        `${host.label} did not confirm your answer. Check the request there.`
+      )
+    );
+  });
+}
+
 export function startApprovalListener(context: ListenerContext): Unsubscribe {
   return combineSubscriptions([
     startAlerts(context),
     startDenyOnLeave(context),
+    startUnconfirmedNotices(context),
   ]);
 }
