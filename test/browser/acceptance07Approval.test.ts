@@ -28,6 +28,13 @@ it('acceptance check 7: Deny reaches the bridge, and the request is denied', asy
   expect(await banner.count()).toBe(0);
 });
 
+it('names the project, the agent and the computer that ask', async () => {
+  const { banner } = await openWithRequest();
+  await expect
+    .poll(() => banner.innerText())
+    .toContain('garden · Claude Code · Test computer');
+});
+
 it('ignores Allow for 0.5 s after the request under it changes', async () => {
   const { page, bridge, request, banner } = await openWithRequest(
     {},

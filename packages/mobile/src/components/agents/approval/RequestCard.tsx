@@ -17,6 +17,7 @@ import { selectIsAwaitingFix } from '../../../store/modes/modeSelectors';
 import type { RootState } from '../../../store/types';
 import { MAX_BAR_FONT_SCALE, RADIUS, SPACE } from '../../../theme/tokens';
 import { AppText } from '../../common/AppText';
+import { formatAgentName } from '../sessionLabels';
 import { TintedIcon } from '../TintedIcon';
 import { CommandPreview } from './CommandPreview';
 import { Countdown } from './Countdown';
@@ -65,9 +66,10 @@ function selectRequestStatus(
 }
 
 function selectRequestOrigin(state: RootState, request: PendingRequest) {
-  const project = selectSession(state, request.sessionId)?.project;
+  const session = selectSession(state, request.sessionId);
+  const agentName = session && formatAgentName(session.agentKind);
   const hostLabel = selectHost(state, request.hostId)?.label;
-  return [project, hostLabel].filter(Boolean).join(' · ');
+  return [session?.project, agentName, hostLabel].filter(Boolean).join(' · ');
 }
 
 export function RequestCard({
@@ -109,7 +111,7 @@ export function RequestCard({
           <AppText
             variant="footnote"
             color="textMuted"
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {queueLength > 1 && `1 of ${queueLength} · `}
