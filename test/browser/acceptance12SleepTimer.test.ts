@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { openScene } from './support/openScene';
+import { runUntilDetached } from './support/runUntilDetached';
 import { skipAhead } from './support/skipAhead';
 import {
   getPlayingLoops,
@@ -33,5 +34,7 @@ it('acceptance check 12: the sleep timer fades Rain out and stops it', async () 
   expect(await getPlayingLoops(page)).toEqual([]);
   await expect.poll(() => measureOutputRms(page)).toBe(0);
   await status.waitFor({ state: 'detached' });
+  await runUntilDetached(page, sheet);
+  await openSoundscapeSheet(page);
   await sheet.getByRole('button', { name: 'Play Rain' }).waitFor();
 });

@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 
 import { feedSensors } from './support/feedSensors';
 import { openScene } from './support/openScene';
+import { runUntilDetached } from './support/runUntilDetached';
 import { skipAhead } from './support/skipAhead';
 import {
   getPlayingLoops,
@@ -43,6 +44,13 @@ it('says that Fade with doze will stop the sound before a longer timer', async (
   await expect
     .poll(() => sheet.textContent())
     .toContain('Stops at about 12:11, after Classic dozes off.');
+});
+
+it('closes when the pet dozes, and the sound continues', async () => {
+  const { page, sheet } = await openWithRain();
+  await skipAhead(page, 10 * 60_000);
+  await runUntilDetached(page, sheet);
+  expect(await getPlayingLoops(page)).toHaveLength(2);
 });
 
 it('changes the volume while the slider is dragged', async () => {

@@ -11,9 +11,11 @@ import { HomeStatus } from '../../components/home/HomeStatus';
 import { BuddyPickerSheet } from '../../components/pet/BuddyPickerSheet';
 import { PetStage } from '../../components/pet/PetStage';
 import { SoundscapeSheet } from '../../components/sound/SoundscapeSheet';
+import { useRuntime } from '../../context/RuntimeContext';
 import { ThemeProvider } from '../../context/ThemeContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
+import { observeStore } from '../../store/observeStore';
 import {
   selectIsForeground,
   setHomeFocused,
@@ -23,6 +25,7 @@ type SheetName = 'sounds' | 'buddies' | 'driveUnavailable';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const dispatch = useAppDispatch();
+  const { store } = useRuntime();
   const isFocused = useIsFocused();
   const isVisible = useAppSelector(selectIsForeground) && isFocused;
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
@@ -32,6 +35,19 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
     dispatch(setHomeFocused(true));
     return () => void dispatch(setHomeFocused(false));
   }, [dispatch, isFocused]);
+
+  // A sheet neither dims nor drifts, and the screen can stay on all night.
+  useEffect(
+    () =>
+      observeStore(
+        store,
+        state => state.pet.isIdleTimedOut,
+        isIdleTimedOut => {
+          if (isIdleTimedOut) setOpenSheet(null);
+        }
+      ),
+    [store]
+  );
 
   const closeSheet = () => setOpenSheet(null);
   const explainDrive = () => setOpenSheet('driveUnavailable');
