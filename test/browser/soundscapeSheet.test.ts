@@ -85,3 +85,13 @@ it('explains a pause for headphones, and resumes from it', async () => {
   await sheet.getByRole('button', { name: 'Resume' }).click();
   await expect.poll(() => getPlayingLoops(page)).toHaveLength(2);
 });
+
+it('says on Home that the sound is paused', async () => {
+  const { page } = await openWithRain();
+  await page.evaluate(() =>
+    window.nodkin.device.audio.emitSessionEvent('headphonesDisconnected')
+  );
+  await expect
+    .poll(() => page.getByTestId('soundscape-status').allTextContents())
+    .toEqual(['Rain · paused']);
+});

@@ -1,25 +1,26 @@
 // Home's line about the soundscape, such as "Rain · 24 min left".
 
-import type { SoundId } from '../../config/settings';
 import { SOUNDSCAPES } from '../../config/sound';
 import { useSoundscapeText } from '../../hooks/useSoundscapeText';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectPlayingSoundId } from '../../store/sound/soundSlice';
+import type { SoundscapeSession } from '../../services/sound/soundscapeController';
+import { selectSoundscapeSession } from '../../store/sound/soundSlice';
 import { AppText } from '../common/AppText';
 import { formatTimeLeft } from './soundscapeText';
 
-function StatusLine({ soundId }: { soundId: SoundId }) {
-  const { name } = SOUNDSCAPES[soundId];
+function StatusLine({ session }: { session: SoundscapeSession }) {
+  const { name } = SOUNDSCAPES[session.soundId];
   const timeLeft = useSoundscapeText(formatTimeLeft);
+  const detail = session.pauseReason === null ? timeLeft : 'paused';
   return (
     <AppText variant="footnote" color="textMuted" testID="soundscape-status">
-      {timeLeft === null ? name : `${name} · ${timeLeft}`}
+      {detail === null ? name : `${name} · ${detail}`}
     </AppText>
   );
 }
 
-/** Renders nothing, and runs no timer, while the soundscape is silent. */
+/** Renders nothing, and runs no timer, while the soundscape is stopped. */
 export function SoundscapeStatus() {
-  const soundId = useAppSelector(selectPlayingSoundId);
-  return soundId === null ? null : <StatusLine soundId={soundId} />;
+  const session = useAppSelector(selectSoundscapeSession);
+  return session === null ? null : <StatusLine session={session} />;
 }
