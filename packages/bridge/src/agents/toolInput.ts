@@ -16,6 +16,8 @@ const PRIMARY_FIELDS = [
   'path',
 ];
 const DESCRIPTIVE_FIELDS = ['description', 'skill', 'subject', 'message'];
+/** Fields that hold a list, and the field that holds each entry's text. */
+const ENTRY_TEXT_FIELDS = { questions: 'question', todos: 'content' };
 /** As Claude Code names them, and Codex too in its hooks. */
 export const SHELL_TOOLS = ['Bash', 'PowerShell'];
 /** These do not change what a shell command does. */
@@ -28,6 +30,17 @@ function formatValue(value: unknown): string {
 
 function findTextField(input: Record<string, unknown>, names: string[]) {
   return names.find(name => typeof input[name] === 'string');
+}
+
+/** One line for each question or to-do, if every entry has its text. */
+function formatListEntries(input: Record<string, unknown>): string | undefined {
+  for (const [listField, textField] of Object.entries(ENTRY_TEXT_FIELDS)) {
+    const entries = input[listField];
+    if (!Array.isArray(entries)) continue;
+    const lines = entries.map(entry => isRecord(entry) && entry[textField]);
+    if (lines.every(line => typeof line === 'string')) return lines.join('\n');
+  }
+  return undefined;
 }
 
 /** Everything that the user would approve, with the primary field first. */
@@ -44,14 +57,15 @@ export function describeToolInput(toolName: string, input: unknown): string {
   return lines.join('\n');
 }
 
-/** The command, path or query of a call; otherwise all of its fields. */
+/** The command, path, query or list of a call; otherwise all of its fields. */
 export function getPrimaryText(input: unknown): string {
   if (!isRecord(input)) return formatValue(input);
   const field = findTextField(input, [
     ...PRIMARY_FIELDS,
     ...DESCRIPTIVE_FIELDS,
   ]);
-  return field ? formatValue(input[field]) : describeToolInput('', input);
+  if (field) return formatValue(input[field]);
+  return formatListEntries(input) ?? describeToolInput('', input);
 }
 
 export function summarizeToolInput(input: unknown): string {

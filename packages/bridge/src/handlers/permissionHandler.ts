@@ -1,7 +1,7 @@
 // Handles a PermissionRequest hook: shows it on the phones, and keeps the hook
 // waiting only if a phone can answer it.
 
-import { describeToolInput } from '../agents/toolInput';
+import { describeToolInput, getPrimaryText } from '../agents/toolInput';
 import { HIDDEN_PROMPT_HOLD_MS, MAX_TOOL_SUMMARY_LENGTH } from '../config';
 import { fitsTextLimit, truncateToLength } from '../helpers/text';
 import type { LocalCaller } from '../local/localServer';
@@ -25,7 +25,11 @@ export async function handlePermissionRequest(
     return caller.sendReply();
   }
 
-  const description = describeToolInput(toolName, toolInput);
+  const toolState = adapter.classifyTool(toolName, toolInput);
+  const isQuestion = toolState === 'waiting_approval';
+  const description = isQuestion
+    ? getPrimaryText(toolInput)
+    : describeToolInput(toolName, toolInput);
   const isComplete =
     toolInput !== undefined && !event.isTruncated && fitsTextLimit(description);
   const request: PermissionRequest = {
@@ -36,10 +40,8 @@ export async function handlePermissionRequest(
       : truncateToLength(description, MAX_TOOL_SUMMARY_LENGTH),
     createdAt: event.atMs,
   };
-  const toolState = adapter.classifyTool(toolName, toolInput);
   sessions.applyHook(getSessionIdentity(event), toolState, event.atMs);
 
-  const isQuestion = toolState === 'waiting_approval';
   if (!isComplete || isQuestion || !phones.hasConnection()) {
     requests.openRequest(request, null);
     return caller.sendReply();

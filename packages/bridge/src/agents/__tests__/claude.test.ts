@@ -35,6 +35,34 @@ describe('Claude Code items', () => {
   });
 
   it.each([
+    [
+      'TodoWrite',
+      {
+        todos: [
+          { content: 'Water', status: 'completed' },
+          { content: 'Prune', status: 'pending' },
+        ],
+      },
+      'Water\nPrune',
+    ],
+    [
+      'AskUserQuestion',
+      { questions: [{ question: 'Which fern?' }] },
+      'Which fern?',
+    ],
+    [
+      'mcp__tasks__close',
+      { todos: [{ content: 'Water' }, 7] },
+      'todos: [{"content":"Water"},7]',
+    ],
+  ])('summarises the list in a call to %s', async (toolName, input, text) => {
+    const { items } = await parseSteps(
+      lines.buildToolCall('call-1', toolName, input)
+    );
+    expect(items).toMatchObject([{ text }]);
+  });
+
+  it.each([
     ['a compaction summary', 'Summary so far', { isCompactSummary: true }],
     ['a meta line', 'Injected context', { isMeta: true }],
     ['a sidechain line', 'Search the code', { isSidechain: true }],

@@ -85,6 +85,31 @@ describe('holding the hook', () => {
 });
 
 describe('the summary', () => {
+  const questions = [
+    { question: 'Which unit?', options: [{ label: 'Litres' }] },
+    { question: 'How often?', options: [{ label: 'Daily' }] },
+  ];
+
+  it('of a question is its text', async () => {
+    const { askPermission, listRequests } = await createHookHarness();
+    await askPermission({
+      toolName: 'AskUserQuestion',
+      toolInput: { questions },
+    });
+    expect(listRequests()[0].summary).toBe('Which unit?\nHow often?');
+  });
+
+  it('of an actionable request omits nothing from a list', async () => {
+    const { askPermission, listRequests } = await createHookHarness();
+    await askPermission({
+      toolName: 'mcp__forms__send',
+      toolInput: { questions },
+    });
+    expect(listRequests()[0].summary).toBe(
+      `questions: ${JSON.stringify(questions)}`
+    );
+  });
+
   it.each([
     [
       'Bash',
