@@ -41,6 +41,13 @@ function describeAgent(adapter: AgentAdapter): string {
   return `${adapter.displayName}: watching ${directory}; ${status}`;
 }
 
+function needsHooks(adapter: AgentAdapter): boolean {
+  return (
+    existsSync(adapter.getConfigDirectory(environment)) &&
+    getHookStatus(adapter, environment) !== 'installed'
+  );
+}
+
 function formatBanner(
   { address, port }: AddressInfo,
   pairingCode: string
@@ -57,7 +64,11 @@ function formatBanner(
     ...AGENT_ADAPTERS.map(describeAgent),
     '',
     'On your phone, open Nodkin, then Agents, then Add computer.',
-    `To answer requests from your phone, run: ${commandPrefix} hooks add`,
+    ...(AGENT_ADAPTERS.some(needsHooks)
+      ? [
+          `To answer requests from your phone, run in another terminal: ${commandPrefix} hooks add`,
+        ]
+      : []),
     process.stdin.isTTY
       ? 'Press Enter for a new code, or Ctrl+C to stop.'
       : `For a new code, run: ${commandPrefix} code`,

@@ -140,6 +140,14 @@ describe('hooks add', () => {
     expect(existsSync(codexPath)).toBe(true);
   });
 
+  it('is suggested at start only while approvals are off', async () => {
+    expect(bridge.output.stdout).toContain('hooks add');
+    await runCommand(['hooks', 'add', '--yes']);
+    await bridge.stop();
+    bridge = await spawnBridge(home);
+    expect(bridge.output.stdout).not.toContain('hooks add');
+  });
+
   it('is undone by hooks remove', async () => {
     await runCommand(['hooks', 'add', '--yes']);
     await runCommand(['hooks', 'remove']);
