@@ -15,7 +15,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { selectHosts } from '../../store/agents/agentSelectors';
 
 const LIST_HINT =
-  'The eye chooses which sessions Home follows. Swipe a computer left to remove it; its history stays.';
+  'The eye beside a session chooses whether Home follows it. Swipe a computer left to remove it; its history stays.';
 
 export function AgentsScreen({ navigation }: ScreenProps<'Agents'>) {
   const hosts = useAppSelector(selectHosts);
