@@ -187,12 +187,35 @@ describe('a pending request', () => {
     const first = await app.receiveRequest({ expiresInMs: 25_000 });
     const second = await app.receiveRequest();
     app.decide(first, 'allow');
-    await app.receiveRequest({ id: first.id, actionable: false });
+    await app.receiveRequest({
+      id: first.id,
+      createdAt: first.createdAt,
+      actionable: false,
+    });
     expect(app.phone.getAgents().requests).toMatchObject([
       { id: first.id, actionable: false, isSent: false, deadlineMs: null },
       { id: second.id },
     ]);
   });
+});
+
+it('keeps the oldest request first when its computer reconnects', async () => {
+  const { bridge, phone, device } = await startPairedPhone();
+  const otherBridge = await startBridge();
+  await phone.pairWith(otherBridge);
+  bridge.emitRequest({ summary: 'older', createdAt: Date.now() - 60_000 });
+  await phone.receiveEvents(bridge);
+  otherBridge.emitRequest({ summary: 'newer', sessionId: 'other' });
+  await expect.poll(() => phone.getAgents().requests.length).toBe(2);
+
+  bridge.dropConnections();
+  await phone.waitForStatus(bridge, 'connecting');
+  await device.clock.advanceTimeAsync(1000);
+  await phone.receiveEvents(bridge);
+  expect(phone.getAgents().requests.map(({ summary }) => summary)).toEqual([
+    'older',
+    'newer',
+  ]);
 });
 
 describe('leaving', () => {

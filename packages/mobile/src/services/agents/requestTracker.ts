@@ -60,7 +60,11 @@ export function createRequestTracker(clock: Clock) {
 
   return {
     getRequest: (key: string) => requests.get(key),
-    listRequests: () => [...requests.values()],
+    // A reconnection adds a host's requests again, so insertion order is not age.
+    listRequests: () =>
+      [...requests.values()].sort(
+        (first, second) => first.createdAt - second.createdAt
+      ),
 
     applyEvent(
       hostId: string,
