@@ -72,10 +72,18 @@ export function createEventRouter(
         else if (event.type === 'session') sessions.push(event);
         else requests.push(...tracker.applyEvent(hostId, event));
       }
+      // Queued first, so that a listener's query runs after this batch.
+      const saveResult = storage.saveBatch({
+        hostId,
+        cursor,
+        sessions,
+        items,
+        requests,
+      });
       sessions.forEach(session => bufferSession(hostId, session));
       if (sessions.length > 0) sessionThrottle.scheduleCall();
       if (requests.length > 0) emitRequests();
-      return storage.saveBatch({ hostId, cursor, sessions, items, requests });
+      return saveResult;
     },
 
     getRequest: tracker.getRequest,

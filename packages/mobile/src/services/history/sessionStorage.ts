@@ -9,6 +9,7 @@ import type { HistoryDatabase } from './historyDatabase';
 import type { HistoryWriter } from './historyWriter';
 import { createSessionHistory } from './mergeHistory';
 import { withStorageFallback } from './storageError';
+import { loadStoredHistories } from './storedHistories';
 import { queryDeviceId } from './tables/device';
 import { type ItemPageOptions, queryItemPage } from './tables/items';
 import {
@@ -131,12 +132,24 @@ export function createSessionStorage(
       )
     );
 
+  /** True if a delete left nothing of it, once earlier batches have committed. */
+  const isSessionDeleted = (sessionId: string): Promise<boolean> =>
+    withStorageFallback(false, () =>
+      writer.runExclusive(async () => {
+        const [stored] = await loadStoredHistories(database, [
+          createSessionHistory(sessionId),
+        ]);
+        return stored?.session === null && stored.tombstone !== null;
+      })
+    );
+
   return {
     saveBatch,
     loadCursor,
     removeCursor,
     expirePendingRequests,
     loadLiveSessions,
+    isSessionDeleted,
     // These three reject with a StorageError, for the screen to show.
     loadSession: (sessionId: string) => querySession(database, sessionId),
     loadRequests: (sessionId: string) => queryRequests(database, sessionId),

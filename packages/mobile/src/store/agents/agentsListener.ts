@@ -15,6 +15,7 @@ import {
   updateSessions,
 } from './agentsSlice';
 import { startApprovalListener } from './approvalListener';
+import { startDeletedSessionListener } from './deletedSessionListener';
 import { loadHosts } from './hostThunks';
 
 function startSessionAging({ store, device: { clock } }: ListenerContext) {
@@ -60,6 +61,7 @@ export function startAgentsListener(context: ListenerContext): Unsubscribe {
     events.on('requests', requests => store.dispatch(setRequests(requests))),
     events.on('wifi', hasWifi => store.dispatch(setHasWifi(hasWifi))),
     startSessionAging(context),
+    startDeletedSessionListener(context),
     startApprovalListener(context),
   ]);
   void store.dispatch(loadHosts());

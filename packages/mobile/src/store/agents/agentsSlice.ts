@@ -143,6 +143,10 @@ export const agentsSlice = createSlice({
       }
     },
 
+    removeSession(state, { payload: sessionId }: PayloadAction<string>) {
+      state.sessions = state.sessions.filter(({ id }) => id !== sessionId);
+    },
+
     clearSessions(state) {
       state.sessions = [];
     },
@@ -181,6 +185,7 @@ export const {
   updateSessions,
   restoreSessions,
   ageSessions,
+  removeSession,
   clearSessions,
   setUnfollowedSessionIds,
   setRequests,
