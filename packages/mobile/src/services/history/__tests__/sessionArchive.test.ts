@@ -2,6 +2,7 @@ import { range } from 'es-toolkit/math';
 
 import {
   createFinishedBatch,
+  createItem,
   createLaterTurn,
   createSession,
   createTestHistory,
@@ -130,6 +131,23 @@ describe('retention', () => {
     expect(await history.archive.countExpiredSessions(7)).toBe(1);
     await history.archive.purgeExpiredSessions(7);
     expect(await listArchivedIds(history)).toEqual(['at-limit']);
+  });
+
+  // A slash command adds an item and leaves the session's updatedAt unchanged.
+  it('keeps a session until its last item is older than the period', async () => {
+    const history = await createHistoryWith(createAgedBatch('session-1', 8), {
+      hostId: 'host-1',
+      items: [createItem(3, { createdAt: START_MS - 7 * DAY_MS })],
+    });
+
+    expect(await history.archive.countExpiredSessions(7)).toBe(0);
+    await history.archive.purgeExpiredSessions(7);
+    expect(await loadItemIds(history)).toEqual(['item-1', 'item-2', 'item-3']);
+
+    history.clock.advanceTime(1);
+    expect(await history.archive.countExpiredSessions(7)).toBe(1);
+    await history.archive.purgeExpiredSessions(7);
+    expect(await loadItemIds(history)).toEqual([]);
   });
 
   it('takes the items and requests along, over several transactions', async () => {

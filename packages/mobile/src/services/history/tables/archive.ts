@@ -12,6 +12,15 @@ import { SESSION_COLUMNS, type SessionRow, toSessionRecord } from './sessions';
 const CUTOFF_COLUMNS = `id AS sessionId, updated_at AS updatedAt,
   coalesce((SELECT max(seq) FROM items WHERE session_id = session.id), -1) AS seq`;
 
+/**
+ * Takes `endedBeforeMs` twice. The last item can be newer than the row named
+ * `session`, because a slash command does not advance `updated_at`.
+ */
+const IS_EXPIRED = `updated_at < ? AND NOT EXISTS (
+  SELECT 1 FROM items WHERE session_id = session.id AND created_at >= ?
+  AND seq = (SELECT max(seq) FROM items WHERE session_id = session.id)
+)`;
+
 export function queryProjects(database: HistoryDatabase, limit: number) {
   return database.queryRows<{ name: string; sessionCount: number }>(
     `SELECT name, session_count AS sessionCount FROM projects
@@ -53,8 +62,9 @@ export async function queryExpiredCount(
   endedBeforeMs: number
 ): Promise<number> {
   const [row] = await database.queryRows<{ sessionCount: number }>(
-    'SELECT count(*) AS sessionCount FROM archived_sessions WHERE updated_at < ?',
-    [endedBeforeMs]
+    `SELECT count(*) AS sessionCount FROM archived_sessions AS session
+      WHERE ${IS_EXPIRED}`,
+    [endedBeforeMs, endedBeforeMs]
   );
   return row?.sessionCount ?? 0;
 }
@@ -65,8 +75,8 @@ export function queryExpiredCutoffs(
 ) {
   return database.queryRows<SessionCutoff>(
     `SELECT ${CUTOFF_COLUMNS} FROM sessions AS session
-      WHERE is_archived = 1 AND updated_at < ? LIMIT ?`,
-    [endedBeforeMs, SESSIONS_PER_TRANSACTION]
+      WHERE is_archived = 1 AND ${IS_EXPIRED} LIMIT ?`,
+    [endedBeforeMs, endedBeforeMs, SESSIONS_PER_TRANSACTION]
   );
 }
 
