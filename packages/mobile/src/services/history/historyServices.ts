@@ -15,13 +15,23 @@ export function createHistoryServices({
 }: Pick<Device, 'clock' | 'cloud' | 'sqlite'>) {
   const database = createHistoryDatabase(sqlite);
   const writer = createHistoryWriter(database);
+  const archive = createSessionArchive(database, writer, clock);
+  const { archiveInactiveSessions } = archive;
   return {
     database,
     storage: createSessionStorage(database, writer, clock),
-    archive: createSessionArchive(database, writer, clock),
+    archive,
     deletes: createSessionDeletes(database, writer, clock),
     /** Null on a platform that has no private cloud. */
-    sync: cloud && createSyncService({ clock, cloud, database, writer }),
+    sync:
+      cloud &&
+      createSyncService({
+        clock,
+        cloud,
+        database,
+        writer,
+        archiveInactiveSessions,
+      }),
   };
 }
 

@@ -56,21 +56,25 @@ async function listNewFiles({ cloud, database, writer }: SyncContext) {
 }
 
 export async function pullChanges(context: SyncContext): Promise<PullResult> {
-  const { clock, cloud, writer, isCancelled } = context;
-  const result = { downloadingCount: 0, unreadableCount: 0 };
-  for (const file of await listNewFiles(context)) {
+  const { clock, cloud, writer, isCancelled, setPendingFileCount } = context;
+  const result = { unreadableCount: 0 };
+  const newFiles = await listNewFiles(context);
+  let pendingFileCount = newFiles.length;
+  setPendingFileCount(pendingFileCount);
+  for (const file of newFiles) {
     if (isCancelled()) break;
     const content = await cloud.pullChange(file);
-    const change = content === null ? null : parseChange(content);
-    if (content === null) {
-      result.downloadingCount += 1;
-    } else if (change === null) {
+    if (content === null) continue;
+    const change = parseChange(content);
+    if (change === null) {
       result.unreadableCount += 1;
     } else {
       await writer.commitWrite(
         toHistoryWrite(file, change, clock.getEpochMs())
       );
     }
+    pendingFileCount -= 1;
+    setPendingFileCount(pendingFileCount);
   }
   return result;
 }

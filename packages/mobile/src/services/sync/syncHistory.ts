@@ -51,6 +51,8 @@ export async function syncHistory(context: SyncContext): Promise<PullResult> {
   await removeObsoleteFiles(context);
   await pushTombstones(context);
   await removeDeletedParts(context);
+  // Only archived sessions are pushed, and a purge can follow this sync.
+  await context.archiveInactiveSessions();
   await pushHistory(context);
   const latestFile = await queryLatestOwnFile(context.database);
   if (latestFile) await context.cloud.checkUpload(latestFile);

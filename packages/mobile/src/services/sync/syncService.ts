@@ -11,28 +11,36 @@ import type { SyncContext, SyncStatus } from './types';
 
 type StatusListener = (status: SyncStatus) => void;
 
-export function createSyncService(context: Omit<SyncContext, 'isCancelled'>) {
+export function createSyncService(
+  context: Omit<SyncContext, 'isCancelled' | 'setPendingFileCount'>
+) {
   const { clock } = context;
-  const events = createNanoEvents<{ status: StatusListener }>();
+  const events = createNanoEvents<{
+    status: StatusListener;
+    pullProgress: () => void;
+  }>();
   const timer = createRestartableTimer(clock);
   let isEnabled = false;
   let isRunning = false;
   let isRequested = false;
-  let lastDownloadingCount = 0;
+  let pendingFileCount = 0;
+
+  function setPendingFileCount(fileCount: number): void {
+    const hasProgressed = fileCount < pendingFileCount;
+    pendingFileCount = fileCount;
+    if (hasProgressed) events.emit('pullProgress');
+  }
 
   async function attemptSync(): Promise<SyncStatus> {
     try {
-      const { downloadingCount, unreadableCount } = await syncHistory({
+      const { unreadableCount } = await syncHistory({
         ...context,
         isCancelled: () => !isEnabled,
+        setPendingFileCount,
       });
-      // Retries early only while downloads progress, which they do not offline.
-      isRequested ||=
-        downloadingCount > 0 && downloadingCount !== lastDownloadingCount;
-      lastDownloadingCount = downloadingCount;
       if (unreadableCount > 0)
         return { phase: 'failed', errorCode: 'unreadable' };
-      if (downloadingCount > 0) return { phase: 'downloading' };
+      if (pendingFileCount > 0) return { phase: 'downloading' };
       return { phase: 'synced', syncedAt: clock.getEpochMs() };
     } catch (error) {
       if (error instanceof CloudError) {
@@ -63,8 +71,12 @@ export function createSyncService(context: Omit<SyncContext, 'isCancelled'>) {
     timer.cancel();
     isRunning = true;
     isRequested = false;
+    const previousFileCount = pendingFileCount;
     const status = await attemptSync().finally(() => (isRunning = false));
     if (!isEnabled) return;
+    // Retries early only while downloads progress, which they do not offline.
+    isRequested ||=
+      pendingFileCount > 0 && pendingFileCount !== previousFileCount;
     scheduleSync();
     events.emit('status', status);
   }
@@ -81,5 +93,9 @@ export function createSyncService(context: Omit<SyncContext, 'isCancelled'>) {
     requestSync,
     syncNow,
     subscribe: (listener: StatusListener) => events.on('status', listener),
+    /** True if the last listing has a file that no pull has read yet. */
+    hasPendingFiles: () => pendingFileCount > 0,
+    subscribeToPullProgress: (listener: () => void) =>
+      events.on('pullProgress', listener),
   };
 }

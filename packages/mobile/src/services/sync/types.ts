@@ -10,12 +10,14 @@ export interface SyncContext {
   cloud: CloudStore;
   database: HistoryDatabase;
   writer: HistoryWriter;
+  archiveInactiveSessions: () => Promise<void>;
   /** Checked before each file, so that turning sync off takes effect at once. */
   isCancelled: () => boolean;
+  /** Receives the number of listed files that the pull has not read yet. */
+  setPendingFileCount: (fileCount: number) => void;
 }
 
 export interface PullResult {
-  downloadingCount: number;
   unreadableCount: number;
 }
 

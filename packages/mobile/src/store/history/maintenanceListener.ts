@@ -20,10 +20,11 @@ export function startMaintenanceListener({
   services,
   store,
 }: ListenerContext): Unsubscribe {
-  const { archive, deletes, storage } = services.history;
+  const { archive, deletes, storage, sync } = services.history;
   const syncTimeout = createRestartableTimer(clock);
   // A deadline and not a timer, since a suspended app runs no timers.
   let purgeDueMs = -Infinity;
+  let isPurgeDeferred = false;
 
   const updateArchive = () =>
     withStorageFallback(undefined, async () => {
@@ -31,8 +32,13 @@ export function startMaintenanceListener({
       await archive.archiveInactiveSessions();
     });
 
-  function applyRetention(): void {
+  function cancelDeferredPurge(): void {
+    isPurgeDeferred = false;
     syncTimeout.cancel();
+  }
+
+  function applyRetention(): void {
+    cancelDeferredPurge();
     const retentionDays = selectRetentionDays(store.getState());
     if (retentionDays === null) return;
     void withStorageFallback(undefined, async () => {
@@ -42,6 +48,23 @@ export function startMaintenanceListener({
     });
   }
 
+  function deferPurge(): void {
+    isPurgeDeferred = true;
+    syncTimeout.start(PURGE_SYNC_TIMEOUT_MS, () => void runDeferredPurge());
+  }
+
+  async function runDeferredPurge(): Promise<void> {
+    // A download may have finished since the last sync. This sync can itself
+    // trigger the purge, or restart the timeout.
+    await sync?.syncNow();
+    if (isPurgeDeferred && !syncTimeout.isPending()) applyRetention();
+  }
+
+  /** A long pull may merge a session's newest file last. */
+  function restartSyncTimeout(): void {
+    if (isPurgeDeferred) deferPurge();
+  }
+
   function runMaintenance(): void {
     void updateArchive();
     if (clock.getMonotonicMs() < purgeDueMs) return;
@@ -49,7 +72,7 @@ export function startMaintenanceListener({
     // A session that looks expired may have continued on another device, and a
     // purge is final. So it waits for the next sync to end.
     if (store.getState().settings.syncEnabled) {
-      syncTimeout.start(PURGE_SYNC_TIMEOUT_MS, applyRetention);
+      deferPurge();
     } else {
       applyRetention();
     }
@@ -63,9 +86,12 @@ export function startMaintenanceListener({
     }),
     // Another device may also have sent sessions that are too old for this one.
     observeStore(store, selectSyncStatus, ({ phase }) => {
+      // A pending file may continue a session that looks expired.
+      if (sync?.hasPendingFiles()) return;
       if (phase === 'synced' || phase === 'failed') applyRetention();
     }),
-    syncTimeout.cancel,
+    ...(sync ? [sync.subscribeToPullProgress(restartSyncTimeout)] : []),
+    cancelDeferredPurge,
     clock.setInterval(runMaintenance, ARCHIVE_CHECK_INTERVAL_MS),
     lifecycle.subscribe(state => {
       if (state === 'active') runMaintenance();

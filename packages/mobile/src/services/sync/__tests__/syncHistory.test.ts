@@ -228,6 +228,20 @@ describe('retention', () => {
     expect(await listArchivedIds(phone)).toEqual([]);
   });
 
+  it('leaves only the later part on a device that purged before a turn reached it', async () => {
+    advanceDays(6);
+    await tablet.storage.saveBatch(
+      createLaterTurn('session-1', 3, tablet.clock.getEpochMs())
+    );
+    advanceDays(2);
+    await phone.archive.purgeExpiredSessions(7);
+    await tablet.archive.purgeExpiredSessions(7);
+    await syncInTurn(tablet, phone, tablet);
+
+    expect(await loadItemIds(phone)).toEqual(['item-3']);
+    expect(await loadItemIds(tablet)).toEqual(['item-1', 'item-2', 'item-3']);
+  });
+
   it("removes the purging device's own files once they are 30 days old", async () => {
     advanceDays(30);
     await phone.archive.purgeExpiredSessions(7);

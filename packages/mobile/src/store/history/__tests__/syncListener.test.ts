@@ -15,6 +15,8 @@ import {
   SYNC_INTERVAL_MS,
 } from '../../../config/history';
 import { DAY_MS } from '../../../config/units';
+import { CloudError } from '../../../device/cloud';
+import { serializeChange } from '../../../services/sync/changeFormat';
 import { updateSettings } from '../../settings/settingsSlice';
 import { selectSyncStatus } from '../historySlice';
 
@@ -121,6 +123,101 @@ describe('with sync on', () => {
       'item-2',
       'item-3',
     ]);
+  });
+
+  it('pushes a session that ended and expired while the app was closed', async () => {
+    await app.storage.saveBatch(
+      createLaterTurn('session-1', 1, START_MS, 'typing')
+    );
+
+    const relaunched = await app.relaunchAfter(8 * DAY_MS);
+
+    expect(app.cloud.files.size).toBe(1);
+    expect(await listArchivedIds(relaunched)).toEqual([]);
+  });
+
+  it('purges at launch when the cloud is signed out', async () => {
+    await app.storage.saveBatch(createFinishedBatch('session-1'));
+    app.cloud.setCondition('signedOut');
+
+    const relaunched = await app.relaunchAfter(8 * DAY_MS);
+
+    expect(await listArchivedIds(relaunched)).toEqual([]);
+  });
+
+  describe('while a listed file that continues a session is not merged', () => {
+    const ALL_ITEM_IDS = ['item-1', 'item-2', 'item-3'];
+
+    beforeEach(async () => {
+      await app.storage.saveBatch(createFinishedBatch('session-1'));
+      await pushFromOtherDevice(
+        app,
+        createLaterTurn('session-1', 3, START_MS + 6 * DAY_MS)
+      );
+    });
+
+    it('does not purge after an interrupted pull', async () => {
+      jest
+        .spyOn(app.cloud, 'pullChange')
+        .mockRejectedValueOnce(new CloudError('unavailable', 'Interrupted'));
+
+      const relaunched = await app.relaunchAfter(8 * DAY_MS);
+      await app.clock.advanceTimeAsync(SYNC_INTERVAL_MS);
+
+      expect(await loadItemIds(relaunched)).toEqual(ALL_ITEM_IDS);
+    });
+
+    it('does not purge after a full cloud refuses a push', async () => {
+      jest.spyOn(app.cloud, 'pullChange').mockResolvedValueOnce(null);
+      app.cloud.setCondition('full');
+
+      const relaunched = await app.relaunchAfter(8 * DAY_MS);
+      await app.clock.advanceTimeAsync(SYNC_INTERVAL_MS);
+
+      expect(await loadItemIds(relaunched)).toEqual(ALL_ITEM_IDS);
+    });
+
+    it('does not purge after another file is unreadable', async () => {
+      jest.spyOn(app.cloud, 'pullChange').mockResolvedValueOnce(null);
+      await app.cloud.pushChange({ kind: 'history', id: 'other-1' }, '{');
+
+      const relaunched = await app.relaunchAfter(8 * DAY_MS);
+      await app.clock.advanceTimeAsync(SYNC_INTERVAL_MS);
+
+      expect(await loadItemIds(relaunched)).toEqual(ALL_ITEM_IDS);
+    });
+
+    it('merges a download that finishes shortly before the timeout', async () => {
+      const pullChange = jest
+        .spyOn(app.cloud, 'pullChange')
+        .mockResolvedValue(null);
+
+      const relaunched = await app.relaunchAfter(8 * DAY_MS);
+      await app.clock.advanceTimeAsync(PURGE_SYNC_TIMEOUT_MS - 1);
+      pullChange.mockRestore();
+      await app.clock.advanceTimeAsync(SYNC_INTERVAL_MS);
+
+      expect(await loadItemIds(relaunched)).toEqual(ALL_ITEM_IDS);
+    });
+
+    it('does not purge during a pull that progresses past the timeout', async () => {
+      await app.cloud.pushChange(
+        { kind: 'tombstones', id: 'other-1' },
+        serializeChange({ kind: 'tombstones', tombstones: [] })
+      );
+      const { pullChange } = app.cloud;
+      jest.spyOn(app.cloud, 'pullChange').mockImplementation(async file => {
+        await new Promise(resolve =>
+          app.clock.setTimeout(resolve, PURGE_SYNC_TIMEOUT_MS - 1)
+        );
+        return pullChange(file);
+      });
+
+      const relaunched = await app.relaunchAfter(8 * DAY_MS);
+      await app.clock.advanceTimeAsync(2 * PURGE_SYNC_TIMEOUT_MS);
+
+      expect(await loadItemIds(relaunched)).toEqual(ALL_ITEM_IDS);
+    });
   });
 
   it('still purges after launch when a download never finishes', async () => {
