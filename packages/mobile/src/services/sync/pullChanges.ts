@@ -72,6 +72,7 @@ export async function pullChanges(context: SyncContext): Promise<PullResult> {
       await writer.commitWrite(
         toHistoryWrite(file, change, clock.getEpochMs())
       );
+      context.onFileMerged();
     }
     pendingFileCount -= 1;
     setPendingFileCount(pendingFileCount);

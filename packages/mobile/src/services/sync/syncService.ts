@@ -7,17 +7,15 @@ import { CloudError } from '../../device/cloud';
 import { createRestartableTimer } from '../../helpers/restartableTimer';
 import { StorageError } from '../history/storageError';
 import { syncHistory } from './syncHistory';
-import type { SyncContext, SyncStatus } from './types';
+import type { SyncDependencies, SyncStatus } from './types';
 
 type StatusListener = (status: SyncStatus) => void;
 
-export function createSyncService(
-  context: Omit<SyncContext, 'isCancelled' | 'setPendingFileCount'>
-) {
+export function createSyncService(context: SyncDependencies) {
   const { clock } = context;
   const events = createNanoEvents<{
     status: StatusListener;
-    pullProgress: () => void;
+    fileMerged: () => void;
   }>();
   const timer = createRestartableTimer(clock);
   let isEnabled = false;
@@ -25,18 +23,13 @@ export function createSyncService(
   let isRequested = false;
   let pendingFileCount = 0;
 
-  function setPendingFileCount(fileCount: number): void {
-    const hasProgressed = fileCount < pendingFileCount;
-    pendingFileCount = fileCount;
-    if (hasProgressed) events.emit('pullProgress');
-  }
-
   async function attemptSync(): Promise<SyncStatus> {
     try {
       const { unreadableCount } = await syncHistory({
         ...context,
         isCancelled: () => !isEnabled,
-        setPendingFileCount,
+        setPendingFileCount: fileCount => (pendingFileCount = fileCount),
+        onFileMerged: () => events.emit('fileMerged'),
       });
       if (unreadableCount > 0)
         return { phase: 'failed', errorCode: 'unreadable' };
@@ -95,7 +88,7 @@ export function createSyncService(
     subscribe: (listener: StatusListener) => events.on('status', listener),
     /** True if the last listing has a file that no pull has read yet. */
     hasPendingFiles: () => pendingFileCount > 0,
-    subscribeToPullProgress: (listener: () => void) =>
-      events.on('pullProgress', listener),
+    subscribeToMergedFiles: (listener: () => void) =>
+      events.on('fileMerged', listener),
   };
 }

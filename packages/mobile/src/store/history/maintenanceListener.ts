@@ -90,7 +90,7 @@ export function startMaintenanceListener({
       if (sync?.hasPendingFiles()) return;
       if (phase === 'synced' || phase === 'failed') applyRetention();
     }),
-    ...(sync ? [sync.subscribeToPullProgress(restartSyncTimeout)] : []),
+    ...(sync ? [sync.subscribeToMergedFiles(restartSyncTimeout)] : []),
     cancelDeferredPurge,
     clock.setInterval(runMaintenance, ARCHIVE_CHECK_INTERVAL_MS),
     lifecycle.subscribe(state => {

@@ -231,6 +231,20 @@ describe('with sync on', () => {
     expect(await listArchivedIds(relaunched)).toEqual([]);
   });
 
+  it('does not restart the purge timeout for a file that stays unreadable', async () => {
+    await app.storage.saveBatch(createFinishedBatch('session-1'));
+    await pushFromOtherDevice(app, createFinishedBatch('remote'));
+    await app.cloud.pushChange({ kind: 'history', id: 'other-1' }, '{');
+    jest
+      .spyOn(app.cloud, 'pullChange')
+      .mockImplementation(async file => (file.id === 'other-1' ? '{' : null));
+
+    const relaunched = await app.relaunchAfter(8 * DAY_MS);
+    await app.clock.advanceTimeAsync(PURGE_SYNC_TIMEOUT_MS);
+
+    expect(await listArchivedIds(relaunched)).toEqual([]);
+  });
+
   it.each(['signedOut', 'full'])(
     'reports %s, keeps local history, and catches up afterwards',
     async errorCode => {
