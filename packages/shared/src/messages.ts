@@ -37,7 +37,7 @@ const sessionEventSchema = z.object({
   startedAt: millisecondsSchema,
   /** The time of the agent's last event, not of this message. */
   updatedAt: millisecondsSchema,
-  /** Time since updatedAt on the bridge's clock, so clock skew cancels out. */
+  /** Time since the agent last worked, on the bridge's clock, so skew cancels. */
   ageMs: millisecondsSchema,
 });
 

@@ -134,6 +134,7 @@ export function createSessionRegistry(
       const session = previous ?? {
         ...identity,
         startedAt: atMs,
+        lastItemMs: 0,
         tokPerSec: 0,
       };
       const activity = { state, atMs, mayEndTurn: false };

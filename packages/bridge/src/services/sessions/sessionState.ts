@@ -24,6 +24,8 @@ export interface SessionSnapshot {
   agentKind: string;
   startedAt: number;
   activity: Activity;
+  /** Later than the activity after a slash command that starts no turn. */
+  lastItemMs: number;
   tokPerSec: number;
 }
 
@@ -53,7 +55,7 @@ export function createSessionEvent(
     state,
     tokPerSec: isTurnRunning(state) ? session.tokPerSec : 0,
     startedAt,
-    updatedAt: activity.atMs,
+    updatedAt: Math.max(activity.atMs, session.lastItemMs),
     ageMs: Math.max(0, nowMs - activity.atMs),
   };
 }

@@ -48,6 +48,7 @@ export function createConversation(adapter: AgentAdapter, sessionId: string) {
   let activity: Activity | null = null;
   let tokPerSec = 0;
   let revision = 0;
+  let lastItemMs = 0;
   /** The time of the line that is being applied. */
   let atMs = 0;
   let changes: ConversationChange[] = [];
@@ -76,6 +77,7 @@ export function createConversation(adapter: AgentAdapter, sessionId: string) {
 
   function addItem({ id, ...fields }: ItemFields): ItemEvent {
     const seq = advanceRevision();
+    lastItemMs = Math.max(lastItemMs, atMs);
     const item: ItemEvent = {
       type: 'item',
       sessionId,
@@ -172,6 +174,6 @@ export function createConversation(adapter: AgentAdapter, sessionId: string) {
       events.forEach(applyEvent);
       return changes;
     },
-    getStatus: () => ({ activity, tokPerSec, revision }),
+    getStatus: () => ({ activity, tokPerSec, revision, lastItemMs }),
   };
 }

@@ -55,6 +55,7 @@ export function createTranscript(adapter: AgentAdapter, path: string) {
         agentKind: adapter.kind,
         startedAt: startedAt ?? status.activity.atMs,
         activity: status.activity,
+        lastItemMs: status.lastItemMs,
         tokPerSec: status.tokPerSec,
       };
     },

@@ -133,7 +133,7 @@ describe('retention', () => {
     expect(await listArchivedIds(history)).toEqual(['at-limit']);
   });
 
-  // A slash command adds an item and leaves the session's updatedAt unchanged.
+  // The item has arrived ahead of its session's update.
   it('keeps a session until its last item is older than the period', async () => {
     const history = await createHistoryWith(createAgedBatch('session-1', 8), {
       hostId: 'host-1',

@@ -14,7 +14,7 @@ const CUTOFF_COLUMNS = `id AS sessionId, updated_at AS updatedAt,
 
 /**
  * Takes `endedBeforeMs` twice. The last item can be newer than the row named
- * `session`, because a slash command does not advance `updated_at`.
+ * `session`, because items can arrive ahead of their session's update.
  */
 const IS_EXPIRED = `updated_at < ? AND NOT EXISTS (
   SELECT 1 FROM items WHERE session_id = session.id AND created_at >= ?
