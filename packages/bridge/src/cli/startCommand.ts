@@ -32,20 +32,19 @@ const HOOK_STATUS_TEXTS: Record<HookStatus, string> = {
   missing: 'approvals are off',
 };
 
-function describeAgent(adapter: AgentAdapter): string {
+function inspectAgent(adapter: AgentAdapter) {
   const directory = adapter.getConfigDirectory(environment);
   if (!existsSync(directory)) {
-    return `${adapter.displayName}: not found in ${directory}`;
+    return {
+      description: `${adapter.displayName}: not found in ${directory}`,
+      needsHooks: false,
+    };
   }
-  const status = HOOK_STATUS_TEXTS[getHookStatus(adapter, environment)];
-  return `${adapter.displayName}: watching ${directory}; ${status}`;
-}
-
-function needsHooks(adapter: AgentAdapter): boolean {
-  return (
-    existsSync(adapter.getConfigDirectory(environment)) &&
-    getHookStatus(adapter, environment) !== 'installed'
-  );
+  const status = getHookStatus(adapter, environment);
+  return {
+    description: `${adapter.displayName}: watching ${directory}; ${HOOK_STATUS_TEXTS[status]}`,
+    needsHooks: status !== 'installed',
+  };
 }
 
 function formatBanner(
@@ -55,16 +54,17 @@ function formatBanner(
   const addresses = listListeningAddresses(address).map(host =>
     isIPv6(host) ? `[${host}]:${port}` : `${host}:${port}`
   );
+  const agents = AGENT_ADAPTERS.map(inspectAgent);
   return [
     'Nodkin bridge is running.',
     '',
     `Address: ${addresses.join(' or ') || 'none yet. Join a Wi-Fi network.'}`,
     formatPairingCode(pairingCode),
     '',
-    ...AGENT_ADAPTERS.map(describeAgent),
+    ...agents.map(agent => agent.description),
     '',
     'On your phone, open Nodkin, then Agents, then Add computer.',
-    ...(AGENT_ADAPTERS.some(needsHooks)
+    ...(agents.some(agent => agent.needsHooks)
       ? [
           `To answer requests from your phone, run in another terminal: ${commandPrefix} hooks add`,
         ]

@@ -1,6 +1,7 @@
 // The open permission requests of all hosts, oldest first.
 
 import type { RequestEvent, ResolvedEvent, TimeoutEvent } from '@nodkin/shared';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { Clock } from '../../device/clock';
 import type { StoredRequest } from '../history/types';
@@ -61,10 +62,7 @@ export function createRequestTracker(clock: Clock) {
   return {
     getRequest: (key: string) => requests.get(key),
     // A reconnection adds a host's requests again, so insertion order is not age.
-    listRequests: () =>
-      [...requests.values()].sort(
-        (first, second) => first.createdAt - second.createdAt
-      ),
+    listRequests: () => sortBy([...requests.values()], ['createdAt']),
 
     applyEvent(
       hostId: string,

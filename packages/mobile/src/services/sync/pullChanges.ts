@@ -14,7 +14,7 @@ import {
   queryKnownFileIds,
 } from './tables/cloudFiles';
 import { buildUnsyncedItemsCheck } from './tables/unsyncedRows';
-import type { PullResult, SyncContext } from './types';
+import type { SyncContext } from './types';
 
 function toHistoryWrite(
   file: ChangeFile,
@@ -55,9 +55,10 @@ async function listNewFiles({ cloud, database, writer }: SyncContext) {
   return [...tombstoneFiles, ...historyFiles];
 }
 
-export async function pullChanges(context: SyncContext): Promise<PullResult> {
+/** Resolves to the number of unreadable files. */
+export async function pullChanges(context: SyncContext): Promise<number> {
   const { clock, cloud, writer, isCancelled, setPendingFileCount } = context;
-  const result = { unreadableCount: 0 };
+  let unreadableCount = 0;
   const newFiles = await listNewFiles(context);
   let pendingFileCount = newFiles.length;
   setPendingFileCount(pendingFileCount);
@@ -67,7 +68,7 @@ export async function pullChanges(context: SyncContext): Promise<PullResult> {
     if (content === null) continue;
     const change = parseChange(content);
     if (change === null) {
-      result.unreadableCount += 1;
+      unreadableCount += 1;
     } else {
       await writer.commitWrite(
         toHistoryWrite(file, change, clock.getEpochMs())
@@ -77,5 +78,5 @@ export async function pullChanges(context: SyncContext): Promise<PullResult> {
     pendingFileCount -= 1;
     setPendingFileCount(pendingFileCount);
   }
-  return result;
+  return unreadableCount;
 }

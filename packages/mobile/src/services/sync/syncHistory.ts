@@ -15,7 +15,7 @@ import {
   queryLatestOwnFile,
   queryObsoleteFiles,
 } from './tables/cloudFiles';
-import type { PullResult, SyncContext } from './types';
+import type { SyncContext } from './types';
 
 /** Includes other devices' files: their owner may never come online again. */
 async function removeObsoleteFiles(context: SyncContext): Promise<void> {
@@ -44,9 +44,10 @@ async function removeDeletedParts(context: SyncContext): Promise<void> {
   }
 }
 
-export async function syncHistory(context: SyncContext): Promise<PullResult> {
+/** Resolves to the number of unreadable files. */
+export async function syncHistory(context: SyncContext): Promise<number> {
   // Pulling first keeps this device from pushing what another one has deleted.
-  const result = await pullChanges(context);
+  const unreadableCount = await pullChanges(context);
   // Before any push, so that a delete can make room in a full cloud.
   await removeObsoleteFiles(context);
   await pushTombstones(context);
@@ -56,5 +57,5 @@ export async function syncHistory(context: SyncContext): Promise<PullResult> {
   await pushHistory(context);
   const latestFile = await queryLatestOwnFile(context.database);
   if (latestFile) await context.cloud.checkUpload(latestFile);
-  return result;
+  return unreadableCount;
 }

@@ -25,7 +25,7 @@ export function createSyncService(context: SyncDependencies) {
 
   async function attemptSync(): Promise<SyncStatus> {
     try {
-      const { unreadableCount } = await syncHistory({
+      const unreadableCount = await syncHistory({
         ...context,
         isCancelled: () => !isEnabled,
         setPendingFileCount: fileCount => (pendingFileCount = fileCount),

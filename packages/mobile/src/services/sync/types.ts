@@ -21,10 +21,6 @@ export interface SyncContext extends SyncDependencies {
   onFileMerged: () => void;
 }
 
-export interface PullResult {
-  unreadableCount: number;
-}
-
 export type SyncErrorCode = CloudErrorCode | 'unreadable' | 'storage';
 
 export type SyncStatus =

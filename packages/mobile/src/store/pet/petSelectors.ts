@@ -11,6 +11,7 @@ import { selectHasActiveSession } from '../agents/agentSelectors';
 import {
   selectIsAwaitingConfirmation,
   selectIsDriveActivity,
+  selectMode,
 } from '../modes/modeSelectors';
 import { selectIsOnboarded } from '../settings/settingsSlice';
 import { selectIsSleepSession } from '../sound/soundSelectors';
@@ -49,7 +50,7 @@ export const selectPetContext = createStructuredSelector.withTypes<RootState>()(
     isForeground: selectIsForeground,
     arePastimesAllowed: state =>
       state.settings.pastimesEnabled &&
-      state.settings.mode !== 'drive' &&
+      selectMode(state) !== 'drive' &&
       !selectHasActiveSession(state),
     isVoiceEnabled: state =>
       state.settings.reactionSounds &&
