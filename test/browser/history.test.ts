@@ -8,9 +8,16 @@ import { openScene } from './support/openScene';
 
 const countRows = page => page.getByTestId('history-session').count();
 
+/** The first page can load before the launch purge has committed. */
+async function openPurgedHistory() {
+  const page = await openScene('scene=history');
+  await expect.poll(() => countRows(page)).toBe(1);
+  return page;
+}
+
 describe('History', () => {
   it('opens a session as a conversation', async () => {
-    const page = await openScene('scene=history');
+    const page = await openPurgedHistory();
     await page.getByTestId('history-session').click();
 
     await expect
@@ -19,7 +26,7 @@ describe('History', () => {
   });
 
   it('deletes a session with a swipe, and restores it with Undo', async () => {
-    const page = await openScene('scene=history');
+    const page = await openPurgedHistory();
     // The time to undo must not run out on a slow machine.
     await page.evaluate(() => {
       window.nodkin.device.clock.setTimeout = () => () => {};
