@@ -5,6 +5,7 @@ import { expect, inject, it } from 'vitest';
 import { countRendering } from '../../dev/automation/renderProbe';
 import { updateSettings } from '../../packages/mobile/src/store/settings/settingsSlice';
 import { openScene } from './support/openScene';
+import { pollOnClock } from './support/pollOnClock';
 import { runUntilVisible } from './support/runUntilVisible';
 
 async function openPet(options = {}) {
@@ -37,13 +38,10 @@ async function openPicker() {
     app.page,
     app.page.getByRole('radio', { name: 'Neon' })
   );
-  await expect
-    .poll(async () => {
-      await app.page.clock.runFor(200);
-      return (await app.page.getByRole('radio', { name: 'Baby' }).boundingBox())
-        .y;
-    })
-    .toBeLessThan(650);
+  await pollOnClock(app.page, 200, async () => {
+    const lastCard = app.page.getByRole('radio', { name: 'Baby' });
+    return (await lastCard.boundingBox()).y;
+  }).toBeLessThan(650);
   return app;
 }
 

@@ -4,9 +4,9 @@ import { expect, it, onTestFinished } from 'vitest';
 
 import {
   createScriptedSession,
-  createTemporaryHome,
   spawnBridge,
 } from '../../packages/bridge/testing';
+import { createTestHome } from '../../packages/bridge/testing/testHome';
 import {
   getButton,
   openPairingScreen,
@@ -15,8 +15,7 @@ import {
 import { openScene } from './support/openScene';
 
 it('shows a transcript line, and a tap on Allow makes the hook print the allow', async () => {
-  const home = createTemporaryHome();
-  onTestFinished(home.remove);
+  const home = createTestHome();
   const bridge = await spawnBridge(home);
   onTestFinished(() => bridge.stop());
   const page = await openScene('scene=home&mode=code');

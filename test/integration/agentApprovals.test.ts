@@ -200,7 +200,7 @@ describe('a pending request', () => {
 });
 
 it('keeps the oldest request first when its computer reconnects', async () => {
-  const { bridge, phone, device } = await startPairedPhone();
+  const { bridge, phone, dropLink, restoreLink } = await startApprovals();
   const otherBridge = await startBridge();
   await phone.pairWith(otherBridge);
   bridge.emitRequest({ summary: 'older', createdAt: Date.now() - 60_000 });
@@ -208,10 +208,8 @@ it('keeps the oldest request first when its computer reconnects', async () => {
   otherBridge.emitRequest({ summary: 'newer', sessionId: 'other' });
   await expect.poll(() => phone.getAgents().requests.length).toBe(2);
 
-  bridge.dropConnections();
-  await phone.waitForStatus(bridge, 'connecting');
-  await device.clock.advanceTimeAsync(1000);
-  await phone.receiveEvents(bridge);
+  await dropLink();
+  await restoreLink();
   expect(phone.getAgents().requests.map(({ summary }) => summary)).toEqual([
     'older',
     'newer',

@@ -5,9 +5,9 @@ import { expect, it, onTestFinished } from 'vitest';
 import { createSeededRandom } from '../../dev/standIns/seededRandom';
 import {
   createScriptedSession,
-  createTemporaryHome,
   spawnBridge,
 } from '../../packages/bridge/testing';
+import { createTestHome } from '../../packages/bridge/testing/testHome';
 import { selectHasConnectedHost } from '../../packages/mobile/src/store/agents/agentSelectors';
 import { startPhone, waitUntil } from '../support/pairedRuntime';
 
@@ -68,8 +68,7 @@ function createItemWriter(session, getRandom) {
 }
 
 it('stores 10,000 items once, in order and final, through 100 cuts and a bridge restart', async () => {
-  const home = createTemporaryHome();
-  onTestFinished(home.remove);
+  const home = createTestHome();
   let bridge = await spawnBridge(home);
   onTestFinished(() => bridge.stop());
   const phone = await startPhone();

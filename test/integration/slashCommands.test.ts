@@ -4,17 +4,16 @@ import { expect, it, onTestFinished } from 'vitest';
 
 import {
   createScriptedSession,
-  createTemporaryHome,
   spawnBridge,
 } from '../../packages/bridge/testing';
+import { createTestHome } from '../../packages/bridge/testing/testHome';
 import { HOUR_MS } from '../../packages/mobile/src/config/units';
 import { deletePermanently } from '../support/historyFixtures';
 import { startPhone, waitUntil } from '../support/pairedRuntime';
 
 /** The session finished an hour ago. */
 async function startWithFinishedSession() {
-  const home = createTemporaryHome();
-  onTestFinished(home.remove);
+  const home = createTestHome();
   let ageMs = HOUR_MS;
   const session = createScriptedSession(home, {
     getNowMs: () => Date.now() - ageMs,

@@ -1,14 +1,9 @@
 // Plays frames on the paused clock until an element has left the page.
 
-import { expect } from 'vitest';
+import { pollOnClock } from './pollOnClock';
 
 const STEP_MS = 250;
 
 export async function runUntilDetached(page, locator) {
-  await expect
-    .poll(async () => {
-      await page.clock.runFor(STEP_MS);
-      return locator.count();
-    })
-    .toBe(0);
+  await pollOnClock(page, STEP_MS, () => locator.count()).toBe(0);
 }

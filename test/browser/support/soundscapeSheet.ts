@@ -2,6 +2,7 @@
 
 import { expect } from 'vitest';
 
+import { pollOnClock } from './pollOnClock';
 import { runUntilVisible } from './runUntilVisible';
 import { skipAhead } from './skipAhead';
 
@@ -19,13 +20,10 @@ export async function openSoundscapeSheet(page) {
   await button.click();
   const sheet = page.getByRole('dialog', { name: 'Soundscapes' });
   await runUntilVisible(page, sheet);
-  await expect
-    .poll(async () => {
-      await page.clock.runFor(250);
-      const { y, height } = await sheet.boundingBox();
-      return Math.floor(y + height);
-    })
-    .toBeLessThanOrEqual(page.viewportSize().height);
+  await pollOnClock(page, 250, async () => {
+    const { y, height } = await sheet.boundingBox();
+    return Math.floor(y + height);
+  }).toBeLessThanOrEqual(page.viewportSize().height);
   return sheet;
 }
 

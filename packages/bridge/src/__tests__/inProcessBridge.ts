@@ -2,17 +2,11 @@
 
 import { onTestFinished } from 'vitest';
 
-import { createTemporaryHome } from '../../testing';
+import { createTestHome } from '../../testing/testHome';
 import { connectPhone } from '../../testing/testPhone';
 import { createBridge } from '../createBridge';
 
 export const HOUR_MS = 3_600_000;
-
-export function createTestHome() {
-  const home = createTemporaryHome();
-  onTestFinished(home.remove);
-  return home;
-}
 
 export async function startBridge(home = createTestHome()) {
   const bridge = createBridge({

@@ -10,13 +10,9 @@ import { dirname, join } from 'node:path';
 import { describe, expect, it, vi } from 'vitest';
 
 import { createScriptedSession, formatLines } from '../../testing';
+import { createTestHome } from '../../testing/testHome';
 import { connectPhone } from '../../testing/testPhone';
-import {
-  createTestHome,
-  HOUR_MS,
-  listTextsUntil,
-  startBridge,
-} from './inProcessBridge';
+import { HOUR_MS, listTextsUntil, startBridge } from './inProcessBridge';
 
 vi.mock('node:fs', async importOriginal => {
   const fs = await importOriginal();

@@ -3,7 +3,7 @@
 import { onTestFinished, vi } from 'vitest';
 
 import { createScriptedSession } from '../../../testing';
-import { createTestHome } from '../../__tests__/inProcessBridge';
+import { createTestHome } from '../../../testing/testHome';
 import { createServices } from '../../services';
 import { handleLocalCommand } from '../localCommandHandler';
 

@@ -12,7 +12,7 @@ import fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createScriptedSession } from '../../../../testing';
-import { createTestHome } from '../../../__tests__/inProcessBridge';
+import { createTestHome } from '../../../../testing/testHome';
 import { claudeAdapter } from '../../../agents/claude';
 import { codexAdapter } from '../../../agents/codex';
 import { assertHooksSupported } from '../agentVersion';

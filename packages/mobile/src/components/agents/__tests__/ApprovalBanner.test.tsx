@@ -3,21 +3,13 @@
 import { act, cleanup, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
+import { REQUEST } from '../../../../test/pendingRequest';
 import { renderApp, simulateAndroidBack } from '../../../../test/renderApp';
 import { setRequests } from '../../../store/agents/agentsSlice';
 
 jest.useFakeTimers();
 // Drawing the buddy is most of the cost of a render, and no test here needs it.
 jest.mock('../../pet/rig/LiveBuddy', () => ({ LiveBuddy: () => null }));
-
-const REQUEST = {
-  key: 'request-key',
-  sessionId: 'session',
-  tool: 'Bash',
-  summary: 'make',
-  actionable: true,
-  deadlineMs: null,
-};
 
 afterEach(() => {
   cleanup();

@@ -4,6 +4,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { REQUEST } from '../../../../test/pendingRequest';
 import {
   playFrames,
   pressControl,
@@ -16,14 +17,6 @@ import { PetTouchArea } from '../../pet/PetTouchArea';
 jest.useFakeTimers();
 // Drawing the buddy is most of the cost of a render, and no test here needs it.
 jest.mock('../../pet/rig/LiveBuddy', () => ({ LiveBuddy: () => null }));
-
-const REQUEST = {
-  key: 'request-key',
-  tool: 'Bash',
-  summary: 'make',
-  actionable: true,
-  deadlineMs: null,
-};
 
 function hasEnabledGesture(componentType) {
   const { gesture } = screen

@@ -144,6 +144,14 @@ describe('deleting', () => {
     expect(await loadItemIds(phone)).toEqual([]);
   });
 
+  it('deletes a project on the other device too', async () => {
+    expect(await listArchivedIds(tablet)).toEqual(['session-1']);
+    await phone.archive.deleteProject('garden');
+    await syncInTurn(phone, tablet);
+
+    expect(await listArchivedIds(tablet)).toEqual([]);
+  });
+
   it('removes the text from the cloud without the device that pushed it', async () => {
     await deletePermanently(tablet, 'session-1');
     await syncOnce(tablet);
